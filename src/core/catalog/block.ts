@@ -1,0 +1,9 @@
+export type BlockStateValue = string | number | boolean;
+
+/** A block as it stands in a world. */
+export interface Block {
+  /** The current identifier, without `minecraft:`. Other namespaces are kept. */
+  readonly id: string;
+  /** A state that is absent has its default value. */
+  readonly states: Readonly<Record<string, BlockStateValue>>;
+}
