@@ -1,0 +1,49 @@
+import { DEFAULT_CAMERA, type OrbitCamera } from './orbitCamera';
+import { addScaled, subtract } from './vectorMath';
+
+/** Holds the camera outside React state, so that a gesture re-renders only the components that subscribe. */
+export class CameraController {
+  private camera = DEFAULT_CAMERA;
+  private animationFrameId: number | undefined;
+  private readonly listeners = new Set<() => void>();
+
+  readonly getCamera = (): OrbitCamera => this.camera;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  moveTo(camera: OrbitCamera): void {
+    this.stopAnimation();
+    this.camera = camera;
+    for (const listener of this.listeners) listener();
+  }
+
+  /** Moves with a cubic ease-out. */
+  animateTo(destination: OrbitCamera, durationMs: number): void {
+    const start = this.camera;
+    const startTime = Date.now();
+    const advanceFrame = (): void => {
+      const elapsedMs = Date.now() - startTime;
+      if (elapsedMs >= durationMs) return this.moveTo(destination);
+      this.moveTo(interpolateCamera(start, destination, 1 - (1 - elapsedMs / durationMs) ** 3));
+      this.animationFrameId = requestAnimationFrame(advanceFrame);
+    };
+    advanceFrame();
+  }
+
+  stopAnimation(): void {
+    if (this.animationFrameId !== undefined) cancelAnimationFrame(this.animationFrameId);
+    this.animationFrameId = undefined;
+  }
+}
+
+function interpolateCamera(start: OrbitCamera, end: OrbitCamera, fraction: number): OrbitCamera {
+  return {
+    target: addScaled(start.target, subtract(end.target, start.target), fraction),
+    yaw: start.yaw + (end.yaw - start.yaw) * fraction,
+    pitch: start.pitch + (end.pitch - start.pitch) * fraction,
+    span: start.span * (end.span / start.span) ** fraction,
+  };
+}

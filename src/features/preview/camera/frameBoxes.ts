@@ -1,0 +1,49 @@
+import type { Box } from '../../../core/geometry/box';
+import {
+  clampSpan,
+  getBoxCorners,
+  getCameraAxes,
+  panCamera,
+  type OrbitCamera,
+  type Viewport,
+} from './orbitCamera';
+import { addScaled, getDotProduct } from './vectorMath';
+
+/** The height in points that controls cover at each end of the viewport. */
+export interface FrameInsets {
+  readonly top: number;
+  readonly bottom: number;
+}
+
+export const NO_INSETS: FrameInsets = { top: 0, bottom: 0 };
+
+const FILL_RATIO = 0.94;
+/** In a short viewport the scene extends under the controls instead of shrinking further. */
+const MIN_HEIGHT_RATIO = 0.6;
+
+/** Centers `boxes` between the insets at the largest size that fits, without rotating the camera. */
+export function frameBoxes(
+  camera: OrbitCamera,
+  viewport: Viewport,
+  boxes: readonly Box[],
+  insets: FrameInsets = NO_INSETS,
+): OrbitCamera {
+  if (boxes.length === 0) return camera;
+  const corners = boxes.flatMap(getBoxCorners);
+  const axes = getCameraAxes(camera);
+  const extents = { right: 0, up: 0, forward: 0 };
+  let target = { x: 0, y: 0, z: 0 };
+  for (const axisName of ['right', 'up', 'forward'] as const) {
+    const distances = corners.map((corner) => getDotProduct(corner, axes[axisName]));
+    const [min, max] = [Math.min(...distances), Math.max(...distances)];
+    extents[axisName] = max - min;
+    target = addScaled(target, axes[axisName], (min + max) / 2);
+  }
+  const freeHeight = Math.max(
+    viewport.height - insets.top - insets.bottom,
+    viewport.height * MIN_HEIGHT_RATIO,
+  );
+  const pointsPerBlock = Math.min(viewport.width / extents.right, freeHeight / extents.up) * FILL_RATIO;
+  const span = clampSpan(Math.min(viewport.width, viewport.height) / pointsPerBlock);
+  return panCamera({ ...camera, target, span }, viewport, { x: 0, y: (insets.top - insets.bottom) / 2 });
+}
