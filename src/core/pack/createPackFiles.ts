@@ -1,0 +1,36 @@
+import { DEFAULT_ENGINE_VERSION, type GameVersion } from '../catalog/gameVersion';
+import { createDefaultPackIcon } from './packIcon';
+import { formatJson } from './packJson';
+import { getFunctionPath, MANIFEST_PATH, PACK_ICON_PATH } from './packPaths';
+import { encodeText } from './packText';
+import type { UuidGenerator } from './uuid';
+
+export const INITIAL_PACK_VERSION: GameVersion = [1, 0, 0];
+export const MANIFEST_FORMAT_VERSION = 2;
+export const MAIN_FUNCTION_PATH = getFunctionPath('main');
+
+export interface NewPackOptions {
+  readonly name: string;
+  readonly description?: string;
+  /** A PNG from `encodePackIcon`. Defaults to `createDefaultPackIcon()`. */
+  readonly iconBytes?: Uint8Array;
+  readonly createUuid: UuidGenerator;
+}
+
+/** Creates a manifest, an icon and an empty main function. */
+export function createPackFiles(options: NewPackOptions): Map<string, Uint8Array> {
+  return new Map([
+    [MANIFEST_PATH, encodeText(createManifestText(options))],
+    [PACK_ICON_PATH, options.iconBytes ?? createDefaultPackIcon()],
+    [MAIN_FUNCTION_PATH, new Uint8Array()],
+  ]);
+}
+
+export function createManifestText({ name, description = '', createUuid }: NewPackOptions): string {
+  const version = INITIAL_PACK_VERSION;
+  return formatJson({
+    format_version: MANIFEST_FORMAT_VERSION,
+    header: { name, description, uuid: createUuid(), version, min_engine_version: DEFAULT_ENGINE_VERSION },
+    modules: [{ type: 'data', uuid: createUuid(), version }],
+  });
+}

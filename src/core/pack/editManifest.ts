@@ -1,0 +1,48 @@
+import { findNodeAtLocation, parseTree, type JSONPath } from 'jsonc-parser/lib/esm/main.js';
+import { compareVersions, formatVersion, type GameVersion } from '../catalog/gameVersion';
+import { readManifest, type Manifest, type ManifestModule } from './manifest';
+import { setJsonValue } from './packJson';
+
+/** An omitted field keeps its value. */
+export interface ManifestChanges extends Partial<Omit<Manifest, 'modules' | 'dependencyUuids'>> {
+  /** By index into the manifest's modules. */
+  readonly modules?: readonly Partial<Omit<ManifestModule, 'type'>>[];
+}
+
+/** From this format on, every version is a string. */
+const STRING_VERSION_FORMAT = 3;
+
+/**
+ * Rewrites only the values that differ, so unknown fields, comments and layout survive.
+ * Throws when `readManifest` cannot read `text`.
+ */
+export function editManifest(text: string, changes: ManifestChanges): string {
+  const result = readManifest(text);
+  if (result.kind !== 'parsed') throw new Error(`text must be a readable manifest, got ${result.kind}`);
+  const { manifest } = result;
+  const root = parseTree(text);
+  let editedText = text;
+
+  function setValue<Value>(path: JSONPath, currentValue: Value, value: Value | undefined): void {
+    if (value !== undefined && value !== currentValue) editedText = setJsonValue(editedText, path, value);
+  }
+
+  function setVersion(path: JSONPath, currentVersion?: GameVersion, version?: GameVersion): void {
+    if (!version || (currentVersion && compareVersions(version, currentVersion) === 0)) return;
+    const isString = currentVersion && root && findNodeAtLocation(root, path)?.type === 'string';
+    const needsString = isString || (manifest.formatVersion ?? 0) >= STRING_VERSION_FORMAT;
+    editedText = setJsonValue(editedText, path, needsString ? formatVersion(version) : version);
+  }
+
+  setValue(['format_version'], manifest.formatVersion, changes.formatVersion);
+  setValue(['header', 'name'], manifest.name, changes.name);
+  setValue(['header', 'description'], manifest.description, changes.description);
+  setValue(['header', 'uuid'], manifest.headerUuid, changes.headerUuid);
+  setVersion(['header', 'version'], manifest.version, changes.version);
+  setVersion(['header', 'min_engine_version'], manifest.minEngineVersion, changes.minEngineVersion);
+  manifest.modules.forEach(({ uuid, version }, index) => {
+    setValue(['modules', index, 'uuid'], uuid, changes.modules?.[index]?.uuid);
+    setVersion(['modules', index, 'version'], version, changes.modules?.[index]?.version);
+  });
+  return editedText;
+}
