@@ -14,7 +14,7 @@ export function NativePageView({
   onMessage,
   onTerminate,
 }: PageViewProps): ReactElement {
-  const webViewRef = useRef<WebView>(null);
+  const webViewRef = useRef<WebView<object>>(null);
   const source = useMemo(() => ({ html }), [html]);
 
   useImperativeHandle(
@@ -31,7 +31,7 @@ export function NativePageView({
   );
 
   return (
-    <WebView
+    <WebView<object>
       ref={webViewRef}
       source={source}
       accessibilityLabel={accessibilityLabel}
