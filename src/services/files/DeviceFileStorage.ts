@@ -1,0 +1,62 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { DirectoryEntry, FileStorage } from './FileStorage';
+import { assertSafeRelativePath } from './relativePaths';
+
+/** Stores files in the app's document directory, which the system backs up and never purges. */
+export class DeviceFileStorage implements FileStorage {
+  constructor(private readonly rootDirectory: Directory = Paths.document) {}
+
+  async readFile(path: string): Promise<Uint8Array | undefined> {
+    const file = this.getFile(path);
+    return file.exists ? file.bytes() : undefined;
+  }
+
+  async writeFile(path: string, bytes: Uint8Array): Promise<void> {
+    const file = this.getFile(path);
+    createParentDirectory(file);
+    await file.write(bytes);
+  }
+
+  async listDirectory(path: string): Promise<DirectoryEntry[]> {
+    const directory = this.getDirectory(path);
+    if (!directory.exists) return [];
+    return directory.list().map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+  }
+
+  async moveEntry(path: string, destinationPath: string): Promise<void> {
+    const source = this.findEntry(path);
+    if (source === undefined) throw new Error(`path "${path}" does not exist`);
+    if (this.findEntry(destinationPath)) throw new Error(`destinationPath "${destinationPath}" exists`);
+    const destination =
+      source instanceof Directory ? this.getDirectory(destinationPath) : this.getFile(destinationPath);
+    createParentDirectory(destination);
+    await source.move(destination);
+  }
+
+  async deleteEntry(path: string): Promise<void> {
+    this.findEntry(path)?.delete();
+  }
+
+  async getFileUri(path: string): Promise<string | undefined> {
+    const file = this.getFile(path);
+    return file.exists ? file.uri : undefined;
+  }
+
+  private findEntry(path: string): File | Directory | undefined {
+    return [this.getFile(path), this.getDirectory(path)].find((entry) => entry.exists);
+  }
+
+  private getFile(path: string): File {
+    assertSafeRelativePath(path);
+    return new File(this.rootDirectory, path);
+  }
+
+  private getDirectory(path: string): Directory {
+    assertSafeRelativePath(path);
+    return new Directory(this.rootDirectory, path);
+  }
+}
+
+function createParentDirectory(entry: File | Directory): void {
+  entry.parentDirectory.create({ intermediates: true, idempotent: true });
+}
