@@ -1,0 +1,34 @@
+/** The game refuses a name in the `minecraft` namespace that one of these registries lacks. */
+const CLOSED_REGISTRY_NAMES = [
+  'block',
+  'item',
+  'tool',
+  'entity',
+  'effect',
+  'enchantment',
+  'biome',
+  'structureFeature',
+  'cameraPreset',
+] as const;
+
+/** Packs add names to these without a namespace, so they serve completion only. */
+const OPEN_REGISTRY_NAMES = [
+  'sound',
+  'music',
+  'particle',
+  'entityEvent',
+  'entityFamily',
+  'animation',
+  'fog',
+  'lootTable',
+  'recipe',
+  'commandName',
+] as const;
+
+export const REGISTRY_NAMES = [...CLOSED_REGISTRY_NAMES, ...OPEN_REGISTRY_NAMES];
+
+export type RegistryName = (typeof REGISTRY_NAMES)[number];
+
+export function isClosedRegistry(registryName: RegistryName): boolean {
+  return (CLOSED_REGISTRY_NAMES as readonly RegistryName[]).includes(registryName);
+}
