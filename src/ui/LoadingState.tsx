@@ -1,0 +1,49 @@
+import { Trans } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { size, spacing } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
+
+export interface LoadingStateProps {
+  readonly label: string;
+  /** In [0, 1]. Without it, a spinner shows. */
+  readonly progress?: number;
+  readonly onCancel?: () => void;
+}
+
+export function LoadingState({ label, progress, onCancel }: LoadingStateProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      {progress === undefined ? (
+        <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+      ) : (
+        <ProgressBar label={label} progress={progress} />
+      )}
+      <Text color="textMuted" align="center">
+        {label}
+      </Text>
+      {onCancel && (
+        <Button onPress={onCancel} style={styles.cancelButton}>
+          <Trans>Cancel</Trans>
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.dialogWidth,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  cancelButton: { alignSelf: 'center' },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { ListRow, type ListRowProps } from './ListRow';
+import { useTheme } from './theme/useTheme';
+
+export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
+  readonly value: boolean;
+  readonly onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={rowProps.isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.textMuted, true: colors.accent }}
+          thumbColor={colors.onOverlay}
+        />
+      }
+    />
+  );
+}

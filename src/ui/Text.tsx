@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from './theme/colors';
+import { typography, type TextVariant } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
+
+export interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly align?: 'left' | 'center' | 'right';
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,124 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import {
+  TextInput as NativeTextInput,
+  View,
+  type StyleProp,
+  type TextInputProps as NativeTextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { Icon } from './Icon';
+import { MAX_FONT_SCALE } from './Text';
+import { createStyles } from './theme/createStyles';
+import { fontFamily, radius, size, spacing, typography } from './theme/tokens';
+import { useTheme } from './theme/useTheme';
+
+export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
+
+export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
+  /** The accessibility label. */
+  readonly label: string;
+  /** Monospaced, without autocorrection, capitalization or smart punctuation. */
+  readonly isCode?: boolean;
+  readonly isInvalid?: boolean;
+  readonly icon?: LucideIcon;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<TextInputHandle>;
+}
+
+/** On iOS, turning off spell checking also turns off smart quotes and dashes. */
+export const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+} as const;
+
+/** A bare input box. Forms use TextField, which adds the visible label and the error. */
+export function TextInput({
+  label,
+  isCode,
+  isInvalid,
+  icon,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  textAlign,
+  ...props
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const { colors, colorScheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focusedBox,
+        isInvalid && styles.invalidBox,
+        icon && styles.boxWithIcon,
+        style,
+      ]}
+    >
+      {icon && <Icon icon={icon} color="textMuted" />}
+      {leading}
+      <NativeTextInput
+        aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.accent}
+        keyboardAppearance={colorScheme}
+        disableFullscreenUI
+        {...(isCode && VERBATIM_INPUT_PROPS)}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isCode && styles.codeInput,
+          props.multiline && styles.multilineInput,
+          { textAlign },
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  boxWithIcon: { paddingLeft: spacing.md },
+  focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalidBox: { borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+    fontFamily: fontFamily.regular,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  codeInput: { fontFamily: fontFamily.mono, fontSize: typography.code.fontSize },
+  multilineInput: { minHeight: 2 * size.touchTarget, paddingVertical: spacing.md, verticalAlign: 'top' },
+}));
