@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type ResolverResult } from 'react-hook-form';
 import { FormTextField } from '../FormTextField';
 import type { TextFieldProps } from '../TextField';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
@@ -26,7 +26,7 @@ export function PromptDialog({
 }: PromptDialogProps): ReactNode {
   const { control, handleSubmit, reset } = useForm<{ text: string }>({
     defaultValues: { text: initialValue },
-    resolver: (values) => {
+    resolver: (values): ResolverResult<{ text: string }> => {
       const message = getError(values.text.trim());
       return message === undefined
         ? { values, errors: {} }
