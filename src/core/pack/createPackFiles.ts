@@ -20,17 +20,29 @@ export interface NewPackOptions {
 /** Creates a manifest, an icon and an empty main function. */
 export function createPackFiles(options: NewPackOptions): Map<string, Uint8Array> {
   return new Map([
-    [MANIFEST_PATH, encodeText(createManifestText(options))],
+    [MANIFEST_PATH, encodeText(formatJson(createManifestJson(options)))],
     [PACK_ICON_PATH, options.iconBytes ?? createDefaultPackIcon()],
     [MAIN_FUNCTION_PATH, new Uint8Array()],
   ]);
 }
 
-export function createManifestText({ name, description = '', createUuid }: NewPackOptions): string {
+interface ManifestJson {
+  format_version: number;
+  header: {
+    name: string;
+    description: string;
+    uuid: string;
+    version: GameVersion;
+    min_engine_version: GameVersion;
+  };
+  modules: { type: string; uuid: string; version: GameVersion }[];
+}
+
+export function createManifestJson({ name, description = '', createUuid }: NewPackOptions): ManifestJson {
   const version = INITIAL_PACK_VERSION;
-  return formatJson({
+  return {
     format_version: MANIFEST_FORMAT_VERSION,
     header: { name, description, uuid: createUuid(), version, min_engine_version: DEFAULT_ENGINE_VERSION },
     modules: [{ type: 'data', uuid: createUuid(), version }],
-  });
+  };
 }

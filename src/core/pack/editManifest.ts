@@ -1,7 +1,11 @@
 import { findNodeAtLocation, parseTree, type JSONPath } from 'jsonc-parser/lib/esm/main.js';
 import { compareVersions, formatVersion, type GameVersion } from '../catalog/gameVersion';
-import { readManifest, type Manifest, type ManifestModule } from './manifest';
+import { findManifest, readManifest, type Manifest, type ManifestModule } from './manifest';
+import type { FileChange, PackFiles } from './packFiles';
 import { setJsonValue } from './packJson';
+import { MANIFEST_PATH } from './packPaths';
+import { readText } from './packText';
+import type { UuidGenerator } from './uuid';
 
 /** An omitted field keeps its value. */
 export interface ManifestChanges extends Partial<Omit<Manifest, 'modules' | 'dependencyUuids'>> {
@@ -45,4 +49,23 @@ export function editManifest(text: string, changes: ManifestChanges): string {
     setVersion(['modules', index, 'version'], version, changes.modules?.[index]?.version);
   });
   return editedText;
+}
+
+/** Returns the file change for an edit of the pack's manifest, or none when the manifest is unreadable. */
+export function changeManifest(
+  files: PackFiles,
+  getChanges: (manifest: Manifest) => ManifestChanges,
+): FileChange[] {
+  const manifest = findManifest(files);
+  if (!manifest) return [];
+  const text = editManifest(readText(files, MANIFEST_PATH), getChanges(manifest));
+  return [{ kind: 'writeText', path: MANIFEST_PATH, text }];
+}
+
+/** Gives the pack a new identity, so that the game keeps it apart from the pack it was copied from. */
+export function regenerateUuids(files: PackFiles, createUuid: UuidGenerator): FileChange[] {
+  return changeManifest(files, ({ modules }) => ({
+    headerUuid: createUuid(),
+    modules: modules.map(() => ({ uuid: createUuid() })),
+  }));
 }

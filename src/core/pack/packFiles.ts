@@ -6,3 +6,9 @@ export type FileChange =
   | { readonly kind: 'writeBytes'; readonly path: string; readonly bytes: Uint8Array }
   | { readonly kind: 'move'; readonly path: string; readonly destinationPath: string }
   | { readonly kind: 'delete'; readonly path: string };
+
+/** A file that enters or leaves the app. */
+export interface NamedFile {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}

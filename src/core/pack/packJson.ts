@@ -14,15 +14,20 @@ export type JsonResult =
 
 /** Parses JSON as packs write it: with comments and trailing commas. `line` starts at 1. */
 export function parseJson(text: string): JsonResult {
+  const { value, errorOffset } = parsePartialJson(text);
+  if (errorOffset === undefined) return { kind: 'parsed', value };
+  return { kind: 'invalidJson', line: getLineNumber(text, errorOffset) };
+}
+
+/** Continues after a syntax error, so `value` holds whatever was readable. */
+export function parsePartialJson(text: string): { value: unknown; errorOffset?: number } {
   const errors: ParseError[] = [];
   try {
-    const value: unknown = parse(text, errors, { allowTrailingComma: true });
-    if (errors.length === 0) return { kind: 'parsed', value };
-  } catch (error) {
+    return { value: parse(text, errors, { allowTrailingComma: true }), errorOffset: errors[0]?.offset };
+  } catch {
     // The parser is recursive, so thousands of nested brackets overflow the stack.
-    if (!(error instanceof RangeError)) throw error;
+    return { value: undefined, errorOffset: 0 };
   }
-  return { kind: 'invalidJson', line: getLineNumber(text, errors[0]?.offset ?? 0) };
 }
 
 /**

@@ -1,3 +1,5 @@
+import type { PackFiles } from './packFiles';
+
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 const BYTE_ORDER_MARK = [0xef, 0xbb, 0xbf];
@@ -28,4 +30,15 @@ export function hasByteOrderMark(bytes: Uint8Array): boolean {
 
 export function removeByteOrderMark(bytes: Uint8Array): Uint8Array {
   return hasByteOrderMark(bytes) ? bytes.slice(BYTE_ORDER_MARK.length) : bytes;
+}
+
+/** False for text that was decoded from binary data or from another encoding, such as UTF-16. */
+export function isUtf8Text(decodedText: string): boolean {
+  return !decodedText.includes('\ufffd') && !decodedText.includes('\0');
+}
+
+/** Returns '' when `files` has no file at `path`. */
+export function readText(files: PackFiles, path: string): string {
+  const bytes = files.get(path);
+  return bytes ? decodeText(bytes) : '';
 }
