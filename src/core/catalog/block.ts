@@ -7,3 +7,11 @@ export interface Block {
   /** A state that is absent has its default value. */
   readonly states: Readonly<Record<string, BlockStateValue>>;
 }
+
+export interface BlockStateDefinition {
+  readonly name: string;
+  readonly values: readonly BlockStateValue[];
+  readonly defaultValue: BlockStateValue;
+  /** True for a state of an earlier release, such as `color` on `wool`. `resolveBlock` converts it. */
+  readonly isLegacy?: boolean;
+}
