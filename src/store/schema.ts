@@ -19,6 +19,7 @@ export const TABLES_SCHEMA = {
     iconKey: { type: 'string' },
     labId: { type: 'string' },
     thumbnailSavedAt: { type: 'number' },
+    conflictCopyCount: { type: 'number', default: 0 },
     lastExportVersion: { type: 'string' },
     lastExportContentHash: { type: 'string' },
   },

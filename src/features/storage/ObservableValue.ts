@@ -1,0 +1,19 @@
+/** A value that changes over time. `getValue` and `subscribe` are bound, for useSyncExternalStore. */
+export class ObservableValue<Value> {
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private value: Value) {}
+
+  readonly getValue = (): Value => this.value;
+
+  setValue(value: Value): void {
+    if (value === this.value) return;
+    this.value = value;
+    for (const listener of [...this.listeners]) listener();
+  }
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+}

@@ -1,0 +1,69 @@
+import type { PackFiles } from '../../core/pack/packFiles';
+import type { FileTransaction } from '../../services/files/FileJournal';
+import { deriveMetadata } from './deriveMetadata';
+import { ObservableValue } from './ObservableValue';
+import { OpenProject } from './OpenProject';
+import { PACK_DIRECTORY, prefixPaths } from './ProjectDirectory';
+import type { ProjectIndex } from './ProjectIndex';
+
+/** Hands out one OpenProject per project, and lets it be garbage-collected once it is saved and unused. */
+export class OpenProjectCache {
+  /** Whether any project holds edits that could not be written. */
+  readonly hasFailedSave = new ObservableValue(false);
+  private readonly references = new Map<string, WeakRef<OpenProject>>();
+  private readonly unsavedProjects = new Set<OpenProject>();
+  private isCloudAvailable = true;
+
+  constructor(private readonly index: ProjectIndex) {}
+
+  findOpenProject(projectId: string): OpenProject | undefined {
+    return this.references.get(projectId)?.deref();
+  }
+
+  async openProject(projectId: string): Promise<OpenProject> {
+    const { id } = this.index.getProject(projectId);
+    const cachedProject = this.findOpenProject(id);
+    if (cachedProject) return cachedProject;
+    const files = await this.index.getDirectory(id).readPackFiles();
+    // Another caller may have opened the project during the read.
+    return this.findOpenProject(id) ?? this.createOpenProject(id, files);
+  }
+
+  async flushAll(): Promise<void> {
+    await Promise.all([...this.unsavedProjects].map((project) => project.flush()));
+  }
+
+  setCloudAvailable(isCloudAvailable: boolean): void {
+    this.isCloudAvailable = isCloudAvailable;
+    for (const projectId of this.references.keys()) {
+      this.findOpenProject(projectId)?.setReadOnly(this.isReadOnly(projectId));
+    }
+  }
+
+  private createOpenProject(projectId: string, files: PackFiles): OpenProject {
+    const project = new OpenProject(projectId, files, (changedFiles, allFiles) =>
+      this.saveFiles(projectId, changedFiles, allFiles),
+    );
+    project.setReadOnly(this.isReadOnly(projectId));
+    project.subscribe(() => this.trackSaveStatus(project));
+    this.references.set(projectId, new WeakRef(project));
+    return project;
+  }
+
+  private saveFiles(projectId: string, changedFiles: FileTransaction, allFiles: PackFiles): Promise<void> {
+    // Sync and image caches detect a save by modifiedAt, so it rises even when the clock does not.
+    const modifiedAt = Math.max(Date.now(), this.index.getProject(projectId).modifiedAt + 1);
+    const changes = { ...deriveMetadata(allFiles), modifiedAt };
+    return this.index.updateProject(projectId, changes, prefixPaths(PACK_DIRECTORY, changedFiles));
+  }
+
+  private trackSaveStatus(project: OpenProject): void {
+    if (project.saveStatus === 'saved') this.unsavedProjects.delete(project);
+    else this.unsavedProjects.add(project);
+    this.hasFailedSave.setValue([...this.unsavedProjects].some(({ saveStatus }) => saveStatus === 'failed'));
+  }
+
+  private isReadOnly(projectId: string): boolean {
+    return !this.isCloudAvailable && this.index.findProject(projectId)?.storage === 'cloud';
+  }
+}

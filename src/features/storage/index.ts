@@ -1,0 +1,15 @@
+export type { CloudStatus } from './cloud/CloudSync';
+export { MAX_NAMESPACE_LENGTH, suggestNamespace } from './deriveMetadata';
+export { OpenProject, type ProjectListener, type SaveStatus } from './OpenProject';
+export { openStorage, type AppStorage, type StorageDependencies } from './openStorage';
+export {
+  DELETED_PROJECT_RETENTION_DAYS,
+  getRemainingDays,
+  type Project,
+  type StorageLocation,
+} from './Project';
+export type { NewProject, ProjectRepository } from './ProjectRepository';
+export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
+export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
+export { useDeletedProjects, useProject, useProjects } from './useProjects';
+export { useStorageStatus } from './useStorageStatus';

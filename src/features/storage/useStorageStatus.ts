@@ -1,0 +1,23 @@
+import { useSyncExternalStore } from 'react';
+import type { CloudStatus } from './cloud/CloudSync';
+import type { ObservableValue } from './ObservableValue';
+import { useStorage } from './StorageProvider';
+
+export interface StorageStatus {
+  readonly cloudStatus: CloudStatus;
+  readonly hasFailedSync: boolean;
+  readonly hasFailedSave: boolean;
+}
+
+export function useStorageStatus(): StorageStatus {
+  const { cloudSync, openProjects } = useStorage();
+  return {
+    cloudStatus: useObservableValue(cloudSync.status),
+    hasFailedSync: useObservableValue(cloudSync.hasFailedSync),
+    hasFailedSave: useObservableValue(openProjects.hasFailedSave),
+  };
+}
+
+function useObservableValue<Value>({ subscribe, getValue }: ObservableValue<Value>): Value {
+  return useSyncExternalStore(subscribe, getValue);
+}
