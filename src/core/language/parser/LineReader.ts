@@ -1,0 +1,103 @@
+import type { GameVersion } from '../../catalog';
+import { createError, type Diagnostic, type ExpectedValue, type Problem } from '../diagnostic';
+import type { ActiveParameter, Expectation } from '../expectation';
+import type { TextRange } from '../textRange';
+
+/** The game needs no space before `@`, `~`, `^` or a bracket, so these end a word. */
+const WORD_CHARACTER = String.raw`[^\x00- \[\]{},="@~^<>!]`;
+const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+`, 'y');
+const PARTIAL_TOKEN_PATTERN = new RegExp(`(?:"[^"]*|[@~^]?${WORD_CHARACTER}*|[-+*/%<>=]+)$`, 'y');
+const UNEXPECTED_TOKEN_PATTERN = /"[^"]*"?|[^\s,\]}]+/y;
+const SPACE_CODE = 32;
+
+/** Recovery from an error scans the rest of the line, so this limit keeps parsing linear. */
+const MAX_DIAGNOSTIC_COUNT = 20;
+
+export interface CaretContext {
+  readonly expectations: Expectation[];
+  readonly activeParameters: ActiveParameter[];
+}
+
+/** A cursor over one line, with the diagnostics found so far. */
+export class LineReader {
+  offset = 0;
+  readonly diagnostics: Diagnostic[] = [];
+
+  /** `caret` is set only when the text ends at the caret, and receives what is expected there. */
+  constructor(
+    readonly text: string,
+    readonly engineVersion: GameVersion,
+    readonly caret?: CaretContext,
+  ) {}
+
+  /** Moves past spaces, tabs and control characters, and returns the new offset. */
+  skipSpaces(): number {
+    const { text } = this;
+    let { offset } = this;
+    while (offset < text.length && text.charCodeAt(offset) <= SPACE_CODE) offset++;
+    this.offset = offset;
+    return offset;
+  }
+
+  /** Moves past `symbol` and the spaces before it. Does not move when another character is next. */
+  consumeSymbol(symbol: string): boolean {
+    const startOffset = this.offset;
+    const isNext = this.text[startOffset] === symbol || this.text[this.skipSpaces()] === symbol;
+    this.offset = isNext ? this.offset + 1 : startOffset;
+    return isNext;
+  }
+
+  /** Moves past a match of the sticky `pattern` and returns it. Returns an empty string without a match. */
+  readPattern(pattern: RegExp): string {
+    const from = this.offset;
+    pattern.lastIndex = from;
+    if (!pattern.test(this.text)) return '';
+    this.offset = pattern.lastIndex;
+    return this.text.slice(from, this.offset);
+  }
+
+  readWord(): string {
+    return this.readPattern(WORD_PATTERN);
+  }
+
+  peekWord(): string {
+    const word = this.readWord();
+    this.offset -= word.length;
+    return word;
+  }
+
+  /** Returns the caret context when at most one unfinished token lies between the offset and the caret. */
+  getCaretInToken(): CaretContext | undefined {
+    if (!this.caret) return undefined;
+    PARTIAL_TOKEN_PATTERN.lastIndex = this.offset;
+    return PARTIAL_TOKEN_PATTERN.test(this.text) ? this.caret : undefined;
+  }
+
+  isAfterSpace(): boolean {
+    return this.text.charCodeAt(this.offset - 1) <= SPACE_CODE;
+  }
+
+  reportError(range: TextRange, problem: Problem): void {
+    this.diagnostics.push(createError(range, problem));
+  }
+
+  /** Reports that the next token is absent or is not `expected`, and moves past it. */
+  reportExpectedValue(expected: ExpectedValue): void {
+    const from = this.skipSpaces();
+    const code = this.readPattern(UNEXPECTED_TOKEN_PATTERN) === '' ? 'missingArgument' : 'invalidArgument';
+    this.reportError({ from, to: this.offset }, { code, expected });
+  }
+
+  reportMissingSymbol(symbol: string): void {
+    this.reportError({ from: this.offset, to: this.offset }, { code: 'missingSymbol', symbol });
+  }
+
+  hasReachedDiagnosticLimit(): boolean {
+    return this.diagnostics.length >= MAX_DIAGNOSTIC_COUNT;
+  }
+}
+
+/** Creates a sticky pattern that matches `source` only when no word character follows. */
+export function createTokenPattern(source: RegExp): RegExp {
+  return new RegExp(`(?:${source.source})(?!${WORD_CHARACTER})`, 'y');
+}

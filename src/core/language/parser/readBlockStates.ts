@@ -1,0 +1,69 @@
+import { compareVersions, STATE_EQUALS_VERSION } from '../../catalog';
+import type { BlockStateEntry, BlockStatesNode, StringNode } from '../syntaxTree';
+import type { LineReader } from './LineReader';
+import { readList } from './readList';
+import { FLOAT_PATTERN, readNumber, readString } from './readScalars';
+
+/** Reads `["name"=value, …]` when a bracket is next. */
+export function readBlockStates(reader: LineReader, blockName: string): BlockStatesNode | undefined {
+  const from = reader.offset;
+  if (reader.text[from] !== '[') return undefined;
+  const entries = readList<BlockStateEntry>(reader, (previousEntries) => {
+    reader.getCaretInToken()?.expectations.push({
+      kind: 'stateName',
+      from: reader.offset,
+      blockName,
+      usedNames: previousEntries.map(({ name }) => name.value),
+    });
+    return readEntry(reader, blockName);
+  });
+  return { kind: 'blockStates', from, to: reader.offset, entries };
+}
+
+function readEntry(reader: LineReader, blockName: string): BlockStateEntry | undefined {
+  const name = readString(reader);
+  if (!name) {
+    reader.reportExpectedValue({ type: 'key' });
+    return undefined;
+  }
+  requireQuotes(reader, name);
+  if (!readSeparator(reader)) return undefined;
+
+  const from = reader.skipSpaces();
+  reader.getCaretInToken()?.expectations.push({ kind: 'stateValue', from, blockName, stateName: name.value });
+  const value = readNumber(reader, FLOAT_PATTERN) ?? readTextValue(reader);
+  if (!value) reader.reportExpectedValue({ type: 'stateValue' });
+  return value && { name, value };
+}
+
+/** Accepts either separator, and reports the one that the engine version does not select. */
+function readSeparator(reader: LineReader): boolean {
+  const isEqualsSign = reader.consumeSymbol('=');
+  const isEqualsSignExpected = compareVersions(reader.engineVersion, STATE_EQUALS_VERSION) >= 0;
+  if (!isEqualsSign && !reader.consumeSymbol(':')) {
+    reader.reportMissingSymbol(isEqualsSignExpected ? '=' : ':');
+    return false;
+  }
+  if (isEqualsSign !== isEqualsSignExpected) {
+    reader.reportError(
+      { from: reader.offset - 1, to: reader.offset },
+      isEqualsSign ? { code: 'newSyntax', version: STATE_EQUALS_VERSION } : { code: 'oldStateSeparator' },
+    );
+  }
+  return true;
+}
+
+function readTextValue(reader: LineReader): BlockStateEntry['value'] | undefined {
+  const text = readString(reader);
+  if (!text || text.isQuoted) return text;
+  const word = text.value.toLowerCase();
+  if (word === 'true' || word === 'false') {
+    return { kind: 'boolean', from: text.from, to: text.to, value: word === 'true' };
+  }
+  requireQuotes(reader, text);
+  return text;
+}
+
+function requireQuotes(reader: LineReader, text: StringNode): void {
+  if (!text.isQuoted) reader.reportError(text, { code: 'missingQuotes' });
+}

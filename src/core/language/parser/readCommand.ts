@@ -1,0 +1,46 @@
+import type { CommandSpec } from '../../catalog';
+import type { Argument, CommandNode } from '../syntaxTree';
+import type { TextRange } from '../textRange';
+import type { GrammarNode } from './grammar';
+import type { LineReader } from './LineReader';
+import { OverloadMatcher } from './OverloadMatcher';
+import { reportMatchFailure } from './reportMatchFailure';
+
+export interface CommandMatch {
+  readonly command: CommandNode;
+  /** Undefined after a syntax error. */
+  readonly endNode: GrammarNode | undefined;
+}
+
+/** Reads the arguments of a command, or of one clause of `execute`. The reader is past `nameRange`. */
+export function readCommand(
+  reader: LineReader,
+  spec: CommandSpec,
+  root: GrammarNode,
+  nameRange: TextRange,
+): CommandMatch {
+  const matcher = new OverloadMatcher(reader, spec);
+  const endNode = matcher.matchNode(root);
+  const failure = endNode ? undefined : matcher.failure;
+  if (failure) reportMatchFailure(reader, failure);
+
+  const commandArguments = (failure ?? matcher).arguments.map(attachBlockDetails);
+  const command = {
+    spec,
+    from: nameRange.from,
+    nameEnd: nameRange.to,
+    to: commandArguments.at(-1)?.value.to ?? nameRange.to,
+    arguments: commandArguments,
+    overloads: (endNode ?? failure?.node ?? root).overloads,
+  };
+  return { command, endNode };
+}
+
+function attachBlockDetails(argument: Argument, index: number, allArguments: readonly Argument[]): Argument {
+  const { parameter, value } = argument;
+  if (value.kind !== 'block') return argument;
+  const nextValue = allArguments[index + 1]?.value;
+  if (nextValue?.kind === 'blockStates') return { parameter, value: { ...value, states: nextValue } };
+  if (nextValue?.kind === 'number') return { parameter, value: { ...value, dataValue: nextValue } };
+  return argument;
+}

@@ -1,0 +1,73 @@
+import { type CommandSpec, compareVersions, findCommand, NEW_EXECUTE_VERSION } from '../../catalog';
+import type { CommandNode } from '../syntaxTree';
+import type { TextRange } from '../textRange';
+import { checkSyntaxVersion } from './checkSyntaxVersion';
+import { expandOldExecute } from './expandOldExecute';
+import { getGrammar } from './grammar';
+import type { LineReader } from './LineReader';
+import { OverloadMatcher } from './OverloadMatcher';
+import { readCommand } from './readCommand';
+
+/** Appends the clauses of one `execute` to `clauses`, and returns whether a command follows them. */
+export function readExecute(
+  reader: LineReader,
+  spec: CommandSpec,
+  nameRange: TextRange,
+  clauses: CommandNode[],
+): boolean {
+  const { root, oldExecuteRoot } = getGrammar(spec);
+  const isOldPack = compareVersions(reader.engineVersion, NEW_EXECUTE_VERSION) < 0;
+  const startsWithSelector = reader.text[reader.skipSpaces()] === '@';
+  const isOldForm = isOldPack
+    ? !root.edgesByKeyword.has(reader.peekWord().toLowerCase())
+    : startsWithSelector;
+  if (!isOldForm) {
+    if (isOldPack) reader.reportError(nameRange, { code: 'newSyntax', version: NEW_EXECUTE_VERSION });
+    return readChain(reader, spec, nameRange, clauses);
+  }
+
+  const { command, endNode } = readCommand(reader, spec, oldExecuteRoot, nameRange);
+  clauses.push(...(endNode ? expandOldExecute(command) : [command]));
+  if (!isOldPack) {
+    // What the old form lacks is no help in a pack that cannot use that form.
+    if (!endNode && reader.diagnostics.at(-1)?.code !== 'unbalancedBrace') reader.diagnostics.pop();
+    reader.reportError(command, { code: 'oldExecute' });
+  }
+  return endNode !== undefined;
+}
+
+function readChain(
+  reader: LineReader,
+  spec: CommandSpec,
+  nameRange: TextRange,
+  clauses: CommandNode[],
+): boolean {
+  const { root } = getGrammar(spec);
+  let clauseNameRange = nameRange;
+  while (!reader.hasReachedDiagnosticLimit()) {
+    const from = reader.offset;
+    const { command, endNode } = readCommand(reader, spec, root, clauseNameRange);
+    if (command.to > command.from) clauses.push(command);
+    if (!endNode) return command.arguments.length === 0 && recoverFromMissingRun(reader, from);
+    checkSyntaxVersion(reader, command);
+    if (endNode.continuation === 'command') return true;
+
+    const { text, offset } = reader;
+    if (endNode.canEnd && (offset === text.length || text[offset] === '#')) {
+      new OverloadMatcher(reader, spec).recordExpectations(root);
+      return false;
+    }
+    clauseNameRange = { from: offset, to: offset };
+  }
+  return false;
+}
+
+/** When the unknown subcommand at `from` is a command, replaces its error and moves the reader back to it. */
+function recoverFromMissingRun(reader: LineReader, from: number): boolean {
+  reader.offset = from;
+  const word = reader.peekWord();
+  if (!findCommand(word) || reader.diagnostics.at(-1)?.from !== from) return false;
+  reader.diagnostics.pop();
+  reader.reportError({ from, to: from + word.length }, { code: 'missingRun' });
+  return true;
+}

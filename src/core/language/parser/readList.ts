@@ -1,0 +1,44 @@
+import { findClosingBracket, getClosingSymbol } from './brackets';
+import { createUnclosedError } from './createUnclosedError';
+import type { LineReader } from './LineReader';
+
+/**
+ * Reads the comma-separated entries between the bracket at the reader's offset and its closing bracket.
+ * `readEntry` reports an error before it returns undefined. After an error the rest of the list is skipped.
+ */
+export function readList<Entry>(
+  reader: LineReader,
+  readEntry: (previousEntries: readonly Entry[]) => Entry | undefined,
+): Entry[] {
+  const openingOffset = reader.offset++;
+  const closing = getClosingSymbol(reader.text.charAt(openingOffset));
+  const entries: Entry[] = [];
+  if (reader.consumeSymbol(closing)) return entries;
+
+  while (!reader.hasReachedDiagnosticLimit()) {
+    const diagnosticCount = reader.diagnostics.length;
+    reader.skipSpaces();
+    const entry = readEntry(entries);
+    if (entry) entries.push(entry);
+    if (entry && reader.consumeSymbol(',')) {
+      const to = reader.offset;
+      if (!reader.consumeSymbol(closing)) continue;
+      reader.reportError({ from: to - 1, to }, { code: 'trailingComma' });
+    } else if (!reader.consumeSymbol(closing)) {
+      skipRestOfList(reader, openingOffset, reader.diagnostics.length > diagnosticCount);
+    }
+    break;
+  }
+  return entries;
+}
+
+function skipRestOfList(reader: LineReader, openingOffset: number, isErrorReported: boolean): void {
+  const { text, diagnostics } = reader;
+  const closingOffset = findClosingBracket(text, openingOffset);
+  if (closingOffset !== undefined) {
+    if (!isErrorReported) reader.reportMissingSymbol(',');
+    reader.offset = Math.max(reader.offset, closingOffset + 1);
+  } else if (!isErrorReported || diagnostics.at(-1)?.code !== 'unbalancedBrace') {
+    diagnostics.push(createUnclosedError(text, { offset: openingOffset, insertionOffset: reader.offset }));
+  }
+}

@@ -1,0 +1,39 @@
+import type { CoordinateNode, PositionNode, ValueParameter } from '../syntaxTree';
+import type { LineReader } from './LineReader';
+import { FLOAT_PATTERN } from './readScalars';
+
+/** Reads three coordinates. With fewer, returns undefined and leaves the reader at the missing one. */
+export function readPosition(reader: LineReader, parameter: ValueParameter): PositionNode | undefined {
+  const x = readCoordinate(reader);
+  const y = x && readNextAxis(reader, parameter, 1);
+  const z = y && readNextAxis(reader, parameter, 2);
+  return x && y && z && { kind: 'position', from: x.from, to: z.to, x, y, z };
+}
+
+/** Reads a number, `~` or `~n`. */
+export function readRelativeFloat(reader: LineReader): CoordinateNode | undefined {
+  return reader.text[reader.offset] === '^' ? undefined : readCoordinate(reader);
+}
+
+function readNextAxis(
+  reader: LineReader,
+  parameter: ValueParameter,
+  axisIndex: number,
+): CoordinateNode | undefined {
+  const from = reader.skipSpaces();
+  if (reader.caret && reader.isAfterSpace()) {
+    reader.getCaretInToken()?.expectations.push({ kind: 'value', from, parameter, axisIndex });
+  }
+  return readCoordinate(reader);
+}
+
+function readCoordinate(reader: LineReader): CoordinateNode | undefined {
+  const from = reader.offset;
+  const prefix = reader.text[from];
+  const mode = prefix === '~' ? 'relative' : prefix === '^' ? 'local' : 'absolute';
+  if (mode !== 'absolute') reader.offset++;
+  const digits = reader.readPattern(FLOAT_PATTERN);
+  if (reader.offset === from) return undefined;
+  const hasDecimalPoint = digits.includes('.');
+  return { kind: 'coordinate', from, to: reader.offset, mode, value: Number(digits), hasDecimalPoint };
+}
