@@ -9,7 +9,7 @@ import { loadSources } from './catalog/loadSources';
 
 const [sourcesDirectory] = process.argv.slice(2);
 if (sourcesDirectory === undefined) {
-  throw new Error('Usage: npm run generate:catalog -- <sourcesDirectory>');
+  throw new Error('Usage: npm run catalog -- <sourcesDirectory>');
 }
 
 const sources = loadSources(sourcesDirectory);

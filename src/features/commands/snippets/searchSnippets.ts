@@ -1,0 +1,26 @@
+import { getSnippetText } from '../../../core/language/completion/getSnippetText';
+import type { Snippet, SnippetTag } from './snippet';
+
+/** Returns the snippets with `tag` whose title or code has every word of `query`. Title matches come first. */
+export function searchSnippets(snippets: readonly Snippet[], query: string, tag?: SnippetTag): Snippet[] {
+  const words = normalizeSearchText(query).split(/\s+/);
+  const hasEveryWord = (text: string): boolean => {
+    const searchText = normalizeSearchText(text);
+    return words.every((word) => searchText.includes(word));
+  };
+  const matches = snippets
+    .filter(({ tags }) => tag === undefined || tags.includes(tag))
+    .filter(({ title, body }) => hasEveryWord(`${title} ${getSnippetText(body)}`));
+  return [
+    ...matches.filter(({ title }) => hasEveryWord(title)),
+    ...matches.filter(({ title }) => !hasEveryWord(title)),
+  ];
+}
+
+/** Removes letter case and Latin accents. */
+function normalizeSearchText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '');
+}
