@@ -6,7 +6,7 @@ const boundaryConfig = require('./lint/boundaries');
 const hermesConfig = require('./lint/hermes');
 
 module.exports = defineConfig([
-  globalIgnores(['build/', 'ios/', 'android/', '**/.expo/', 'src/generated/']),
+  globalIgnores(['build/', 'dev/build/', 'ios/', 'android/', '**/.expo/', 'src/generated/']),
   expoConfig,
   prettierConfig,
   {

@@ -1,0 +1,54 @@
+import { useQuery } from '@tanstack/react-query';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { openStorage, StorageProvider, type AppStorage } from '../features/storage';
+import { useServices, type Services } from '../services/Services';
+import { createAppStore, StoreProvider } from '../store';
+import { loadFonts } from '../ui';
+import { FailureBoundary } from './FailureBoundary';
+import { FailureScreen } from './FailureScreen';
+import { InterfaceProviders } from './InterfaceProviders';
+
+void preventAutoHideAsync();
+
+/** Keeps the splash screen up until the fonts and the stored data are ready, then provides them. */
+export function AppLoader({ children }: { readonly children: ReactNode }): ReactNode {
+  const services = useServices();
+  const {
+    data: storage,
+    isPending,
+    refetch,
+  } = useQuery({
+    queryKey: ['launch'],
+    queryFn: () => loadApp(services),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+
+  useEffect(() => {
+    if (!isPending) hideSplashScreen();
+  }, [isPending]);
+
+  if (isPending) return null;
+  if (!storage) {
+    return (
+      <StoreProvider store={createAppStore()}>
+        <InterfaceProviders>
+          <FailureScreen onRetry={refetch} />
+        </InterfaceProviders>
+      </StoreProvider>
+    );
+  }
+  return (
+    <StorageProvider storage={storage}>
+      <InterfaceProviders>
+        <FailureBoundary>{children}</FailureBoundary>
+      </InterfaceProviders>
+    </StorageProvider>
+  );
+}
+
+async function loadApp(services: Services): Promise<AppStorage> {
+  const [storage] = await Promise.all([openStorage(services), loadFonts()]);
+  return storage;
+}

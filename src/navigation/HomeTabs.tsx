@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SettingsScreen } from '../features/settings';
+import { useIsWide } from '../ui';
+import type { HomeTabRoutes } from './routes';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<HomeTabRoutes>();
+
+export function HomeTabs(): ReactNode {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
+      tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+    >
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** Removes the inset that the sidebar or the tab bar already covers. */
+function TabInsetsProvider({ children }: { readonly children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const remainingInsets = useIsWide() ? { ...insets, left: 0 } : { ...insets, bottom: 0 };
+  return <SafeAreaInsetsContext value={remainingInsets}>{children}</SafeAreaInsetsContext>;
+}

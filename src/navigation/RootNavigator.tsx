@@ -1,0 +1,36 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { FailureBoundary } from '../app/FailureBoundary';
+import { useTheme, type Theme } from '../ui';
+import { HomeTabs } from './HomeTabs';
+import type { RootStackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackRoutes>();
+
+/** With `getComponent`, a screen's modules are evaluated when it first opens. */
+export function RootNavigator(): ReactNode {
+  return (
+    <NavigationContainer theme={createNavigationTheme(useTheme())}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, route, children }) => (
+          <FailureBoundary onBack={route.name === 'Home' ? undefined : navigation.goBack}>
+            {children}
+          </FailureBoundary>
+        )}
+      >
+        <Stack.Screen name="Home" component={HomeTabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
+  const { accent, background, surface, text, border, error } = colors;
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { primary: accent, background, card: surface, text, border, notification: error },
+  };
+}

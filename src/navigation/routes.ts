@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type HomeTabRoutes = {
+  Projects: undefined;
+  Learn: undefined;
+  Icons: undefined;
+  Settings: undefined;
+};
+
+export type RootStackRoutes = {
+  Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
+  Wizard: undefined;
+  RecentlyDeleted: undefined;
+  /** `line` starts at 1. */
+  Editor: { projectId: string; path?: string; line?: number };
+  Manifest: { projectId: string };
+  EveryTick: { projectId: string };
+  Preview: { projectId: string; entryFunction: string; tickCount?: number };
+  Export: { projectId: string };
+};
+
+export type ScreenProps<Name extends keyof RootStackRoutes> = NativeStackScreenProps<RootStackRoutes, Name>;
+
+export type RootNavigation = NativeStackNavigationProp<RootStackRoutes>;
+
+/** Also works inside a tab, whose navigation object inherits the root stack's methods. */
+export function useRootNavigation(): RootNavigation {
+  return useNavigation<RootNavigation>();
+}

@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
+import { renderApp } from '../support/renderApp';
+
+it('launches into the tabs', async () => {
+  await renderApp();
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+it('launches on retry after the stored data could not be read', async () => {
+  const fileStorage = new MemoryFileStorage();
+  fileStorage.faults.isReadFailing = true;
+  await renderApp({ fileStorage });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  fileStorage.faults.isReadFailing = false;
+  await fireEvent.press(retryButton);
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
+});
