@@ -1,2 +1,2 @@
 export { runTask, type RunTaskOptions, type TaskOutcome } from './runTask';
-export { runTaskSync, scaleProgress, type AsyncTask, type Task } from './task';
+export { completeTask, runTaskSync, scaleProgress, type AsyncTask, type Task } from './task';

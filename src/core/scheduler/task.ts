@@ -27,3 +27,10 @@ export function* scaleProgress<Result>(
   }
   return step.value;
 }
+
+/** Like runTaskSync, for a task that awaits promises. */
+export async function completeTask<Result>(task: AsyncTask<Result>): Promise<Result> {
+  let step = await task.next();
+  while (!step.done) step = await task.next();
+  return step.value;
+}
