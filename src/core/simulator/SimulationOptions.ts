@@ -1,6 +1,7 @@
 import type { Block } from '../catalog/block';
 import type { Vector3 } from '../geometry/box';
 import type { GameMode, Rotation } from './entities/Entity';
+import type { InstructionCache } from './execution/InstructionCache';
 import type { Weather } from './SimulationResult';
 
 export interface SimulationOptions {
@@ -13,6 +14,8 @@ export interface SimulationOptions {
   /** Stops the run after this many steps, for scrubbing. */
   readonly stepLimit?: number;
   readonly scene?: StartingScene;
+  /** Pass the same cache to successive runs, so that only edited lines are parsed again. */
+  readonly cache?: InstructionCache;
 }
 
 /** What the world holds before the entry function runs. */

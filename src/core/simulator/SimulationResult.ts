@@ -1,5 +1,5 @@
 import type { Box, Vector3 } from '../geometry/box';
-import type { Entity, ItemSlots } from './entities/Entity';
+import type { Entity, ItemStack } from './entities/Entity';
 import type { SimulationWarning } from './SimulationWarning';
 import type { World } from './world/World';
 
@@ -59,12 +59,14 @@ export interface Step extends SourceLocation {
   readonly callDepth: number;
   /** 0 when the command failed, its condition was false or the preview does not run it. */
   readonly successCount: number;
+  /** The region of a setblock or fill, or the source and destination of a clone. */
+  readonly boxes: readonly Box[] | undefined;
 }
 
 /** A block that holds at least one item. */
 export interface Container {
   readonly position: Vector3;
-  readonly slots: ItemSlots;
+  readonly slots: ReadonlyMap<number, ItemStack>;
 }
 
 export interface ObjectiveScores {

@@ -20,6 +20,7 @@ export type GameFailure =
   | { readonly code: 'duplicateObjective'; readonly objective: string }
   | { readonly code: 'missingScore'; readonly objective: string; readonly holderName: string }
   | { readonly code: 'invalidRange' }
+  | { readonly code: 'invalidNumber' }
   | { readonly code: 'notContainer' }
   | { readonly code: 'invalidSlot'; readonly slotIndex: number }
   | { readonly code: 'tickingAreaLimit' }
@@ -36,3 +37,19 @@ export type PreviewNotice =
   | { readonly code: 'chunkLimit' }
   | { readonly code: 'entityLimit' }
   | { readonly code: 'workLimit' };
+
+const PREVIEW_NOTICE_CODES: Record<PreviewNotice['code'], true> = {
+  unsupportedCommand: true,
+  unsupportedSelectorKey: true,
+  otherDimension: true,
+  cycle: true,
+  depthLimit: true,
+  blockLimit: true,
+  chunkLimit: true,
+  entityLimit: true,
+  workLimit: true,
+};
+
+export function isPreviewNotice(warning: WarningDetail): warning is PreviewNotice {
+  return warning.code in PREVIEW_NOTICE_CODES;
+}

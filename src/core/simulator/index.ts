@@ -1,9 +1,13 @@
+export { DEFAULT_PLAYER_NAME } from './applyStartingScene';
 export type * from './entities/Entity';
+export { countItems, listItems } from './entities/inventory';
+export { InstructionCache } from './execution/InstructionCache';
 export * from './previewLimits';
-export { findPlacingStep, getScore } from './resultQueries';
+export { findPlacingStep, formatChatMessage, getLineBoxes, getScore } from './resultQueries';
+export { simulate } from './simulate';
 export type * from './SimulationOptions';
 export type * from './SimulationResult';
-export type * from './SimulationWarning';
+export * from './SimulationWarning';
 export { AIR_PALETTE_INDEX, CHUNK_SIZE, getCellIndex, type Chunk } from './world/Chunk';
 export { countBlocksById } from './world/countBlocksById';
 export { AIR, World } from './world/World';

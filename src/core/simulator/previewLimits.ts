@@ -21,3 +21,9 @@ export const MAX_WORK_UNITS = 30_000_000;
 export const MAX_CHAT_MESSAGE_COUNT = 10_000;
 
 export const MAX_SCHEDULED_CALL_COUNT = 10_000;
+
+/** Branches of one `execute` line that are waiting to run. */
+export const MAX_PENDING_BRANCH_COUNT = 50_000;
+
+/** In UTF-16 code units. A longer chat or title message is cut. */
+export const MAX_MESSAGE_LENGTH = 4_096;

@@ -19,6 +19,11 @@ export interface Entity {
   /** Undefined unless the entity is a player. */
   gameMode: GameMode | undefined;
   level: number;
+  /** Points towards the next level. */
+  experiencePoints: number;
+  readonly spawnTick: number;
+  /** The event given to `summon`, as written. */
+  readonly spawnEvent: string | undefined;
   /** A killed player respawns at once, so only this count shows it. Other killed entities are removed. */
   deathCount: number;
 }

@@ -14,6 +14,8 @@ export const MAX_HORIZONTAL_COORDINATE = 30_000_000;
 
 const MAX_PALETTE_LENGTH = 2 ** 16;
 
+export type BlockFilter = (paletteIndex: number) => boolean;
+
 /** A sparse grid of blocks. All coordinates are integers. */
 export class World {
   /** Index 0 is air. An entry stays after its last block is removed. */
@@ -74,47 +76,66 @@ export class World {
   }
 
   fillBox(box: Box, block: Block): void {
-    this.writeBox(box, this.addToPalette(block), NO_STEP_INDEX);
+    const paletteIndex = this.addToPalette(block);
+    for (const part of splitBoxByChunk(box)) this.writeChunkPart(part, paletteIndex, NO_STEP_INDEX);
   }
 
   writeCell(x: number, y: number, z: number, paletteIndex: number, stepIndex: number): void {
     const chunk = this.getChunkForWrite(x, y, z, paletteIndex);
     if (chunk === undefined) return;
-    const cellIndex = getCellIndex(x, y, z);
-    const addsBlock =
-      paletteIndex !== AIR_PALETTE_INDEX && chunk.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
-    if (addsBlock && this.blockCount >= MAX_BLOCK_COUNT) this.refusedWriteCount++;
-    else this.blockCount += chunk.writeRow(cellIndex, 1, paletteIndex, stepIndex);
+    this.writeCellWithinLimit(chunk, getCellIndex(x, y, z), paletteIndex, stepIndex);
     if (chunk.blockCount === 0) this.deleteChunk(chunk);
   }
 
-  writeBox(box: Box, paletteIndex: number, stepIndex: number): void {
-    for (const part of splitBoxByChunk(box)) {
-      const chunk = this.getChunkForWrite(part.min.x, part.min.y, part.min.z, paletteIndex);
-      if (chunk === undefined) continue;
-      const mayExceedLimit =
-        paletteIndex !== AIR_PALETTE_INDEX && this.blockCount + getBoxVolume(part) > MAX_BLOCK_COUNT;
-      if (mayExceedLimit) this.writeCells(part, paletteIndex, stepIndex);
-      else this.writeRows(chunk, part, paletteIndex, stepIndex);
-    }
+  /**
+   * Writes a box that lies in one chunk: all its cells, or those whose palette index `filter` accepts.
+   * Returns the number of rows or cells that it visited, as a measure of the work done.
+   */
+  writeChunkPart(part: Box, paletteIndex: number, stepIndex: number, filter?: BlockFilter): number {
+    const { x, y, z } = part.min;
+    const isAllAir = filter !== undefined && this.getChunk(x >> 4, y >> 4, z >> 4) === undefined;
+    if (isAllAir && !filter(AIR_PALETTE_INDEX)) return 1;
+    const chunk = this.getChunkForWrite(x, y, z, paletteIndex);
+    if (chunk === undefined) return 1;
+
+    const mayExceedLimit = paletteIndex !== AIR_PALETTE_INDEX && this.blockCount + getBoxVolume(part) > MAX_BLOCK_COUNT;
+    const visitCount =
+      mayExceedLimit || (filter !== undefined && !isAllAir)
+        ? this.writeCells(chunk, part, paletteIndex, stepIndex, filter)
+        : this.writeRows(chunk, part, paletteIndex, stepIndex);
+    if (chunk.blockCount === 0) this.deleteChunk(chunk);
+    return visitCount;
   }
 
-  private writeRows(chunk: Chunk, { min, max }: Box, paletteIndex: number, stepIndex: number): void {
+  private writeRows(chunk: Chunk, { min, max }: Box, paletteIndex: number, stepIndex: number): number {
     const rowLength = max.x - min.x + 1;
     for (let y = min.y; y <= max.y; y++) {
       for (let z = min.z; z <= max.z; z++) {
         this.blockCount += chunk.writeRow(getCellIndex(min.x, y, z), rowLength, paletteIndex, stepIndex);
       }
     }
-    if (chunk.blockCount === 0) this.deleteChunk(chunk);
+    return (max.y - min.y + 1) * (max.z - min.z + 1);
   }
 
-  private writeCells({ min, max }: Box, paletteIndex: number, stepIndex: number): void {
+  private writeCells(chunk: Chunk, part: Box, paletteIndex: number, stepIndex: number, filter?: BlockFilter): number {
+    const { min, max } = part;
     for (let y = min.y; y <= max.y; y++) {
       for (let z = min.z; z <= max.z; z++) {
-        for (let x = min.x; x <= max.x; x++) this.writeCell(x, y, z, paletteIndex, stepIndex);
+        const lastCellIndex = getCellIndex(max.x, y, z);
+        for (let cellIndex = getCellIndex(min.x, y, z); cellIndex <= lastCellIndex; cellIndex++) {
+          if (filter?.(chunk.paletteIndexes[cellIndex]!) === false) continue;
+          this.writeCellWithinLimit(chunk, cellIndex, paletteIndex, stepIndex);
+        }
       }
     }
+    return getBoxVolume(part);
+  }
+
+  private writeCellWithinLimit(chunk: Chunk, cellIndex: number, paletteIndex: number, stepIndex: number): void {
+    const exceedsLimit =
+      this.blockCount >= MAX_BLOCK_COUNT && paletteIndex !== AIR_PALETTE_INDEX && chunk.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
+    if (exceedsLimit) this.refusedWriteCount++;
+    else this.blockCount += chunk.writeRow(cellIndex, 1, paletteIndex, stepIndex);
   }
 
   /** Returns undefined when the write would change nothing or a limit forbids another chunk. */

@@ -1,0 +1,33 @@
+import { MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
+import type { Box, Vector3 } from '../../geometry/box';
+import { MAX_HORIZONTAL_COORDINATE } from './World';
+
+const WORLD_BOX: Box = {
+  min: { x: -MAX_HORIZONTAL_COORDINATE, y: MIN_WORLD_Y, z: -MAX_HORIZONTAL_COORDINATE },
+  max: { x: MAX_HORIZONTAL_COORDINATE, y: MAX_WORLD_Y, z: MAX_HORIZONTAL_COORDINATE },
+};
+
+export function isInsideWorld({ min, max }: Box): boolean {
+  return containsPosition(WORLD_BOX, min) && containsPosition(WORLD_BOX, max);
+}
+
+/** Entities may be above or below the blocks of the world, but not beyond its border. */
+export function isWithinWorldBorder({ x, y, z }: Vector3): boolean {
+  return Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) <= MAX_HORIZONTAL_COORDINATE;
+}
+
+export function containsPosition({ min, max }: Box, { x, y, z }: Vector3): boolean {
+  return x >= min.x && x <= max.x && y >= min.y && y <= max.y && z >= min.z && z <= max.z;
+}
+
+export function hasOverlap(first: Box, second: Box): boolean {
+  return (['x', 'y', 'z'] as const).every((axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis]);
+}
+
+export function addVectors(first: Vector3, second: Vector3): Vector3 {
+  return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
+}
+
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
+}
