@@ -2,7 +2,11 @@ import type { Entity } from './entities/Entity';
 import type { SimulationResult } from './SimulationResult';
 import type { Simulation } from './state/Simulation';
 
-export function createResult(simulation: Simulation, player: Entity, hasPendingWork: boolean): SimulationResult {
+export function createResult(
+  simulation: Simulation,
+  player: Entity,
+  hasPendingWork: boolean,
+): SimulationResult {
   const { world, scoreboard, messages, environment, trace } = simulation;
   return {
     world,

@@ -16,7 +16,10 @@ export function* simulate(source: PackSource, options: SimulationOptions): Task<
   const simulation = new Simulation(source, options);
   const player = applyStartingScene(simulation, scene);
 
-  const entryCall = { functionName: entryFunction, location: { path: getFunctionPath(entryFunction), line: 1 } };
+  const entryCall = {
+    functionName: entryFunction,
+    location: { path: getFunctionPath(entryFunction), line: 1 },
+  };
   yield* runTopLevelCall(entryCall, createEntityContext(simulation, player));
 
   const tickCalls = readTickCalls(simulation);
@@ -24,7 +27,8 @@ export function* simulate(source: PackSource, options: SimulationOptions): Task<
   while (simulation.tick < tickCount && simulation.canRunStep()) {
     simulation.advanceTick();
     for (const call of tickCalls) yield* runTopLevelCall(call, serverContext);
-    for (const call of simulation.schedule.takeDueCalls(simulation.tick)) yield* runTopLevelCall(call, serverContext);
+    for (const call of simulation.schedule.takeDueCalls(simulation.tick))
+      yield* runTopLevelCall(call, serverContext);
     yield simulation.tick / tickCount;
   }
 

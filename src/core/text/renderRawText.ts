@@ -52,5 +52,5 @@ function fillPlaceholders(template: string, substitutions: readonly string[]): s
 }
 
 function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null;
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

@@ -13,7 +13,7 @@ export function applyScoreOperator(operator: string, score: number, operand: num
     case '/=':
       return operand === 0 ? score : (score / operand) | 0;
     case '%=':
-      return operand === 0 ? score : score % operand | 0;
+      return operand === 0 ? score : (score % operand) | 0;
     case '<':
       return Math.min(score, operand);
     case '>':

@@ -1,8 +1,8 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
-import type { CommandContext,  } from '../execution/CommandContext';
+import type { CommandContext } from '../execution/CommandContext';
 import { getDisplayName, renderMessages } from '../execution/renderMessages';
-import { requirePlayers,  } from '../selectors/targets';
+import { requirePlayers } from '../selectors/targets';
 import type { ChatMessage } from '../SimulationResult';
 
 export function runSay(command: CommandNode, context: CommandContext): number {
@@ -21,7 +21,12 @@ export function runTellRaw(command: CommandNode, context: CommandContext): numbe
   return sendChat('tellraw', requirePlayers(command, context), command, context);
 }
 
-function sendChat(kind: ChatMessage['kind'], recipients: readonly Entity[], command: CommandNode, context: CommandContext): number {
+function sendChat(
+  kind: ChatMessage['kind'],
+  recipients: readonly Entity[],
+  command: CommandNode,
+  context: CommandContext,
+): number {
   const { messages, tick } = context.simulation;
   const senderName = context.executor && getDisplayName(context.executor);
   for (const [text, readers] of renderMessages(command, recipients, context)) {

@@ -1,9 +1,9 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import { listItems, removeItems } from '../entities/inventory';
 import { createStackPredicate } from '../entities/itemStacks';
-import { findNumber, findString,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
-import { requirePlayers,  } from '../selectors/targets';
+import { findNumber, findString } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
+import { requirePlayers } from '../selectors/targets';
 
 /** A `maxCount` of 0 only tests for the item, and -1 removes all of it. */
 export function runClear(command: CommandNode, context: CommandContext): number {

@@ -1,9 +1,9 @@
 import { getBoxVolume } from '../../geometry/box';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
-import { checkRegionPair, requireRegionPair, visitCells, warnIfCapped,  } from '../execution/blockAccess';
-import { findKeyword, requireArgument,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { checkRegionPair, requireRegionPair, visitCells, warnIfCapped } from '../execution/blockAccess';
+import { findKeyword, requireArgument } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { addVectors, containsPosition, hasOverlap } from '../world/boxRelations';
 import { AIR_PALETTE_INDEX } from '../world/Chunk';
 import type { BlockFilter } from '../world/World';
@@ -19,7 +19,8 @@ export function* runClone(command: CommandNode, context: CommandContext): Task<n
   trace.recordBoxes([source, destination]);
   if (!checkRegionPair(regions, context)) return 0;
   const cloneMode = findKeyword(command, 'cloneMode') ?? 'normal';
-  if (cloneMode === 'normal' && hasOverlap(source, destination)) return failCommand(context, { code: 'cloneOverlap' });
+  if (cloneMode === 'normal' && hasOverlap(source, destination))
+    return failCommand(context, { code: 'cloneOverlap' });
 
   // The regions may overlap, so the whole source is read before anything is written.
   const isCopied = createMaskFilter(command, context);
@@ -44,13 +45,15 @@ export function* runClone(command: CommandNode, context: CommandContext): Task<n
     const paletteIndex = copiedCells[cellIndex]!;
     if (paletteIndex !== SKIPPED_CELL) world.writeCell(x, y, z, paletteIndex, stepIndex);
   });
-  for (const { position, slots } of copiedContainers) containers.setSlots(addVectors(position, offset), slots);
+  for (const { position, slots } of copiedContainers)
+    containers.setSlots(addVectors(position, offset), slots);
   warnIfCapped(simulation);
   return 1;
 }
 
 function createMaskFilter(command: CommandNode, context: CommandContext): BlockFilter {
   const maskMode = findKeyword(command, 'maskMode');
-  if (maskMode === 'filtered') return context.simulation.blockResolver.getFilter(requireArgument(command, 'block', 'block'));
+  if (maskMode === 'filtered')
+    return context.simulation.blockResolver.getFilter(requireArgument(command, 'block', 'block'));
   return (paletteIndex) => maskMode !== 'masked' || paletteIndex !== AIR_PALETTE_INDEX;
 }

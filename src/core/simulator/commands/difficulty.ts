@@ -1,6 +1,6 @@
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword, requireNumber,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { findKeyword, requireNumber } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import type { Difficulty } from '../SimulationResult';
 
 /** In the order of their numeric identifiers. */

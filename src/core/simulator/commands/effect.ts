@@ -1,9 +1,9 @@
 import { normalizeIdentifier, TICKS_PER_SECOND } from '../../catalog';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Effect } from '../entities/Entity';
-import { findBoolean, findKeyword, findNumber, findString,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
-import { requireTargets,  } from '../selectors/targets';
+import { findBoolean, findKeyword, findNumber, findString } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
+import { requireTargets } from '../selectors/targets';
 
 const DEFAULT_DURATION_SECONDS = 30;
 
@@ -23,7 +23,9 @@ export function runEffect(command: CommandNode, context: CommandContext): number
 }
 
 function readEffect(command: CommandNode, tick: number): Effect {
-  const durationSeconds = findKeyword(command, 'infinite') ? Infinity : (findNumber(command, 'seconds') ?? DEFAULT_DURATION_SECONDS);
+  const durationSeconds = findKeyword(command, 'infinite')
+    ? Infinity
+    : (findNumber(command, 'seconds') ?? DEFAULT_DURATION_SECONDS);
   return {
     amplifier: findNumber(command, 'amplifier') ?? 0,
     durationSeconds,

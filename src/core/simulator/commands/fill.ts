@@ -3,9 +3,9 @@ import { getBoxVolume, type Box } from '../../geometry/box';
 import { getArgument } from '../../language/getArgument';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
-import { checkBlockAccess, warnIfCapped,  } from '../execution/blockAccess';
-import { findKeyword, requireArgument, requireRegion,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { checkBlockAccess, warnIfCapped } from '../execution/blockAccess';
+import { findKeyword, requireArgument, requireRegion } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import type { Simulation } from '../state/Simulation';
 import { AIR_PALETTE_INDEX } from '../world/Chunk';
 import { splitBoxByChunk } from '../world/splitBoxByChunk';
@@ -25,7 +25,12 @@ export function* runFill(command: CommandNode, context: CommandContext): Task<nu
   if (mode === 'hollow' || mode === 'outline') {
     for (const face of getFaces(box)) yield* fillBox(simulation, face, paletteIndex);
   } else {
-    yield* fillBox(simulation, box, paletteIndex, mode === 'keep' ? isAir : findReplaceFilter(command, simulation));
+    yield* fillBox(
+      simulation,
+      box,
+      paletteIndex,
+      mode === 'keep' ? isAir : findReplaceFilter(command, simulation),
+    );
   }
   warnIfCapped(simulation);
   return 1;

@@ -1,13 +1,14 @@
 import type { CommandNode } from '../../language/syntaxTree';
-import { findBoolean, findKeyword, findNumber,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
+import { findBoolean, findKeyword, findNumber } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
 import { DAYLIGHT_CYCLE_RULE } from '../state/Environment';
 
 const LOCKED_TIME_OF_DAY = 5_000;
 
 export function runGameRule(command: CommandNode, context: CommandContext): number {
   const rule = findKeyword(command, 'rule');
-  const value = findBoolean(command, 'value') ?? findNumber(command, 'value') ?? findKeyword(command, 'value');
+  const value =
+    findBoolean(command, 'value') ?? findNumber(command, 'value') ?? findKeyword(command, 'value');
   if (rule !== undefined && value !== undefined) context.simulation.environment.gameRules.set(rule, value);
   return 1;
 }

@@ -1,8 +1,8 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import { addItems } from '../entities/inventory';
 import { readItemStack } from '../entities/itemStacks';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
-import { requirePlayers,  } from '../selectors/targets';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
+import { requirePlayers } from '../selectors/targets';
 
 const WORK_UNITS_PER_INVENTORY = 50;
 

@@ -1,8 +1,8 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import { PLAYER_TYPE } from '../entities/EntityRegistry';
 import { listItems, removeItems } from '../entities/inventory';
-import type { CommandContext,  } from '../execution/CommandContext';
-import { requireTargets,  } from '../selectors/targets';
+import type { CommandContext } from '../execution/CommandContext';
+import { requireTargets } from '../selectors/targets';
 
 export function runKill(command: CommandNode, context: CommandContext): number {
   const { entities, scoreboard, environment } = context.simulation;

@@ -3,17 +3,24 @@ import type { CommandNode } from '../../language/syntaxTree';
 import type { ItemSlots } from '../entities/Entity';
 import { getSlots } from '../entities/inventory';
 import { readItemStack } from '../entities/itemStacks';
-import { checkBlockAccess,  } from '../execution/blockAccess';
-import { findKeyword, requireArgument, requireBlockPosition, requireNumber,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
-import { requireTargets,  } from '../selectors/targets';
+import { checkBlockAccess } from '../execution/blockAccess';
+import {
+  findKeyword,
+  requireArgument,
+  requireBlockPosition,
+  requireNumber,
+} from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
+import { requireTargets } from '../selectors/targets';
 
 /** Slot types with one slot, such as `slot.armor.head`. The game ignores their slot index. */
 const SINGLE_SLOT_PATTERN = /^slot\.(weapon|armor)\./;
 
 export function runReplaceItem(command: CommandNode, context: CommandContext): number {
   if (readItemStack(command).count < 1) return failCommand(context, { code: 'invalidNumber' });
-  return findKeyword(command, 'holder') === 'block' ? replaceInBlock(command, context) : replaceInEntities(command, context);
+  return findKeyword(command, 'holder') === 'block'
+    ? replaceInBlock(command, context)
+    : replaceInEntities(command, context);
 }
 
 function replaceInBlock(command: CommandNode, context: CommandContext): number {
@@ -23,7 +30,8 @@ function replaceInBlock(command: CommandNode, context: CommandContext): number {
   const slotCount = containers.getSlotCount(position);
   if (slotCount === 0) return failCommand(context, { code: 'notContainer' });
   const slotIndex = requireNumber(command, 'slot');
-  if (slotIndex < 0 || slotIndex >= slotCount) return failCommand(context, { code: 'invalidSlot', slotIndex });
+  if (slotIndex < 0 || slotIndex >= slotCount)
+    return failCommand(context, { code: 'invalidSlot', slotIndex });
 
   const slots = new Map(containers.getSlots(position));
   const isReplaced = replaceStack(slots, slotIndex, command);

@@ -1,8 +1,8 @@
 import { TICKS_PER_SECOND } from '../../catalog/gameLimits';
 import { getArgument } from '../../language/getArgument';
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword, findString, requireArgument, requireString,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { findKeyword, findString, requireArgument, requireString } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { MAX_SCHEDULED_CALL_COUNT } from '../previewLimits';
 import { TICKS_PER_DAY } from '../state/Environment';
 import type { ScheduledCall } from '../state/Schedule';

@@ -1,6 +1,6 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import { findKeyword, findString, hasArgument, requireString } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import type { Objective } from '../state/Scoreboard';
 
 export function runScoreboardObjectives(command: CommandNode, context: CommandContext): number {
@@ -10,7 +10,11 @@ export function runScoreboardObjectives(command: CommandNode, context: CommandCo
 }
 
 /** Returns the objective that the argument `parameterName` names, and warns when it does not exist. */
-export function findObjective(command: CommandNode, parameterName: string, context: CommandContext): Objective | undefined {
+export function findObjective(
+  command: CommandNode,
+  parameterName: string,
+  context: CommandContext,
+): Objective | undefined {
   const { scoreboard, trace } = context.simulation;
   const objectiveName = requireString(command, parameterName);
   const objective = scoreboard.objectives.get(objectiveName);

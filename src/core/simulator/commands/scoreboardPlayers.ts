@@ -1,9 +1,15 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import { getRandomInteger } from '../../random/seededRandom';
 import type { Task } from '../../scheduler';
-import { findKeyword, findNumber, hasArgument, requireArgument, requireNumber } from '../execution/commandArguments';
-import { failCommand, type CommandContext, type CommandOutcome,  } from '../execution/CommandContext';
-import { findScoreHolders, warnIfEmpty,  } from '../selectors/targets';
+import {
+  findKeyword,
+  findNumber,
+  hasArgument,
+  requireArgument,
+  requireNumber,
+} from '../execution/commandArguments';
+import { failCommand, type CommandContext, type CommandOutcome } from '../execution/CommandContext';
+import { findScoreHolders, warnIfEmpty } from '../selectors/targets';
 import { getHolderName, type Objective, type ScoreHolder } from '../state/Scoreboard';
 import { applyScoreOperator } from './applyScoreOperator';
 import { findObjective } from './scoreboardObjectives';
@@ -52,8 +58,13 @@ function resetAllScores(command: CommandNode, context: CommandContext): number {
 }
 
 /** An unset score counts as 0. */
-function updateScores({ objective: { scores }, holders }: ScoreTargets, operator: string, getOperand: () => number): number {
-  for (const holder of holders) scores.set(holder, applyScoreOperator(operator, scores.get(holder) ?? 0, getOperand()));
+function updateScores(
+  { objective: { scores }, holders }: ScoreTargets,
+  operator: string,
+  getOperand: () => number,
+): number {
+  for (const holder of holders)
+    scores.set(holder, applyScoreOperator(operator, scores.get(holder) ?? 0, getOperand()));
   return holders.length;
 }
 
@@ -70,7 +81,11 @@ function countScoresInRange({ objective, holders }: ScoreTargets, min = -Infinit
 }
 
 /** Applies the operator to each target once per source. */
-function* runOperation({ objective, holders }: ScoreTargets, command: CommandNode, context: CommandContext): Task<number> {
+function* runOperation(
+  { objective, holders }: ScoreTargets,
+  command: CommandNode,
+  context: CommandContext,
+): Task<number> {
   const { simulation } = context;
   const sourceObjective = findObjective(command, 'sourceObjective', context);
   if (sourceObjective === undefined || holders.length === 0) return 0;

@@ -1,7 +1,7 @@
 import { canSummonEntity, normalizeIdentifier } from '../../catalog';
 import type { CommandNode } from '../../language/syntaxTree';
-import { findPosition, findString, requireString,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import { findPosition, findString, hasArgument, requireString } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { createRotationResolver } from '../execution/createRotationResolver';
 import { MAX_ENTITY_COUNT } from '../previewLimits';
 import { isWithinWorldBorder } from '../world/boxRelations';

@@ -1,7 +1,7 @@
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword, requireString,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
-import { requireTargets,  } from '../selectors/targets';
+import { findKeyword, requireString } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
+import { requireTargets } from '../selectors/targets';
 
 export function runTag(command: CommandNode, context: CommandContext): number {
   const targets = requireTargets(command, 'target', context);

@@ -1,11 +1,11 @@
 import type { Vector3 } from '../../geometry/box';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
-import { findBoolean, findPosition,  } from '../execution/commandArguments';
+import { findBoolean, findPosition } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { getBlockPosition } from '../execution/coordinates';
 import { createRotationResolver } from '../execution/createRotationResolver';
-import { requireSingleTarget, requireTargets,  } from '../selectors/targets';
+import { requireSingleTarget, requireTargets } from '../selectors/targets';
 import { isInsideWorld, isWithinWorldBorder } from '../world/boxRelations';
 import { AIR } from '../world/World';
 
@@ -17,7 +17,8 @@ export function runTeleport(command: CommandNode, context: CommandContext): numb
   if (!isWithinWorldBorder(position)) return failCommand(context, { code: 'outsideWorld' });
   const getRotation = createRotationResolver(command, position, context);
   if (getRotation === undefined) return 0;
-  if (findBoolean(command, 'checkForBlocks') && dimension === 'overworld' && isObstructed(position, context)) return 0;
+  if (findBoolean(command, 'checkForBlocks') && dimension === 'overworld' && isObstructed(position, context))
+    return 0;
 
   for (const target of targets) {
     target.position = position;
@@ -32,12 +33,16 @@ type Destination = Pick<Entity, 'position' | 'dimension'> & Partial<Pick<Entity,
 
 function findDestination(command: CommandNode, context: CommandContext): Destination | undefined {
   const position = findPosition(command, 'position', context);
-  return position ? { position, dimension: context.dimension } : requireSingleTarget(command, 'destination', context);
+  return position
+    ? { position, dimension: context.dimension }
+    : requireSingleTarget(command, 'destination', context);
 }
 
 /** Any block at the feet or the head counts as an obstruction. */
 function isObstructed(position: Vector3, { simulation: { world } }: CommandContext): boolean {
   const feet = getBlockPosition(position);
   const head = { ...feet, y: feet.y + 1 };
-  return isInsideWorld({ min: feet, max: head }) && (world.getBlock(feet) !== AIR || world.getBlock(head) !== AIR);
+  return (
+    isInsideWorld({ min: feet, max: head }) && (world.getBlock(feet) !== AIR || world.getBlock(head) !== AIR)
+  );
 }

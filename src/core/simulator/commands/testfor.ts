@@ -1,9 +1,9 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
-import { checkBlockAccess, checkRegionPair, requireRegionPair, visitCells,  } from '../execution/blockAccess';
-import { findKeyword, requireArgument, requireBlockPosition,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
-import { findTargets,  } from '../selectors/targets';
+import { checkBlockAccess, checkRegionPair, requireRegionPair, visitCells } from '../execution/blockAccess';
+import { findKeyword, requireArgument, requireBlockPosition } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
+import { findTargets } from '../selectors/targets';
 import { AIR_PALETTE_INDEX } from '../world/Chunk';
 
 // A test that finds nothing has a success count of 0, and no warning.

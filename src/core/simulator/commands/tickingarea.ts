@@ -1,8 +1,14 @@
 import { MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
 import { createBox, getBoxSize, type Box } from '../../geometry/box';
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword, findNumber, findString, requireBlockPosition, requireRegion,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
+import {
+  findKeyword,
+  findNumber,
+  findString,
+  requireBlockPosition,
+  requireRegion,
+} from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { addVectors, containsPosition, subtractVectors } from '../world/boxRelations';
 import { CHUNK_SIZE } from '../world/Chunk';
 
@@ -21,8 +27,10 @@ export function runTickingArea(command: CommandNode, context: CommandContext): n
 function addArea(command: CommandNode, context: CommandContext): number {
   const { tickingAreas } = context.simulation;
   const name = findString(command, 'name') ?? createAreaName(tickingAreas);
-  if (tickingAreas.has(name.toLowerCase())) return failCommand(context, { code: 'duplicateTickingArea', name });
-  if ((findNumber(command, 'radius') ?? 0) > MAX_RADIUS_IN_CHUNKS) return failCommand(context, { code: 'invalidNumber' });
+  if (tickingAreas.has(name.toLowerCase()))
+    return failCommand(context, { code: 'duplicateTickingArea', name });
+  if ((findNumber(command, 'radius') ?? 0) > MAX_RADIUS_IN_CHUNKS)
+    return failCommand(context, { code: 'invalidNumber' });
 
   const box = expandToChunkColumns(getRequestedBox(command, context));
   const size = getBoxSize(box);

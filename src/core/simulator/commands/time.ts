@@ -1,6 +1,6 @@
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword, requireNumber,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
+import { findKeyword, requireNumber } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
 import { DAYLIGHT_CYCLE_RULE } from '../state/Environment';
 
 const TIME_BY_MARKER = new Map([

@@ -1,9 +1,9 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
-import { findKeyword, requireNumber,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
+import { findKeyword, requireNumber } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
 import { getDisplayName, renderMessages } from '../execution/renderMessages';
-import { requirePlayers,  } from '../selectors/targets';
+import { requirePlayers } from '../selectors/targets';
 import type { TitleLocation } from '../SimulationResult';
 import { DEFAULT_TITLE_DURATION_TICKS } from '../state/PlayerScreen';
 
@@ -23,7 +23,12 @@ export function runTitle(command: CommandNode, context: CommandContext): number 
   return players.length;
 }
 
-function showText(location: TitleLocation, players: readonly Entity[], command: CommandNode, context: CommandContext): void {
+function showText(
+  location: TitleLocation,
+  players: readonly Entity[],
+  command: CommandNode,
+  context: CommandContext,
+): void {
   const { messages, tick } = context.simulation;
   for (const [text, readers] of renderMessages(command, players, context)) {
     messages.addTitle({ location, text, recipientNames: readers.map(getDisplayName), tick });
@@ -32,5 +37,7 @@ function showText(location: TitleLocation, players: readonly Entity[], command: 
 }
 
 function sumTimes(command: CommandNode): number {
-  return requireNumber(command, 'fadeIn') + requireNumber(command, 'stay') + requireNumber(command, 'fadeOut');
+  return (
+    requireNumber(command, 'fadeIn') + requireNumber(command, 'stay') + requireNumber(command, 'fadeOut')
+  );
 }

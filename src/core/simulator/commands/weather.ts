@@ -1,6 +1,6 @@
 import type { CommandNode } from '../../language/syntaxTree';
-import { findKeyword,  } from '../execution/commandArguments';
-import type { CommandContext,  } from '../execution/CommandContext';
+import { findKeyword } from '../execution/commandArguments';
+import type { CommandContext } from '../execution/CommandContext';
 import type { Weather } from '../SimulationResult';
 
 export function runWeather(command: CommandNode, context: CommandContext): number {

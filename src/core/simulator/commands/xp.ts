@@ -1,8 +1,8 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
-import { requireArgument,  } from '../execution/commandArguments';
-import { failCommand, type CommandContext,  } from '../execution/CommandContext';
-import { requirePlayers,  } from '../selectors/targets';
+import { requireArgument } from '../execution/commandArguments';
+import { failCommand, type CommandContext } from '../execution/CommandContext';
+import { requirePlayers } from '../selectors/targets';
 
 const MAX_LEVEL = 24_791;
 

@@ -19,7 +19,9 @@ export function listItems(entity: Entity, slotType?: string): InventoryItem[] {
   );
   if (slotType === undefined) return items.filter((item) => item.slotType !== ENDER_CHEST);
   const storageType = getStorageSlotType(entity, slotType);
-  return items.filter((item) => item.slotType === storageType && (slotType !== MAIN_HAND || item.slotIndex === 0));
+  return items.filter(
+    (item) => item.slotType === storageType && (slotType !== MAIN_HAND || item.slotIndex === 0),
+  );
 }
 
 export function countItems(entity: Entity, itemId: string): number {
@@ -42,7 +44,11 @@ export function addItems(entity: Entity, { id, data, count }: ItemStack): void {
   const slotList = [HOTBAR, MAIN_INVENTORY].flatMap((slotType) => {
     const slots = getSlots(entity, slotType);
     const slotCount = (EQUIPMENT_SLOTS.get(slotType)?.maxIndex ?? 0) + 1;
-    return Array.from({ length: slotCount }, (_, slotIndex) => ({ slots, slotIndex, stack: slots.get(slotIndex) }));
+    return Array.from({ length: slotCount }, (_, slotIndex) => ({
+      slots,
+      slotIndex,
+      stack: slots.get(slotIndex),
+    }));
   });
   const matchingSlots = slotList.filter(({ stack }) => stack?.id === id && stack.data === data);
   const emptySlots = slotList.filter(({ stack }) => stack === undefined);

@@ -13,7 +13,10 @@ export function readItemStack(command: CommandNode): ItemStack {
 }
 
 /** Without `itemName` every stack matches. Without a data value, a legacy name matches all its variants. */
-export function createStackPredicate(itemName: string | undefined, dataValue = ANY_DATA_VALUE): (stack: ItemStack) => boolean {
+export function createStackPredicate(
+  itemName: string | undefined,
+  dataValue = ANY_DATA_VALUE,
+): (stack: ItemStack) => boolean {
   if (itemName === undefined) return () => true;
   const item = resolveItem(itemName, Math.max(0, dataValue));
   if (dataValue !== ANY_DATA_VALUE) return ({ id, data }) => id === item.id && data === item.dataValue;

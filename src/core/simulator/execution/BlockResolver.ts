@@ -1,4 +1,10 @@
-import { getBlockStates, getBlockStateValue, normalizeIdentifier, resolveBlock, type Block } from '../../catalog';
+import {
+  getBlockStates,
+  getBlockStateValue,
+  normalizeIdentifier,
+  resolveBlock,
+  type Block,
+} from '../../catalog';
 import type { BlockNode } from '../../language/syntaxTree';
 import { AIR, type BlockFilter, type World } from '../world/World';
 
@@ -29,7 +35,8 @@ export class BlockResolver {
     if (filter === undefined) {
       const isMatch = createBlockPredicate(node);
       const resultByPaletteIndex: boolean[] = [];
-      filter = (paletteIndex) => (resultByPaletteIndex[paletteIndex] ??= isMatch(this.world.palette[paletteIndex] ?? AIR));
+      filter = (paletteIndex) =>
+        (resultByPaletteIndex[paletteIndex] ??= isMatch(this.world.palette[paletteIndex] ?? AIR));
       this.filterByKey.set(key, filter);
     }
     return filter;
@@ -37,19 +44,26 @@ export class BlockResolver {
 }
 
 function getNodeKey({ name, dataValue, states }: BlockNode): string {
-  if (states !== undefined) return `${name} ${states.entries.map((entry) => `${entry.name.value}=${entry.value.value}`).join()}`;
+  if (states !== undefined)
+    return `${name} ${states.entries.map((entry) => `${entry.name.value}=${entry.value.value}`).join()}`;
   return dataValue === undefined ? name : `${name} ${dataValue.value}`;
 }
 
 function resolveBlockNode(node: BlockNode): Block {
-  const states = Object.fromEntries(node.states?.entries.map(({ name, value }) => [name.value, value.value]) ?? []);
-  return resolveBlock(node.name, node.dataValue?.value, states) ?? { id: normalizeIdentifier(node.name), states };
+  const states = Object.fromEntries(
+    node.states?.entries.map(({ name, value }) => [name.value, value.value]) ?? [],
+  );
+  return (
+    resolveBlock(node.name, node.dataValue?.value, states) ?? { id: normalizeIdentifier(node.name), states }
+  );
 }
 
 /** Equal blocks must share a palette index, however they were written. */
 function omitDefaultStates({ id, states }: Block): Block {
   const definitions = getBlockStates(id);
-  const entries = Object.entries(states).filter(([name, value]) => definitions?.get(name)?.defaultValue !== value);
+  const entries = Object.entries(states).filter(
+    ([name, value]) => definitions?.get(name)?.defaultValue !== value,
+  );
   return { id, states: Object.fromEntries(entries) };
 }
 
@@ -62,10 +76,13 @@ function createBlockPredicate(node: BlockNode): (block: Block) => boolean {
     return (block) => ids.includes(block.id);
   }
   // A data value fixes every state, so those that it leaves at their defaults must match too.
-  const getStateNames = (block: Block): string[] => Object.keys(node.dataValue ? { ...block.states, ...expectedBlock.states } : expectedBlock.states);
+  const getStateNames = (block: Block): string[] =>
+    Object.keys(node.dataValue ? { ...block.states, ...expectedBlock.states } : expectedBlock.states);
   return (block) =>
     block.id === expectedBlock.id &&
-    getStateNames(block).every((name) => getBlockStateValue(block, name) === getBlockStateValue(expectedBlock, name));
+    getStateNames(block).every(
+      (name) => getBlockStateValue(block, name) === getBlockStateValue(expectedBlock, name),
+    );
 }
 
 function listVariantIds(name: string): (string | undefined)[] {

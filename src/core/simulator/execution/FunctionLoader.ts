@@ -15,7 +15,10 @@ export class FunctionLoader {
   loadFunction(functionName: string): LoadedFunction | undefined {
     if (!this.functionByName.has(functionName)) {
       const file = this.source.functions.get(functionName);
-      this.functionByName.set(functionName, file && { name: functionName, path: file.path, lines: file.text.split('\n') });
+      this.functionByName.set(
+        functionName,
+        file && { name: functionName, path: file.path, lines: file.text.split('\n') },
+      );
     }
     return this.functionByName.get(functionName);
   }

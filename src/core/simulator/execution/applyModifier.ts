@@ -8,7 +8,11 @@ import { createEntityContext, type CommandContext } from './CommandContext';
 import { EYE_HEIGHT, getRotationTowards, resolveRotation } from './coordinates';
 
 /** Returns one context for each branch that an `execute` clause other than `if` or `unless` starts. */
-export function applyModifier(action: string | undefined, clause: CommandNode, context: CommandContext): CommandContext[] {
+export function applyModifier(
+  action: string | undefined,
+  clause: CommandNode,
+  context: CommandContext,
+): CommandContext[] {
   const { simulation, executor } = context;
   switch (action) {
     case 'run':
@@ -16,7 +20,10 @@ export function applyModifier(action: string | undefined, clause: CommandNode, c
     case 'as':
       return findTargets(clause, 'target', context).map((target) => ({ ...context, executor: target }));
     case 'at':
-      return findTargets(clause, 'target', context).map((target) => ({ ...createEntityContext(simulation, target), executor }));
+      return findTargets(clause, 'target', context).map((target) => ({
+        ...createEntityContext(simulation, target),
+        executor,
+      }));
     case 'positioned':
       return getPositions(clause, context).map((position) => ({ ...context, position, anchorHeight: 0 }));
     case 'rotated':
@@ -30,7 +37,13 @@ export function applyModifier(action: string | undefined, clause: CommandNode, c
       return [{ ...context, position: alignPosition(context.position, requireString(clause, 'axes')) }];
     case 'anchored': {
       const anchorHeight = executor === undefined ? 0 : getAnchorHeight(clause);
-      return [{ ...context, anchorHeight, position: raisePosition(context.position, anchorHeight - context.anchorHeight) }];
+      return [
+        {
+          ...context,
+          anchorHeight,
+          position: raisePosition(context.position, anchorHeight - context.anchorHeight),
+        },
+      ];
     }
     case 'in':
       return [{ ...context, dimension: findKeyword(clause, 'dimension') as Dimension }];
@@ -59,6 +72,7 @@ function raisePosition(position: Vector3, height: number): Vector3 {
 }
 
 function alignPosition(position: Vector3, axes: string): Vector3 {
-  const alignAxis = (axis: keyof Vector3): number => (axes.toLowerCase().includes(axis) ? Math.floor(position[axis]) : position[axis]);
+  const alignAxis = (axis: keyof Vector3): number =>
+    axes.toLowerCase().includes(axis) ? Math.floor(position[axis]) : position[axis];
   return { x: alignAxis('x'), y: alignAxis('y'), z: alignAxis('z') };
 }

@@ -11,7 +11,8 @@ export function requireArgument<Kind extends ValueNode['kind']>(
   kind: Kind,
 ): ValueOfKind<Kind> {
   const node = getArgument(command, name, kind);
-  if (node === undefined) throw new TypeError(`command ${command.spec.name} has no ${kind} argument named ${name}`);
+  if (node === undefined)
+    throw new TypeError(`command ${command.spec.name} has no ${kind} argument named ${name}`);
   return node;
 }
 
@@ -35,7 +36,11 @@ export function findBoolean(command: CommandNode, name: string): boolean | undef
   return getArgument(command, name, 'boolean')?.value;
 }
 
-export function findPosition(command: CommandNode, name: string, context: CommandContext): Vector3 | undefined {
+export function findPosition(
+  command: CommandNode,
+  name: string,
+  context: CommandContext,
+): Vector3 | undefined {
   const node = getArgument(command, name, 'position');
   return node && resolvePosition(node, context);
 }
@@ -54,5 +59,8 @@ export function requireBlockPosition(command: CommandNode, name: string, context
 
 /** Returns the box between the arguments `from` and `to`. */
 export function requireRegion(command: CommandNode, context: CommandContext): Box {
-  return createBox(requireBlockPosition(command, 'from', context), requireBlockPosition(command, 'to', context));
+  return createBox(
+    requireBlockPosition(command, 'from', context),
+    requireBlockPosition(command, 'to', context),
+  );
 }

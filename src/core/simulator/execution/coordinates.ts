@@ -35,7 +35,11 @@ export function resolveHorizontalCoordinate(node: CoordinateNode | undefined, ba
   return resolveCoordinate(node, baseValue);
 }
 
-export function resolveRotation(yaw: CoordinateNode | undefined, pitch: CoordinateNode | undefined, baseRotation: Rotation): Rotation {
+export function resolveRotation(
+  yaw: CoordinateNode | undefined,
+  pitch: CoordinateNode | undefined,
+  baseRotation: Rotation,
+): Rotation {
   return {
     yaw: wrapDegrees(resolveCoordinate(yaw, baseRotation.yaw)),
     pitch: Math.max(-90, Math.min(90, resolveCoordinate(pitch, baseRotation.pitch))),

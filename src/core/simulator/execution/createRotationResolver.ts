@@ -17,7 +17,9 @@ export function createRotationResolver(
   context: CommandContext,
 ): ((currentRotation: Rotation) => Rotation) | undefined {
   if (hasArgument(command, 'facing')) {
-    const facedPosition = findPosition(command, 'facingPosition', context) ?? requireSingleTarget(command, 'facingTarget', context)?.position;
+    const facedPosition =
+      findPosition(command, 'facingPosition', context) ??
+      requireSingleTarget(command, 'facingTarget', context)?.position;
     return facedPosition && (() => getRotationTowards(position, facedPosition));
   }
   const yaw = getArgument(command, 'yaw', 'coordinate');

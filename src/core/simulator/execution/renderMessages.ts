@@ -10,12 +10,18 @@ import { requireArgument } from './commandArguments';
 import type { CommandContext } from './CommandContext';
 
 /** Renders a command's `message` or `rawtext` argument. Returns each distinct text with its readers. */
-export function renderMessages(command: CommandNode, readers: readonly Entity[], context: CommandContext): Map<string, Entity[]> {
+export function renderMessages(
+  command: CommandNode,
+  readers: readonly Entity[],
+  context: CommandContext,
+): Map<string, Entity[]> {
   const message = getArgument(command, 'message', 'message');
   const sharedText = message && renderMessageText(message, context);
   const readersByText = new Map<string, Entity[]>();
   for (const reader of readers) {
-    const fullText = sharedText ?? renderRawText(requireArgument(command, 'rawtext', 'json').value, createResolver(reader, context));
+    const fullText =
+      sharedText ??
+      renderRawText(requireArgument(command, 'rawtext', 'json').value, createResolver(reader, context));
     context.simulation.spendWork(fullText.length);
     const text = fullText.slice(0, MAX_MESSAGE_LENGTH);
     readersByText.set(text, [...(readersByText.get(text) ?? []), reader]);
@@ -26,7 +32,14 @@ export function renderMessages(command: CommandNode, readers: readonly Entity[],
 /** An entity without a name shows its type: `armor_stand` becomes `Armor Stand`. */
 export function getDisplayName({ name, type }: Entity): string {
   const capitalizeWord = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
-  return name ?? type.slice(type.indexOf(':') + 1).split('_').map(capitalizeWord).join(' ');
+  return (
+    name ??
+    type
+      .slice(type.indexOf(':') + 1)
+      .split('_')
+      .map(capitalizeWord)
+      .join(' ')
+  );
 }
 
 function renderMessageText({ value, from, selectors }: MessageNode, context: CommandContext): string {
@@ -50,7 +63,9 @@ function createResolver(reader: Entity, context: CommandContext): RawTextResolve
     resolveSelector: (selectorText) => formatNames(selectByText(selectorText, context)),
     resolveScore: (holderText, objectiveName) => {
       const scores = scoreboard.objectives.get(objectiveName)?.scores;
-      return findHolders(holderText).flatMap((holder) => scores?.get(holder) ?? []).join(', ');
+      return findHolders(holderText)
+        .flatMap((holder) => scores?.get(holder) ?? [])
+        .join(', ');
     },
   };
 }

@@ -20,7 +20,10 @@ interface CallState {
 }
 
 /** Runs a function with a fresh command limit, as the game does for chat, tick.json and `schedule`. */
-export function* runTopLevelCall({ functionName, location }: TopLevelCall, context: CommandContext): Task<void> {
+export function* runTopLevelCall(
+  { functionName, location }: TopLevelCall,
+  context: CommandContext,
+): Task<void> {
   const { environment, trace, isHalted } = context.simulation;
   if (isHalted) return;
   const ruleLimit = Number(environment.gameRules.get('functioncommandlimit') ?? Infinity);
@@ -34,8 +37,13 @@ function* runFunction(functionName: string, context: CommandContext, call: CallS
   const loadedFunction = functions.loadFunction(functionName);
   if (loadedFunction === undefined) return failCommand(context, { code: 'missingFunction', functionName });
   if (call.stack.length === MAX_CALL_DEPTH) {
-    const repeatedFunction = [...call.stack, loadedFunction].find((entry, index, stack) => stack.indexOf(entry) < index);
-    return failCommand(context, repeatedFunction ? { code: 'cycle', functionName: repeatedFunction.name } : { code: 'depthLimit' });
+    const repeatedFunction = [...call.stack, loadedFunction].find(
+      (entry, index, stack) => stack.indexOf(entry) < index,
+    );
+    return failCommand(
+      context,
+      repeatedFunction ? { code: 'cycle', functionName: repeatedFunction.name } : { code: 'depthLimit' },
+    );
   }
 
   const callerLocation = trace.location;
@@ -71,17 +79,27 @@ function* runLines({ path, lines }: LoadedFunction, context: CommandContext, cal
   }
 }
 
-function runInstruction({ clauses, command }: Instruction, context: CommandContext, call: CallState): CommandOutcome {
+function runInstruction(
+  { clauses, command }: Instruction,
+  context: CommandContext,
+  call: CallState,
+): CommandOutcome {
   if (clauses.length === 0) return runCommand(command, context, call);
   return runExecuteChain(clauses, context, (branchContext) => runCommand(command, branchContext, call));
 }
 
 /** `command` is undefined when a condition ends the line. Reaching that point is a success. */
-function runCommand(command: CommandNode | undefined, context: CommandContext, call: CallState): CommandOutcome {
+function runCommand(
+  command: CommandNode | undefined,
+  context: CommandContext,
+  call: CallState,
+): CommandOutcome {
   if (command === undefined) return 1;
   context.simulation.spendWork(WORK_UNITS_PER_COMMAND);
   const commandName = command.spec.name;
   if (commandName === 'function') return runFunction(requireString(command, 'function'), context, call);
   const runHandler = COMMAND_HANDLERS.get(commandName);
-  return runHandler ? runHandler(command, context) : failCommand(context, { code: 'unsupportedCommand', commandName });
+  return runHandler
+    ? runHandler(command, context)
+    : failCommand(context, { code: 'unsupportedCommand', commandName });
 }

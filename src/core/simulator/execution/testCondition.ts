@@ -36,7 +36,12 @@ function testScore(clause: CommandNode, context: CommandContext): boolean {
   return operator.includes(score < sourceScore ? '<' : '>');
 }
 
-function findScore(clause: CommandNode, holderParameter: string, objectiveParameter: string, context: CommandContext): number | undefined {
+function findScore(
+  clause: CommandNode,
+  holderParameter: string,
+  objectiveParameter: string,
+  context: CommandContext,
+): number | undefined {
   const objective = findObjective(clause, objectiveParameter, context);
   const [holder, secondHolder] = findScoreHolders(clause, holderParameter, context);
   if (secondHolder !== undefined) {

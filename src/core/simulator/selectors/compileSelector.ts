@@ -28,7 +28,10 @@ export function compileSelector(node: SelectorNode): CompiledSelector {
     x: findFilterValue(filters, 'x', 'coordinate'),
     y: findFilterValue(filters, 'y', 'coordinate'),
     z: findFilterValue(filters, 'z', 'coordinate'),
-    predicates: [...filters.flatMap((filter) => createFilterPredicate(filter) ?? []), ...createBoundsPredicates(filters)],
+    predicates: [
+      ...filters.flatMap((filter) => createFilterPredicate(filter) ?? []),
+      ...createBoundsPredicates(filters),
+    ],
     count: findFilterNumber(filters, 'c') ?? (SINGLE_TARGET_VARIABLES.includes(variable) ? 1 : undefined),
   };
   selectorByNode.set(node, selector);

@@ -34,7 +34,9 @@ function createGroupPredicate(key: string, filters: readonly Filter[]): EntityPr
   if (key === 'scores') return combinePredicates(filters.map(createScorePredicate));
   if (key === 'haspermission') {
     // `inputpermission` is not simulated, so every permission stays enabled.
-    const expectsEnabled = filters.every(({ value }) => value.kind === 'keyword' && value.value === 'enabled');
+    const expectsEnabled = filters.every(
+      ({ value }) => value.kind === 'keyword' && value.value === 'enabled',
+    );
     return ({ type }) => type === PLAYER_TYPE && expectsEnabled;
   }
   return (_entity, _origin, { simulation }) => {

@@ -15,7 +15,11 @@ export function findTargets(command: CommandNode, name: string, context: Command
 }
 
 /** Like `findTargets`, but a name that no player has is a fake player, and `*` is everyone with a score. */
-export function findScoreHolders(command: CommandNode, name: string, context: CommandContext): readonly ScoreHolder[] {
+export function findScoreHolders(
+  command: CommandNode,
+  name: string,
+  context: CommandContext,
+): readonly ScoreHolder[] {
   const { simulation } = context;
   const node = findArgument(command, name);
   if (node?.kind === 'selector') return selectEntities(node, context);
@@ -26,7 +30,11 @@ export function findScoreHolders(command: CommandNode, name: string, context: Co
 }
 
 /** Like `findTargets`, but warns when there are none. */
-export function requireTargets(command: CommandNode, name: string, context: CommandContext): readonly Entity[] {
+export function requireTargets(
+  command: CommandNode,
+  name: string,
+  context: CommandContext,
+): readonly Entity[] {
   return warnIfEmpty(findTargets(command, name, context), context);
 }
 
@@ -37,7 +45,11 @@ export function requirePlayers(command: CommandNode, context: CommandContext): r
 }
 
 /** Warns and returns undefined unless the argument selects exactly one entity. */
-export function requireSingleTarget(command: CommandNode, name: string, context: CommandContext): Entity | undefined {
+export function requireSingleTarget(
+  command: CommandNode,
+  name: string,
+  context: CommandContext,
+): Entity | undefined {
   const targets = requireTargets(command, name, context);
   if (targets.length <= 1) return targets[0];
   context.simulation.trace.warn({ code: 'tooManyTargets' });
@@ -48,4 +60,3 @@ export function warnIfEmpty<Target>(targets: readonly Target[], context: Command
   if (targets.length === 0) context.simulation.trace.warn({ code: 'noTarget' });
   return targets;
 }
-

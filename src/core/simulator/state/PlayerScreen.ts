@@ -35,7 +35,10 @@ export class PlayerScreen {
     return this.findActiveEntry('title', tick)?.endTick ?? Infinity;
   }
 
-  private findActiveEntry(location: TitleLocation, tick: number): { text: string; endTick: number } | undefined {
+  private findActiveEntry(
+    location: TitleLocation,
+    tick: number,
+  ): { text: string; endTick: number } | undefined {
     const entry = this.entryByLocation.get(location);
     return entry !== undefined && tick < entry.endTick ? entry : undefined;
   }

@@ -37,7 +37,12 @@ export class Scoreboard {
   }
 
   getAllScores(): Map<string, ObjectiveScores> {
-    return new Map([...this.objectives].map(([name, objective]) => [name, { ...objective, scores: listScores(objective) }]));
+    return new Map(
+      [...this.objectives].map(([name, objective]) => [
+        name,
+        { ...objective, scores: listScores(objective) },
+      ]),
+    );
   }
 
   getSidebarScores(): ObjectiveScores | undefined {

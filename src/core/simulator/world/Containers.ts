@@ -26,7 +26,8 @@ export class Containers {
 
   getSlots(position: Vector3): Container['slots'] {
     const entry = this.entryByKey.get(getPositionKey(position));
-    const isCurrent = entry?.stepIndex === this.world.getStepIndex(position) && this.getSlotCount(position) > 0;
+    const isCurrent =
+      entry?.stepIndex === this.world.getStepIndex(position) && this.getSlotCount(position) > 0;
     return isCurrent ? entry.container.slots : new Map();
   }
 

@@ -98,7 +98,8 @@ export class World {
     const chunk = this.getChunkForWrite(x, y, z, paletteIndex);
     if (chunk === undefined) return 1;
 
-    const mayExceedLimit = paletteIndex !== AIR_PALETTE_INDEX && this.blockCount + getBoxVolume(part) > MAX_BLOCK_COUNT;
+    const mayExceedLimit =
+      paletteIndex !== AIR_PALETTE_INDEX && this.blockCount + getBoxVolume(part) > MAX_BLOCK_COUNT;
     const visitCount =
       mayExceedLimit || (filter !== undefined && !isAllAir)
         ? this.writeCells(chunk, part, paletteIndex, stepIndex, filter)
@@ -117,7 +118,13 @@ export class World {
     return (max.y - min.y + 1) * (max.z - min.z + 1);
   }
 
-  private writeCells(chunk: Chunk, part: Box, paletteIndex: number, stepIndex: number, filter?: BlockFilter): number {
+  private writeCells(
+    chunk: Chunk,
+    part: Box,
+    paletteIndex: number,
+    stepIndex: number,
+    filter?: BlockFilter,
+  ): number {
     const { min, max } = part;
     for (let y = min.y; y <= max.y; y++) {
       for (let z = min.z; z <= max.z; z++) {
@@ -131,9 +138,16 @@ export class World {
     return getBoxVolume(part);
   }
 
-  private writeCellWithinLimit(chunk: Chunk, cellIndex: number, paletteIndex: number, stepIndex: number): void {
+  private writeCellWithinLimit(
+    chunk: Chunk,
+    cellIndex: number,
+    paletteIndex: number,
+    stepIndex: number,
+  ): void {
     const exceedsLimit =
-      this.blockCount >= MAX_BLOCK_COUNT && paletteIndex !== AIR_PALETTE_INDEX && chunk.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
+      this.blockCount >= MAX_BLOCK_COUNT &&
+      paletteIndex !== AIR_PALETTE_INDEX &&
+      chunk.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
     if (exceedsLimit) this.refusedWriteCount++;
     else this.blockCount += chunk.writeRow(cellIndex, 1, paletteIndex, stepIndex);
   }

@@ -21,7 +21,9 @@ export function containsPosition({ min, max }: Box, { x, y, z }: Vector3): boole
 }
 
 export function hasOverlap(first: Box, second: Box): boolean {
-  return (['x', 'y', 'z'] as const).every((axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis]);
+  return (['x', 'y', 'z'] as const).every(
+    (axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis],
+  );
 }
 
 export function addVectors(first: Vector3, second: Vector3): Vector3 {
