@@ -17,6 +17,7 @@ export { ConfirmDialog } from './overlay/ConfirmDialog';
 export { Drawer } from './overlay/Drawer';
 export { PromptDialog } from './overlay/PromptDialog';
 export { Sheet } from './overlay/Sheet';
+export { useDialog, type DialogState } from './overlay/useDialog';
 export { WindowInsetsContext } from './overlay/WindowInsetsContext';
 export { PageTitle } from './PageTitle';
 export { playHaptic } from './playHaptic';
