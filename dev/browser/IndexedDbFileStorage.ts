@@ -1,6 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import type { DirectoryEntry, FileStorage } from '../../src/services/files/FileStorage';
-import { assertSafeRelativePath } from '../../src/services/files/relativePaths';
+import { assertSafeRelativePath, getBaseName } from '../../src/services/files/relativePaths';
 import { FaultInjector } from '../standIns/FaultInjector';
 import { listChildEntries } from '../standIns/flatPaths';
 
@@ -35,7 +35,8 @@ export class IndexedDbFileStorage implements FileStorage {
     return listChildEntries(await (await this.database).getAllKeys('files', getDescendantRange(path)), path);
   }
 
-  async moveEntry(path: string, destinationPath: string): Promise<void> {
+  async moveEntry(path: string, directoryPath: string): Promise<void> {
+    const destinationPath = `${directoryPath}/${getBaseName(path)}`;
     assertSafeRelativePath(destinationPath);
     this.faults.checkMutation(path);
     const { store, done } = (await this.database).transaction('files', 'readwrite');

@@ -6,10 +6,15 @@ export class FaultInjector {
   /** The writes, renames and deletions attempted so far. */
   mutationCount = 0;
   private lastPermittedMutation = Infinity;
+  private lastMutationWithSpace = Infinity;
 
   /** Lets `mutationCount` more mutations succeed and fails every later one, as if the process were killed. */
   interruptAfter(mutationCount: number): void {
     this.lastPermittedMutation = this.mutationCount + mutationCount;
+  }
+
+  fillDiskAfter(mutationCount: number): void {
+    this.lastMutationWithSpace = this.mutationCount + mutationCount;
   }
 
   /** Whether the latest mutation was cut short, as opposed to never started. */
@@ -22,6 +27,7 @@ export class FaultInjector {
   }
 
   checkMutation(path: string): void {
+    if (this.mutationCount === this.lastMutationWithSpace) this.isDiskFull = true;
     this.mutationCount += 1;
     if (this.mutationCount > this.lastPermittedMutation) throw new Error(`Interrupted at "${path}"`);
   }

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import type { DirectoryEntry, FileStorage } from '../../src/services/files/FileStorage';
-import { assertSafeRelativePath } from '../../src/services/files/relativePaths';
+import { assertSafeRelativePath, getBaseName } from '../../src/services/files/relativePaths';
 import { FaultInjector } from './FaultInjector';
 import { listChildEntries, selectEntryPaths } from './flatPaths';
 
@@ -35,7 +35,8 @@ export class MemoryFileStorage implements FileStorage {
     return listChildEntries(this.files.keys(), path);
   }
 
-  async moveEntry(path: string, destinationPath: string): Promise<void> {
+  async moveEntry(path: string, directoryPath: string): Promise<void> {
+    const destinationPath = `${directoryPath}/${getBaseName(path)}`;
     assertSafeRelativePath(destinationPath);
     const sourcePaths = this.getEntryPaths(path);
     if (sourcePaths.length === 0) throw new Error(`path "${path}" does not exist`);

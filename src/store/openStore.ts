@@ -6,7 +6,7 @@ import { decodeJson, encodeJson } from '../services/files/jsonFiles';
 import { createAppStore } from './createAppStore';
 import { STORE_FORMAT_VERSION, type AppStore } from './schema';
 
-const STORE_PATH = 'store.json';
+const STORE_PATH = 'store/store.json';
 
 /** Checks the envelope only: the store's own schema drops cells and values of the wrong type. */
 const storeFileSchema = z.object({
@@ -23,7 +23,7 @@ export async function openStore(
   fileStorage: FileStorage,
   onSaveError?: (error: unknown) => void,
 ): Promise<AppStore> {
-  const journal = new FileJournal(fileStorage, 'journal/store');
+  const journal = new FileJournal(fileStorage, 'store/journal');
   const store = await journal.runExclusive(() => loadStore(fileStorage));
 
   const saveStore = (): Promise<void> => {
@@ -44,7 +44,7 @@ async function loadStore(fileStorage: FileStorage): Promise<AppStore> {
 
   const storeFile = decodeJson(bytes, storeFileSchema);
   if (storeFile === undefined) {
-    await fileStorage.moveEntry(STORE_PATH, `backups/store-${Date.now()}.json`);
+    await fileStorage.moveEntry(STORE_PATH, `store/backups/${Date.now()}`);
     return store;
   }
   return store.setJson(JSON.stringify([storeFile.tables, storeFile.values]));

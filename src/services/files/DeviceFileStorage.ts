@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DirectoryEntry, FileStorage } from './FileStorage';
-import { assertSafeRelativePath } from './relativePaths';
+import { assertSafeRelativePath, getBaseName } from './relativePaths';
 
 /** Stores files in the app's document directory, which the system backs up and never purges. */
 export class DeviceFileStorage implements FileStorage {
@@ -13,7 +13,7 @@ export class DeviceFileStorage implements FileStorage {
 
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     const file = this.getFile(path);
-    createParentDirectory(file);
+    createDirectory(file.parentDirectory);
     await file.write(bytes);
   }
 
@@ -23,14 +23,14 @@ export class DeviceFileStorage implements FileStorage {
     return directory.list().map((entry) => ({ name: entry.name, isDirectory: entry instanceof Directory }));
   }
 
-  async moveEntry(path: string, destinationPath: string): Promise<void> {
+  async moveEntry(path: string, directoryPath: string): Promise<void> {
+    const destinationPath = `${directoryPath}/${getBaseName(path)}`;
     const source = this.findEntry(path);
     if (source === undefined) throw new Error(`path "${path}" does not exist`);
     if (this.findEntry(destinationPath)) throw new Error(`destinationPath "${destinationPath}" exists`);
-    const destination =
-      source instanceof Directory ? this.getDirectory(destinationPath) : this.getFile(destinationPath);
-    createParentDirectory(destination);
-    await source.move(destination);
+    const directory = this.getDirectory(directoryPath);
+    createDirectory(directory);
+    await source.move(directory);
   }
 
   async deleteEntry(path: string): Promise<void> {
@@ -57,6 +57,6 @@ export class DeviceFileStorage implements FileStorage {
   }
 }
 
-function createParentDirectory(entry: File | Directory): void {
-  entry.parentDirectory.create({ intermediates: true, idempotent: true });
+function createDirectory(directory: Directory): void {
+  directory.create({ intermediates: true, idempotent: true });
 }

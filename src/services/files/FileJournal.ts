@@ -3,16 +3,17 @@ import { z } from 'zod';
 import type { FileStorage } from './FileStorage';
 import { decodeJson, encodeJson } from './jsonFiles';
 import { listFilePaths } from './listFilePaths';
+import { getParentPath } from './relativePaths';
 
-/** The new content of each path. Undefined deletes the path. */
+/** The new content of each path, which must lie inside a directory. Undefined deletes the path. */
 export type FileTransaction = ReadonlyMap<string, Uint8Array | undefined>;
 
 const deletedPathsSchema = z.array(z.string());
 
 /**
  * Applies a group of writes and deletions entirely or not at all, even if the process is killed.
- * A transaction is written to `staging`, committed by renaming that directory, and then moved into
- * place file by file. Recovery discards `staging` and finishes `committed`.
+ * A transaction is written under `staging`, committed by one move to `committed`, and then applied
+ * file by file. Recovery discards a staged transaction and finishes a committed one.
  */
 export class FileJournal {
   private readonly mutex = new Mutex();
@@ -24,14 +25,14 @@ export class FileJournal {
     private readonly fileStorage: FileStorage,
     directoryPath: string,
   ) {
-    this.stagingPath = `${directoryPath}/staging`;
-    this.committedPath = `${directoryPath}/committed`;
+    this.stagingPath = `${directoryPath}/staging/transaction`;
+    this.committedPath = `${directoryPath}/committed/transaction`;
   }
 
   commitTransaction(transaction: FileTransaction): Promise<void> {
     return this.runExclusive(async () => {
       await this.stageTransaction(transaction);
-      await this.fileStorage.moveEntry(this.stagingPath, this.committedPath);
+      await this.fileStorage.moveEntry(this.stagingPath, getParentPath(this.committedPath));
       await this.applyCommittedTransaction();
     });
   }
@@ -65,7 +66,7 @@ export class FileJournal {
 
     for (const path of await listFilePaths(fileStorage, `${committedPath}/files`)) {
       await fileStorage.deleteEntry(path);
-      await fileStorage.moveEntry(`${committedPath}/files/${path}`, path);
+      await fileStorage.moveEntry(`${committedPath}/files/${path}`, getParentPath(path));
     }
     await fileStorage.deleteEntry(committedPath);
   }

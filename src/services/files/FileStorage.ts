@@ -6,8 +6,8 @@ export interface FileStorage {
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Resolves to an empty array when no directory exists at `path`. */
   listDirectory(path: string): Promise<DirectoryEntry[]>;
-  /** Renames a file or directory atomically. Creates parent directories; rejects if `destinationPath` exists. */
-  moveEntry(path: string, destinationPath: string): Promise<void>;
+  /** Moves a file or directory atomically into `directoryPath`, which it creates. Rejects if the name is taken. */
+  moveEntry(path: string, directoryPath: string): Promise<void>;
   /** Deletes a file, or a directory with its content. Does nothing when `path` does not exist. */
   deleteEntry(path: string): Promise<void>;
   /** Resolves to a URI that an image view can load, or to undefined when no file exists at `path`. */
