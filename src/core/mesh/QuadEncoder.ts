@@ -1,0 +1,35 @@
+import { getTexture, type Pattern } from '../art/patterns/pattern';
+import type { Face } from '../art/shapes/cuboid';
+import type { Texture } from '../art/texture';
+import { getFaceBrightness } from './lighting';
+import { QUAD_OFFSETS, QUAD_STRIDE } from './sceneMesh';
+
+/** Converts faces to quads, and collects the textures that they use. */
+export class QuadEncoder {
+  readonly textures: Texture[] = [];
+  private readonly layerByPattern = new Map<Pattern, number>();
+
+  encodeFace(face: Face, isEmissive = false): Int16Array {
+    const { corner, edgeU, edgeV, textureRegion } = face;
+    const quad = new Int16Array(QUAD_STRIDE);
+    quad.set([corner.x, corner.y, corner.z, this.getLayer(face.pattern)], QUAD_OFFSETS.corner);
+    quad.set([edgeU.x, edgeU.y, edgeU.z, textureRegion.width], QUAD_OFFSETS.edgeU);
+    quad.set([edgeV.x, edgeV.y, edgeV.z, textureRegion.height], QUAD_OFFSETS.edgeV);
+    quad.fill(
+      getFaceBrightness(face.direction, isEmissive),
+      QUAD_OFFSETS.brightness,
+      QUAD_OFFSETS.textureOrigin,
+    );
+    quad.set([textureRegion.column, textureRegion.row], QUAD_OFFSETS.textureOrigin);
+    return quad;
+  }
+
+  private getLayer(pattern: Pattern): number {
+    let layer = this.layerByPattern.get(pattern);
+    if (layer === undefined) {
+      layer = this.textures.push(getTexture(pattern)) - 1;
+      this.layerByPattern.set(pattern, layer);
+    }
+    return layer;
+  }
+}
