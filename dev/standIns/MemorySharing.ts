@@ -1,0 +1,19 @@
+import type { NamedFile } from '../../src/core/pack/packFiles';
+import type { Sharing } from '../../src/services/sharing/Sharing';
+
+export class MemorySharing implements Sharing {
+  canOpenGame = false;
+  isGameInstalled = true;
+  readonly sharedFiles: NamedFile[] = [];
+  readonly filesOpenedInGame: NamedFile[] = [];
+
+  async shareFile(file: NamedFile): Promise<void> {
+    this.sharedFiles.push(file);
+  }
+
+  async openInGame(file: NamedFile): Promise<'opened' | 'gameUnavailable'> {
+    if (!this.isGameInstalled) return 'gameUnavailable';
+    this.filesOpenedInGame.push(file);
+    return 'opened';
+  }
+}
