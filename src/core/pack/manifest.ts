@@ -26,8 +26,9 @@ export interface ManifestModule {
   readonly version?: GameVersion;
 }
 
-export type ManifestResult =
-  | { readonly kind: 'parsed'; readonly manifest: Manifest }
+export type ManifestResult = { readonly kind: 'parsed'; readonly manifest: Manifest } | ManifestFailure;
+
+export type ManifestFailure =
   | { readonly kind: 'invalidJson'; readonly line: number }
   /** `header` is not an object, or `modules` is not an array of objects. */
   | { readonly kind: 'missingSection'; readonly section: 'header' | 'modules' };

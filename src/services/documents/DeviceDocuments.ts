@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { addEventListener, getInitialURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import type { DocumentListener, DocumentReference, Documents } from './Documents';
@@ -36,8 +36,19 @@ export class DeviceDocuments implements Documents {
 
   async readDocument({ uri }: DocumentReference, maxByteCount: number): Promise<Uint8Array | undefined> {
     const file = new File(uri);
-    return file.size > maxByteCount ? undefined : file.bytes();
+    try {
+      return file.size > maxByteCount ? undefined : await file.bytes();
+    } finally {
+      deleteInboxCopy(file);
+    }
   }
+}
+
+/** iOS copies an "Open in" file to Documents/Inbox, and never removes it. */
+function deleteInboxCopy(file: File): void {
+  if (!file.uri.includes('/Documents/Inbox/')) return;
+  const inboxCopy = new File(Paths.document, 'Inbox', file.name);
+  if (inboxCopy.exists) inboxCopy.delete();
 }
 
 function takeSharedUri(): string | undefined {

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
 import { createDefaultPackIcon } from '../../../src/core/pack/packIcon';
-import { runTask, type AsyncTask } from '../../../src/core/scheduler';
 
 export const HEADER_UUID = '11111111-1111-4111-8111-111111111111';
 export const MODULE_UUID = '22222222-2222-4222-8222-222222222222';
@@ -56,12 +55,6 @@ export function createZip(contents: FileContents, compression: 'STORE' | 'DEFLAT
   const zip = new JSZip();
   for (const [path, bytes] of encodeContents(contents)) zip.file(path, bytes, { createFolders: false });
   return zip.generateAsync({ type: 'uint8array', compression });
-}
-
-export async function completeTask<Result>(task: AsyncTask<Result>) {
-  const outcome = await runTask(task);
-  if (outcome.kind !== 'completed') throw new Error('A task without a signal was cancelled');
-  return outcome.result;
 }
 
 function encodeContents(contents: FileContents) {

@@ -42,11 +42,6 @@ function hasZipSignature(bytes: Uint8Array): boolean {
 async function* extractContents(reader: ArchiveReader, contents: ArchiveContent[]): AsyncTask<ImportResult> {
   const behaviorPacks = contents.filter((content) => content.kind === 'behaviorPack');
   const skippedContents = contents.filter((content) => content.kind !== 'behaviorPack');
-  if (behaviorPacks.length === 0) {
-    const damagedPack = skippedContents.find(({ kind }) => kind === 'invalidManifest');
-    return damagedPack ?? skippedContents[0] ?? { kind: 'missingManifest' };
-  }
-
   const totalEntryCount = behaviorPacks.reduce((count, { entries }) => count + entries.length, 0);
   let extractedEntryCount = 0;
 
@@ -67,7 +62,11 @@ async function* extractContents(reader: ArchiveReader, contents: ArchiveContent[
     const files = yield* extractFiles(entries);
     packs.push({ name, description, headerUuid: manifest.headerUuid, version: manifest.version, files });
   }
-  return { kind: 'found', packs, skippedContents };
+  const [firstPack, ...otherPacks] = packs;
+  if (firstPack) return { kind: 'found', packs: [firstPack, ...otherPacks], skippedContents };
+
+  const damagedPack = skippedContents.find(({ kind }) => kind === 'invalidManifest');
+  return damagedPack ?? skippedContents[0] ?? { kind: 'missingManifest' };
 }
 
 function getPackPath({ path }: ArchiveEntry, entries: readonly ArchiveEntry[]): string {

@@ -1,5 +1,5 @@
 import type { GameVersion } from '../../catalog/gameVersion';
-import type { ManifestResult } from '../manifest';
+import type { ManifestFailure } from '../manifest';
 import type { PackFiles } from '../packFiles';
 import type { ImportLimit } from './importLimits';
 
@@ -7,8 +7,7 @@ export type ImportResult = ImportContents | ImportFailure;
 
 export interface ImportContents {
   readonly kind: 'found';
-  /** At least one. */
-  readonly packs: readonly ImportedPack[];
+  readonly packs: readonly [ImportedPack, ...ImportedPack[]];
   readonly skippedContents: readonly SkippedContent[];
 }
 
@@ -27,7 +26,7 @@ export type SkippedContent =
   | {
       readonly kind: 'invalidManifest';
       readonly name: string;
-      readonly cause: Exclude<ManifestResult, { kind: 'parsed' }>;
+      readonly cause: ManifestFailure;
     };
 
 export type ImportFailure =

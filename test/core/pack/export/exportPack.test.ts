@@ -6,7 +6,8 @@ import JSZip from 'jszip';
 import { parseUncompressed } from 'prismarine-nbt';
 import { exportPack, getExportFileName } from '../../../../src/core/pack/export/exportPack';
 import { importArchive } from '../../../../src/core/pack/import/importArchive';
-import { completeTask, createTestPack, createUuid, HEADER_UUID } from '../packFixtures';
+import { completeTask } from '../../../../src/core/scheduler';
+import { createTestPack, createUuid, HEADER_UUID } from '../packFixtures';
 
 describe('.mcpack', () => {
   it('imports again as identical files', async () => {

@@ -2,9 +2,9 @@ import { importArchive } from '../../../../src/core/pack/import/importArchive';
 import { IMPORT_LIMITS, type ImportLimits } from '../../../../src/core/pack/import/importLimits';
 import type { ImportResult } from '../../../../src/core/pack/import/importResult';
 import { readText } from '../../../../src/core/pack/packText';
+import { completeTask } from '../../../../src/core/scheduler';
 import {
   addPathPrefix,
-  completeTask,
   createManifest,
   createPackContents,
   createTestPack,
