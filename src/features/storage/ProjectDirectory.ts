@@ -38,14 +38,14 @@ export class ProjectDirectory {
         yield index / packFiles.size;
       }
       await fileStorage.writeFile(`${temporaryPath}/${METADATA_PATH}`, encodeJson(metadata));
-      await fileStorage.moveEntry(temporaryPath, this.path);
+      await fileStorage.moveEntry(temporaryPath, PROJECTS_DIRECTORY);
     } finally {
       await fileStorage.deleteEntry(temporaryPath);
     }
   }
 
   async delete(): Promise<void> {
-    await this.fileStorage.moveEntry(this.path, this.temporaryPath);
+    await this.fileStorage.moveEntry(this.path, TEMPORARY_DIRECTORY);
     await this.fileStorage.deleteEntry(this.temporaryPath);
   }
 

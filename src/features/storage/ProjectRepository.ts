@@ -12,7 +12,15 @@ import type { Project, ProjectMetadata } from './Project';
 import { PACK_DIRECTORY, THUMBNAIL_PATH } from './ProjectDirectory';
 import type { ProjectIndex } from './ProjectIndex';
 
-type NewProjectField = 'name' | 'namespace' | 'storage' | 'iconPackId' | 'iconKey' | 'labId';
+type NewProjectField =
+  | 'name'
+  | 'namespace'
+  | 'storage'
+  | 'iconPackId'
+  | 'iconKey'
+  | 'labId'
+  | 'lastExportVersion'
+  | 'lastExportContentHash';
 
 /** `name` defaults to the manifest's, `namespace` to a form of the name, and `storage` to the device. */
 export interface NewProject extends Partial<Pick<ProjectMetadata, NewProjectField>> {

@@ -9,6 +9,9 @@ export {
   type StorageLocation,
 } from './Project';
 export type { NewProject, ProjectRepository } from './ProjectRepository';
+export { ProjectLoader } from './ProjectLoader';
+export { SaveNotice } from './SaveNotice';
+export { SaveStatusText } from './SaveStatusText';
 export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';
