@@ -74,4 +74,12 @@ export const CAMERA_COMMANDS: readonly CommandDefinition[] = [
       '<action: (stop)> [target: target]',
     ],
   },
+  {
+    name: 'fog',
+    permissionLevel: 1,
+    overloads: [
+      '<target: target> <action: (push)> <fog: fog> <name: string>',
+      '<target: target> <action: (pop|remove)> <name: string>',
+    ],
+  },
 ];

@@ -1,4 +1,5 @@
 import type { CommandDefinition } from '../commandDefinition';
+import { SUMMON_ROTATION_VERSION } from '../syntaxVersions';
 
 const DAMAGE_CAUSES = [
   ...['anvil', 'block_explosion', 'campfire', 'charging', 'contact', 'drowning', 'entity_attack'],
@@ -25,6 +26,12 @@ export const ENTITY_COMMANDS: readonly CommandDefinition[] = [
       '<entity: entity> <name: string> [position: position]',
       `<entity: entity> <position: position> facing <facingPosition: position> ${SUMMON_OPTIONS}`,
       `<entity: entity> <position: position> facing <facingTarget: target> ${SUMMON_OPTIONS}`,
+      `<entity: entity> facing <facingPosition: position> ${SUMMON_OPTIONS}`,
+      `<entity: entity> facing <facingTarget: target> ${SUMMON_OPTIONS}`,
+      {
+        syntax: '<entity: entity> <position: position> <event: entityEvent> [name: string]',
+        removedIn: SUMMON_ROTATION_VERSION,
+      },
     ],
   },
   {

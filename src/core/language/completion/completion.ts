@@ -9,14 +9,11 @@ export interface CompletionResult {
   readonly items: readonly Completion[];
 }
 
-export interface Completion extends Candidate {
-  /** The indexes of the characters of `label` that the typed text matched, ascending. */
-  readonly matchedIndexes: readonly number[];
-}
-
-export interface Candidate {
+export interface Completion {
   /** For a block, an item or a command, its id. */
   readonly label: string;
+  /** The indexes of the characters of `label` that the typed text matched, ascending. */
+  readonly matchedIndexes: readonly number[];
   readonly kind: CompletionKind;
   /** Includes what must follow, such as a space or `=`. For a snippet, its body with `${1:default}` fields. */
   readonly insertText: string;

@@ -20,5 +20,10 @@ export interface SymbolLocation extends LineSymbol {
   readonly line: number;
 }
 
-/** Every mention in a pack's functions and tick.json, by kind and name, in file order. */
+/** Every mention in a pack's functions and tick.json, by kind and symbol key, in file order. */
 export type SymbolIndex = Readonly<Record<SymbolKind, ReadonlyMap<string, readonly SymbolLocation[]>>>;
+
+/** A call in another letter case still means the same function. The other names are case-sensitive. */
+export function getSymbolKey({ kind, name }: PackSymbol): string {
+  return kind === 'function' ? name.toLowerCase() : name;
+}

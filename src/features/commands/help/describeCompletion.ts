@@ -1,6 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import type { Candidate } from '../../../core/language/completion/completion';
+import type { Completion } from '../../../core/language/completion/completion';
 import { findCommandHelp } from './findCommandHelp';
 
 const SELECTOR_DESCRIPTIONS = new Map([
@@ -56,12 +56,12 @@ const POSITION_DESCRIPTIONS = new Map([
 export function describeCompletion({
   kind,
   label,
-}: Pick<Candidate, 'kind' | 'label'>): MessageDescriptor | undefined {
+}: Pick<Completion, 'kind' | 'label'>): MessageDescriptor | undefined {
   switch (kind) {
     case 'command':
       return findCommandHelp(label)?.description;
     case 'selector':
-      return SELECTOR_DESCRIPTIONS.get(label);
+      return label.endsWith(']') ? msg`Only those that match` : SELECTOR_DESCRIPTIONS.get(label);
     case 'selectorKey':
       return SELECTOR_KEY_DESCRIPTIONS.get(label);
     case 'value':

@@ -157,5 +157,9 @@ export const GAME_COMMAND_HELP: Readonly<Record<string, CommandHelp>> = {
     description: msg`Moves a player's camera, or fades the screen.`,
     example: 'camera @a set minecraft:free pos ~ ~10 ~ facing @p',
   },
+  fog: {
+    description: msg`Adds or removes fog for players.`,
+    example: 'fog @a push minecraft:fog_hell spooky',
+  },
   camerashake: { description: msg`Shakes a player's camera.`, example: 'camerashake add @a 0.5 2' },
 };
