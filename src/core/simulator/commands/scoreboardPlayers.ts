@@ -9,7 +9,7 @@ import {
   requireNumber,
 } from '../execution/commandArguments';
 import { failCommand, type CommandContext, type CommandOutcome } from '../execution/CommandContext';
-import { findScoreHolders, warnIfEmpty } from '../selectors/targets';
+import { requireScoreHolders } from '../selectors/targets';
 import { getHolderName, type Objective, type ScoreHolder } from '../state/Scoreboard';
 import { applyScoreOperator } from './applyScoreOperator';
 import { findObjective } from './scoreboardObjectives';
@@ -23,7 +23,7 @@ export function runScoreboardPlayers(command: CommandNode, context: CommandConte
   if (!hasArgument(command, 'objective')) return resetAllScores(command, context);
   const objective = findObjective(command, 'objective', context);
   if (objective === undefined) return 0;
-  const targets = { objective, holders: requireHolders(command, 'target', context) };
+  const targets = { objective, holders: requireScoreHolders(command, 'target', context) };
 
   const action = findKeyword(command, 'action');
   switch (action) {
@@ -47,12 +47,8 @@ export function runScoreboardPlayers(command: CommandNode, context: CommandConte
   }
 }
 
-function requireHolders(command: CommandNode, name: string, context: CommandContext): readonly ScoreHolder[] {
-  return warnIfEmpty(findScoreHolders(command, name, context), context);
-}
-
 function resetAllScores(command: CommandNode, context: CommandContext): number {
-  const holders = requireHolders(command, 'target', context);
+  const holders = requireScoreHolders(command, 'target', context);
   for (const holder of holders) context.simulation.scoreboard.removeHolder(holder);
   return holders.length;
 }
@@ -89,7 +85,7 @@ function* runOperation(
   const { simulation } = context;
   const sourceObjective = findObjective(command, 'sourceObjective', context);
   if (sourceObjective === undefined || holders.length === 0) return 0;
-  const selectedSources = requireHolders(command, 'source', context);
+  const selectedSources = requireScoreHolders(command, 'source', context);
   if (selectedSources[0] === undefined) return 0;
   const sources = selectedSources.filter((source) => sourceObjective.scores.has(source));
   if (sources.length === 0) {

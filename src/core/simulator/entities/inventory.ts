@@ -2,7 +2,7 @@ import { EQUIPMENT_SLOTS, getMaxStackSize } from '../../catalog';
 import type { Entity, ItemSlots, ItemStack } from './Entity';
 import { PLAYER_TYPE } from './EntityRegistry';
 
-export const MAIN_HAND = 'slot.weapon.mainhand';
+const MAIN_HAND = 'slot.weapon.mainhand';
 const HOTBAR = 'slot.hotbar';
 const MAIN_INVENTORY = 'slot.inventory';
 const ENDER_CHEST = 'slot.enderchest';

@@ -11,6 +11,8 @@ import type { Instruction } from './compileLine';
 import { runExecuteChain } from './runExecuteChain';
 
 const WORK_UNITS_PER_COMMAND = 20;
+/** The cost of parsing. Cached lines pay it too, so that a cache never changes where a run stops. */
+const WORK_UNITS_PER_CHARACTER = 0.25;
 
 /** Shared by a top-level call and all the calls nested in it. */
 interface CallState {
@@ -61,10 +63,11 @@ function* runLines({ path, lines }: LoadedFunction, context: CommandContext, cal
   const reportsProgress = call.stack.length === 1 && !simulation.options.tickCount;
 
   for (let line = 1; line <= lines.length && call.commandCount <= call.commandLimit; line++) {
-    simulation.spendWork(1);
+    const text = lines[line - 1]!;
+    simulation.spendWork(1 + text.length * WORK_UNITS_PER_CHARACTER);
     if (simulation.shouldYield()) yield reportsProgress ? (line - 1) / lines.length : undefined;
 
-    const instruction = instructions.getInstruction(lines[line - 1]!);
+    const instruction = instructions.getInstruction(text);
     if (instruction === 'blank') continue;
     if (!simulation.canRunStep()) return;
     if (instruction === 'invalid') {

@@ -6,6 +6,9 @@ import type { CommandContext } from '../execution/CommandContext';
 import type { ScoreHolder } from '../state/Scoreboard';
 import { selectEntities, selectExecutor } from './selectEntities';
 
+/** A command may store a tag, score or item on each target, so this cost also bounds memory. */
+const WORK_UNITS_PER_TARGET = 15;
+
 /** Returns the entities that the argument `name` selects. An omitted argument selects the executor. */
 export function findTargets(command: CommandNode, name: string, context: CommandContext): readonly Entity[] {
   const node = findArgument(command, name);
@@ -35,13 +38,22 @@ export function requireTargets(
   name: string,
   context: CommandContext,
 ): readonly Entity[] {
-  return warnIfEmpty(findTargets(command, name, context), context);
+  return checkTargets(findTargets(command, name, context), context);
+}
+
+/** Like `findScoreHolders`, but warns when there are none. */
+export function requireScoreHolders(
+  command: CommandNode,
+  name: string,
+  context: CommandContext,
+): readonly ScoreHolder[] {
+  return checkTargets(findScoreHolders(command, name, context), context);
 }
 
 /** Returns the players that the argument `target` selects, and warns when there are none. */
 export function requirePlayers(command: CommandNode, context: CommandContext): readonly Entity[] {
   const players = findTargets(command, 'target', context).filter((target) => target.type === PLAYER_TYPE);
-  return warnIfEmpty(players, context);
+  return checkTargets(players, context);
 }
 
 /** Warns and returns undefined unless the argument selects exactly one entity. */
@@ -56,7 +68,8 @@ export function requireSingleTarget(
   return undefined;
 }
 
-export function warnIfEmpty<Target>(targets: readonly Target[], context: CommandContext): readonly Target[] {
-  if (targets.length === 0) context.simulation.trace.warn({ code: 'noTarget' });
+function checkTargets<Target>(targets: readonly Target[], { simulation }: CommandContext): readonly Target[] {
+  if (targets.length === 0) simulation.trace.warn({ code: 'noTarget' });
+  simulation.spendWork(targets.length * WORK_UNITS_PER_TARGET);
   return targets;
 }

@@ -4,7 +4,7 @@ import type { SimulationWarning, WarningDetail } from '../SimulationWarning';
 
 type MutableStep = { -readonly [Key in keyof Step]: Step[Key] };
 
-/** Records the steps of a run and their warnings. The last step is the one that is running. */
+/** Records the steps of a run and their warnings. */
 export class Trace {
   readonly steps: MutableStep[] = [];
   private readonly warningByKey = new Map<string, SimulationWarning>();

@@ -23,6 +23,19 @@ export class Chunk {
     readonly chunkZ: number,
   ) {}
 
+  /** Returns the change in `blockCount`. */
+  writeCell(cellIndex: number, paletteIndex: number, stepIndex: number): number {
+    const wasAir = this.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
+    this.paletteIndexes[cellIndex] = paletteIndex;
+    this.stepIndexes[cellIndex] = stepIndex;
+    if (wasAir === (paletteIndex === AIR_PALETTE_INDEX)) return 0;
+
+    const countChange = wasAir ? 1 : -1;
+    this.rowMasks[cellIndex >> 4]! ^= 1 << (cellIndex & 15);
+    this.blockCount += countChange;
+    return countChange;
+  }
+
   /** Writes `length` cells of one row from `cellIndex` on. Returns the change in `blockCount`. */
   writeRow(cellIndex: number, length: number, paletteIndex: number, stepIndex: number): number {
     this.paletteIndexes.fill(paletteIndex, cellIndex, cellIndex + length);

@@ -149,7 +149,7 @@ export class World {
       paletteIndex !== AIR_PALETTE_INDEX &&
       chunk.paletteIndexes[cellIndex] === AIR_PALETTE_INDEX;
     if (exceedsLimit) this.refusedWriteCount++;
-    else this.blockCount += chunk.writeRow(cellIndex, 1, paletteIndex, stepIndex);
+    else this.blockCount += chunk.writeCell(cellIndex, paletteIndex, stepIndex);
   }
 
   /** Returns undefined when the write would change nothing or a limit forbids another chunk. */
