@@ -36,7 +36,7 @@ type ValueProblem =
   | { code: 'unknownBlockState'; block: string; name: string; choices: readonly string[] }
   | { code: 'invalidBlockState'; name: string; choices: readonly string[] }
   | { code: 'unknownKey'; name: string; choices: readonly string[] }
-  | { code: 'repeatedKey' | 'missingKey' | 'forbiddenCommand'; name: string }
+  | { code: 'repeatedKey' | 'missingKey' | 'forbiddenCommand' | 'unsummonableEntity'; name: string }
   | { code: 'invalidJsonValue'; example: string }
   | { code: 'numberTooSmall' | 'numberTooLarge'; limit: number }
   | { code: 'volumeTooLarge'; volume: number; limit: number }
@@ -70,4 +70,9 @@ export function createWarning(range: TextRange, problem: Problem): Diagnostic {
 
 export function hasError(diagnostics: readonly Diagnostic[]): boolean {
   return diagnostics.some(({ severity }) => severity === 'error');
+}
+
+/** Sorts `diagnostics` into text order, in place. */
+export function sortDiagnostics(diagnostics: Diagnostic[]): Diagnostic[] {
+  return diagnostics.sort((first, second) => first.from - second.from);
 }

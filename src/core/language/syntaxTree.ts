@@ -135,6 +135,8 @@ export interface Filter extends Argument {
 export interface FilterGroupNode extends TextRange {
   readonly kind: 'filterGroup';
   readonly filters: readonly Filter[];
+  /** False after a syntax error, when `filters` may lack pairs that the text has. */
+  readonly isComplete: boolean;
 }
 
 /** The value of `hasitem`: one group for `{…}`, and any number for `[{…},{…}]`. */

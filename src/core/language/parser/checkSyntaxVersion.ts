@@ -1,10 +1,10 @@
-import { compareVersions, type GameVersion, type Overload } from '../../catalog';
+import { compareVersions, type GameVersion } from '../../catalog';
 import type { CommandNode } from '../syntaxTree';
 import type { LineReader } from './LineReader';
 
 /** Reports a complete command whose overloads were all removed before the pack's engine version. */
 export function checkSyntaxVersion(reader: LineReader, command: CommandNode): void {
-  if (!command.overloads.every((overload) => isRemoved(overload, reader.engineVersion))) return;
+  if (!isRemovedSyntax(command, reader.engineVersion)) return;
 
   const diagnosticCount = reader.diagnostics.length;
   for (const { value } of command.arguments) {
@@ -15,6 +15,8 @@ export function checkSyntaxVersion(reader: LineReader, command: CommandNode): vo
   if (reader.diagnostics.length === diagnosticCount) reader.reportError(command, { code: 'oldOverload' });
 }
 
-function isRemoved({ removedIn }: Overload, engineVersion: GameVersion): boolean {
-  return removedIn !== undefined && compareVersions(engineVersion, removedIn) >= 0;
+export function isRemovedSyntax({ overloads }: CommandNode, engineVersion: GameVersion): boolean {
+  return overloads.every(
+    ({ removedIn }) => removedIn !== undefined && compareVersions(engineVersion, removedIn) >= 0,
+  );
 }

@@ -63,8 +63,10 @@ function readFilterValue(reader: LineReader, parameter: FilterParameter): ValueN
 function readGroup(reader: LineReader, schema: FilterSchema): FilterGroupNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '{') return undefined;
+  const diagnosticCount = reader.diagnostics.length;
   const filters = readFilters(reader, schema);
-  return { kind: 'filterGroup', from, to: reader.offset, filters };
+  const isComplete = reader.diagnostics.length === diagnosticCount;
+  return { kind: 'filterGroup', from, to: reader.offset, filters, isComplete };
 }
 
 function readGroupList(reader: LineReader, schema: FilterSchema): FilterListNode | undefined {

@@ -1,0 +1,69 @@
+import { parse, type ParseError } from 'jsonc-parser/lib/esm/main.js';
+import type { LineFix } from '../fix';
+import { getNestingDepth } from '../parser/brackets';
+import { MAX_JSON_DEPTH } from '../parser/readJson';
+import type { JsonNode } from '../syntaxTree';
+import { getRangeText } from '../textRange';
+import { isJsonObject } from '../validation/checkJson';
+import { createReplacement, type FixTarget, markAsManual } from './lineFixes';
+
+/** In the order of their formatting codes, §0 to §f. */
+const JAVA_COLORS = [
+  ...['black', 'dark_blue', 'dark_green', 'dark_aqua', 'dark_red', 'dark_purple', 'gold', 'gray'],
+  ...['dark_gray', 'blue', 'green', 'aqua', 'red', 'light_purple', 'yellow', 'white'],
+];
+const JSON_TOKEN_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|'([^']*)'|[^\s"[\]{},:][^"[\]{},:]*/g;
+const JSON_LITERAL_PATTERN = /^(?:"|(?:true|false|null|-?[\d.]+)\s*$)/;
+
+/** Converts the rest of the line from `from`, which is plain text or Java Edition's JSON text, to rawtext. */
+export function proposeRawtext(target: FixTarget, from: number): LineFix[] {
+  const range = { from, to: target.text.slice(0, target.line.comment?.from).trimEnd().length };
+  const message = getRangeText(target.text, range);
+  if (getNestingDepth(message, 0) > MAX_JSON_DEPTH) return [];
+  const errors: ParseError[] = [];
+  const json: unknown = /^["[{]/.test(message) ? parse(message, errors, { disallowComments: true }) : message;
+  const rawtext = convertComponent(errors.length === 0 ? json : message);
+  const fix = createReplacement(target, range, JSON.stringify({ rawtext }), { action: 'convertToRawtext' });
+  return [errors.length === 0 ? fix : markAsManual(fix)];
+}
+
+/** Puts double quotes around the bare words and the single-quoted strings of `json`. */
+export function proposeJsonQuotes(target: FixTarget, json: JsonNode): LineFix[] {
+  const quotedJson = getRangeText(target.text, json).replace(
+    JSON_TOKEN_PATTERN,
+    (token, singleQuotedContent?: string) =>
+      JSON_LITERAL_PATTERN.test(token) ? token : JSON.stringify(singleQuotedContent ?? token.trimEnd()),
+  );
+  return [createReplacement(target, json, quotedJson, { action: 'addQuotes' })];
+}
+
+/** Keys without a Bedrock form are kept, so that they are reported and not lost. */
+function convertComponent(component: unknown): object[] {
+  if (Array.isArray(component)) return component.flatMap(convertComponent);
+  if (!isJsonObject(component)) return component === '' ? [] : [{ text: String(component) }];
+
+  const { rawtext = [], extra = [], color, bold, italic, obfuscated, ...content } = component;
+  const colorIndex = typeof color === 'string' ? JAVA_COLORS.indexOf(color) : -1;
+  if (colorIndex === -1 && color !== undefined) content.color = color;
+  if (typeof content.text === 'number') content.text = String(content.text);
+  const codes = [
+    colorIndex >= 0 && `§${colorIndex.toString(16)}`,
+    bold && '§l',
+    italic && '§o',
+    obfuscated && '§k',
+  ];
+  const parts = [
+    ...(Object.keys(content).length > 0 ? [content] : []),
+    ...convertComponent([rawtext, extra]),
+  ];
+  return applyFormatting(parts, codes.filter(Boolean).join(''));
+}
+
+function applyFormatting(parts: object[], codes: string): object[] {
+  if (codes === '') return parts;
+  const [part] = parts;
+  if (parts.length === 1 && isJsonObject(part) && typeof part.text === 'string') {
+    return [{ ...part, text: `${codes}${part.text}§r` }];
+  }
+  return [{ text: codes }, ...parts, { text: '§r' }];
+}

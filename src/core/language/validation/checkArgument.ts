@@ -1,0 +1,74 @@
+import { createError, createWarning } from '../diagnostic';
+import { findUnclosedSymbol } from '../parser/brackets';
+import { createUnclosedError } from '../parser/createUnclosedError';
+import type { Argument, MessageNode, PositionNode, RangeNode, StringNode } from '../syntaxTree';
+import { checkBlockStates } from './checkBlockStates';
+import { checkIdentifier } from './checkIdentifier';
+import { checkJson } from './checkJson';
+import { checkItemFilters, checkRepeatedKeys, checkSelector } from './checkSelector';
+import { checkAvailability, checkBounds, type LineCheck } from './LineCheck';
+
+const MIN_INT32 = -(2 ** 31);
+const MAX_INT32 = 2 ** 31 - 1;
+
+/** Applies the rules that depend on one argument only. */
+export function checkArgument(check: LineCheck, { parameter, value }: Argument): void {
+  switch (value.kind) {
+    case 'keyword':
+      return checkAvailability(check, value, parameter.keywords?.get(value.value)?.since);
+    case 'string':
+      if (parameter.type === 'axes') checkAxes(check, value);
+      if (parameter.registry) checkIdentifier(check, value, value.value, parameter.registry);
+      return;
+    case 'selector':
+      return checkSelector(check, value, parameter);
+    case 'position':
+      return checkPosition(check, value);
+    case 'block':
+      checkIdentifier(check, value, value.name, 'block');
+      return checkBlockStates(check, value);
+    case 'number':
+      return parameter.type === 'float'
+        ? checkBounds(check, value, parameter.min ?? -Infinity, parameter.max ?? Infinity)
+        : checkBounds(check, value, parameter.min ?? MIN_INT32, parameter.max ?? MAX_INT32);
+    case 'range':
+      return checkRange(check, value);
+    case 'filterGroup':
+      return checkRepeatedKeys(check, value.filters);
+    case 'filterList':
+      return value.groups.forEach((group) => checkItemFilters(check, group));
+    case 'json':
+      return checkJson(check, value, parameter);
+    case 'message':
+      return checkMessage(check, value);
+  }
+}
+
+function checkPosition(check: LineCheck, position: PositionNode): void {
+  const isLocal = position.x.mode === 'local';
+  if (isLocal !== (position.y.mode === 'local') || isLocal !== (position.z.mode === 'local')) {
+    check.diagnostics.push(createError(position, { code: 'mixedCoordinates' }));
+  }
+}
+
+function checkRange(check: LineCheck, { from, to, min, max }: RangeNode): void {
+  if (min > max) {
+    check.diagnostics.push(createWarning({ from, to }, { code: 'reversedRange' }));
+    return;
+  }
+  const lowest = min === -Infinity ? max : min;
+  const highest = max === Infinity ? min : max;
+  checkBounds(check, { from, to, value: lowest < MIN_INT32 ? lowest : highest }, MIN_INT32, MAX_INT32);
+}
+
+function checkAxes(check: LineCheck, axes: StringNode): void {
+  if (/^[xyz]+$/i.test(axes.value) && new Set(axes.value.toLowerCase()).size === axes.value.length) return;
+  check.diagnostics.push(createError(axes, { code: 'invalidArgument', expected: { type: 'axes' } }));
+}
+
+/** The game runs such a line, so this is no syntax error of the parser, and the preview runs it too. */
+function checkMessage({ text, diagnostics }: LineCheck, message: MessageNode): void {
+  if (!/["[{]/.test(message.value) || diagnostics.some(({ code }) => code === 'unbalancedBrace')) return;
+  const unclosedSymbol = findUnclosedSymbol(text, message.from);
+  if (unclosedSymbol) diagnostics.push(createUnclosedError(text, unclosedSymbol));
+}

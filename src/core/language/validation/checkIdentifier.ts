@@ -1,0 +1,39 @@
+import {
+  findBedrockIdentifier,
+  getIdentifierVersion,
+  hasIdentifier,
+  isClosedRegistry,
+  isCustomIdentifier,
+  normalizeIdentifier,
+  type RegistryName,
+} from '../../catalog';
+import { createError, createWarning } from '../diagnostic';
+import type { TextRange } from '../textRange';
+import { checkAvailability, type LineCheck } from './LineCheck';
+
+export function checkIdentifier(
+  check: LineCheck,
+  range: TextRange,
+  name: string,
+  registry: RegistryName,
+): void {
+  if (!isClosedRegistry(registry)) return;
+  const { diagnostics } = check;
+  const id = normalizeIdentifier(name);
+  const hasVanillaPrefix = id.length < name.length;
+
+  if (!hasIdentifier(registry, id)) {
+    const bedrockName = findBedrockIdentifier(registry, id);
+    if (bedrockName !== undefined) {
+      diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName }));
+    } else if (!isCustomIdentifier(id) || /^[#:]|:$/.test(id)) {
+      diagnostics.push(createError(range, { code: 'unknownIdentifier', registry, name }));
+    }
+  } else if (hasVanillaPrefix && (registry === 'effect' || registry === 'enchantment')) {
+    diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName: id }));
+  } else if (!hasVanillaPrefix && registry === 'cameraPreset') {
+    diagnostics.push(createWarning(range, { code: 'unknownIdentifier', registry, name }));
+  } else {
+    checkAvailability(check, range, getIdentifierVersion(registry, id));
+  }
+}

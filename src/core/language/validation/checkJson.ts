@@ -1,0 +1,71 @@
+import { findNodeAtLocation, type JSONPath, parseTree } from 'jsonc-parser/lib/esm/main.js';
+import { createWarning, type Problem } from '../diagnostic';
+import type { JsonNode, ValueParameter } from '../syntaxTree';
+import { getRangeText, type TextRange } from '../textRange';
+import { ITEM_COMPONENTS_SHAPE, type JsonShape, RAWTEXT_SHAPE } from './jsonShapes';
+import type { LineCheck } from './LineCheck';
+
+interface ShapeProblem {
+  readonly problem: Problem;
+  readonly path: JSONPath;
+}
+
+/** Reports the first value that has the wrong shape. The game notices it only when the command runs. */
+export function checkJson({ text, diagnostics }: LineCheck, json: JsonNode, parameter: ValueParameter): void {
+  const { value } = json;
+  if (!isJsonObject(value)) return;
+  if (parameter.type === 'rawtext' && !('rawtext' in value)) {
+    diagnostics.push(createWarning(json, { code: 'missingRawtext' }));
+    return;
+  }
+  const found = findProblem(value, parameter.type === 'rawtext' ? RAWTEXT_SHAPE : ITEM_COMPONENTS_SHAPE);
+  if (found) diagnostics.push(createWarning(locateProblem(text, json, found), found.problem));
+}
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function findProblem(value: unknown, shape: JsonShape): ShapeProblem | undefined {
+  if (typeof value === 'string' && shape.isValidString?.(value)) return undefined;
+  if (Array.isArray(value) && shape.getItemShape) return findItemProblem(value, shape.getItemShape());
+  if (isJsonObject(value) && shape.properties)
+    return findPropertyProblem(value, shape.properties, shape.requiredKeys);
+  return { problem: { code: 'invalidJsonValue', example: shape.example }, path: [] };
+}
+
+function findItemProblem(items: readonly unknown[], itemShape: JsonShape): ShapeProblem | undefined {
+  for (let index = 0; index < items.length; index++) {
+    const found = findProblem(items[index], itemShape);
+    if (found) return { ...found, path: [index, ...found.path] };
+  }
+  return undefined;
+}
+
+function findPropertyProblem(
+  object: Record<string, unknown>,
+  properties: ReadonlyMap<string, JsonShape>,
+  requiredKeys: readonly string[] | undefined,
+): ShapeProblem | undefined {
+  for (const name of Object.keys(object)) {
+    const shape = properties.get(name);
+    if (!shape)
+      return { problem: { code: 'unknownKey', name, choices: [...properties.keys()] }, path: [name] };
+    const found = findProblem(object[name], shape);
+    if (found) return { ...found, path: [name, ...found.path] };
+  }
+  const name = requiredKeys?.find((key) => !(key in object));
+  return name === undefined ? undefined : { problem: { code: 'missingKey', name }, path: [] };
+}
+
+/** Returns the range of the value at the problem's path, or of an unknown key without its quotes. */
+function locateProblem(text: string, json: JsonNode, { problem, path }: ShapeProblem): TextRange {
+  const root = parseTree(getRangeText(text, json));
+  const valueNode = root && findNodeAtLocation(root, path);
+  const keyNode = problem.code === 'unknownKey' ? valueNode?.parent?.children?.[0] : undefined;
+  const node = keyNode ?? valueNode;
+  if (!node) return json;
+  const from = json.from + node.offset;
+  const quoteLength = keyNode ? 1 : 0;
+  return { from: from + quoteLength, to: from + node.length - quoteLength };
+}

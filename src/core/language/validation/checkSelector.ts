@@ -1,0 +1,90 @@
+import { normalizeIdentifier } from '../../catalog';
+import { createError, createWarning } from '../diagnostic';
+import { type FilterParameter, SELECTOR_VARIABLES } from '../parser/selectorParameters';
+import type { Filter, FilterGroupNode, SelectorNode, ValueParameter } from '../syntaxTree';
+import { checkAvailability, type LineCheck } from './LineCheck';
+
+/** The key of the upper bound, by the key of the lower bound. Yaw wraps around, so `rym` may exceed `ry`. */
+const UPPER_BOUND_KEYS = new Map([
+  ['rm', 'r'],
+  ['lm', 'l'],
+  ['rxm', 'rx'],
+]);
+
+/** Whether the game refuses a second use of these keys is uncertain. */
+const UNCERTAIN_REPEAT_KEYS = ['l', 'lm'];
+
+export function checkSelector(check: LineCheck, selector: SelectorNode, parameter: ValueParameter): void {
+  const { from, variable, filters } = selector;
+  const definition = SELECTOR_VARIABLES.get(variable);
+  if (definition?.since) checkAvailability(check, { from, to: from + 1 + variable.length }, definition.since);
+  if (parameter.type === 'playerTarget' && !definition?.isAlwaysPlayer && selectsNonPlayers(selector)) {
+    check.diagnostics.push(createWarning(selector, { code: 'playersOnly' }));
+  }
+
+  checkRepeatedKeys(check, filters);
+  filters.forEach((filter) => {
+    if (filter.value.kind === 'number') checkBoundOrder(check, filter, filters);
+    if (filter.parameter.name === 'type' && definition?.isAlwaysPlayer) {
+      const createDiagnostic = requiresPlayer(filter) ? createWarning : createError;
+      check.diagnostics.push(
+        createDiagnostic(
+          { from: filter.key.from, to: filter.value.to },
+          { code: 'badSelector', reason: 'typeOnPlayers', name: `@${variable}` },
+        ),
+      );
+    }
+  });
+}
+
+export function checkRepeatedKeys(check: LineCheck, filters: readonly Filter[]): void {
+  if (filters.length < 2) return;
+  const seenNames: string[] = [];
+  filters.forEach(({ parameter, key, value, isNegated }) => {
+    const { name, repetition }: FilterParameter = parameter;
+    if (repetition === 'any' || (repetition === 'negated' && isNegated)) return;
+    if (!seenNames.includes(name)) {
+      seenNames.push(name);
+      return;
+    }
+    const createDiagnostic = UNCERTAIN_REPEAT_KEYS.includes(name) ? createWarning : createError;
+    check.diagnostics.push(createDiagnostic({ from: key.from, to: value.to }, { code: 'repeatedKey', name }));
+  });
+}
+
+/** Checks one pair of braces of `hasitem`. */
+export function checkItemFilters(check: LineCheck, group: FilterGroupNode): void {
+  const { filters } = group;
+  checkRepeatedKeys(check, filters);
+  if (!group.isComplete) return;
+  const requiredNames = findFilter(filters, 'slot') ? ['item', 'location'] : ['item'];
+  const name = requiredNames.find((requiredName) => !findFilter(filters, requiredName));
+  if (name) check.diagnostics.push(createError(group, { code: 'missingKey', name }));
+}
+
+function checkBoundOrder(check: LineCheck, lowerBound: Filter, filters: readonly Filter[]): void {
+  const { parameter, key, value } = lowerBound;
+  const upperBoundKey = UPPER_BOUND_KEYS.get(parameter.name);
+  if (upperBoundKey === undefined || findFilter(filters, parameter.name) !== lowerBound) return;
+  const upperValue = findFilter(filters, upperBoundKey)?.value;
+  if (value.kind === 'number' && upperValue?.kind === 'number' && value.value > upperValue.value) {
+    check.diagnostics.push(createWarning({ from: key.from, to: value.to }, { code: 'reversedRange' }));
+  }
+}
+
+function selectsNonPlayers({ variable, filters }: SelectorNode): boolean {
+  if (filters.some(requiresPlayer)) return false;
+  if (variable === 'e' || variable === 'n') return true;
+  return filters.some(({ parameter, isNegated }) => parameter.name === 'type' && !isNegated);
+}
+
+function requiresPlayer({ parameter, value, isNegated }: Filter): boolean {
+  const isTypeFilter = parameter.name === 'type' || parameter.name === 'family';
+  return (
+    isTypeFilter && !isNegated && value.kind === 'string' && normalizeIdentifier(value.value) === 'player'
+  );
+}
+
+function findFilter(filters: readonly Filter[], name: string): Filter | undefined {
+  return filters.find(({ parameter }) => parameter.name === name);
+}

@@ -1,0 +1,75 @@
+import type { GameVersion } from '../../catalog';
+import { createError, createWarning, type Diagnostic, hasError } from '../diagnostic';
+import { parseLine } from '../parseLine';
+import { MAX_LINE_LENGTH } from '../parser/readLine';
+import type { ParsedLine } from '../syntaxTree';
+import type { LineCheck } from './LineCheck';
+
+/** Curly quotes, dashes, the ellipsis, unusual spaces, and the full-width symbols of East Asian keyboards. */
+const SMART_CHARACTER_PATTERN = /[“”„«»‐-—−…˜\u00a0\u200b\u202f\u3000\ufeff\uff01-\uff5e]/;
+const SMART_CHARACTERS_PATTERN = new RegExp(SMART_CHARACTER_PATTERN, 'g');
+const SMART_QUOTE_PATTERN = /[“”„«»＂]/;
+
+/**
+ * Two ways to find the strings of a line, whose contents must not change. The first trusts straight quotes, so
+ * it keeps curly quotes inside them. The second also closes a straight quote with a curly one.
+ */
+const STRING_PATTERNS = [
+  /("[^"\\]*(?:\\.[^"\\]*)*"?|[“”„«»＂][^"“”«»＂]*["“”«»＂]?)/,
+  /(["“”„«»＂][^"“”«»＂\\]*(?:\\.[^"“”«»＂\\]*)*["“”«»＂]?)/,
+];
+
+/** Reports the first character that a phone keyboard substituted for command syntax. */
+export function findSmartPunctuation(
+  { text, engineVersion, diagnostics }: LineCheck,
+  line: ParsedLine,
+): Diagnostic | undefined {
+  if (!SMART_CHARACTER_PATTERN.test(text) || text.length > MAX_LINE_LENGTH) return undefined;
+  const plainText = replaceSmartPunctuation(text, engineVersion, line);
+  if (plainText === text) return undefined;
+
+  let from = 0;
+  while (text[from] === plainText[from]) from++;
+  const range = { from, to: from + 1 };
+  const character = text.charAt(from);
+  if (hasError(diagnostics)) return createError(range, { code: 'smartPunctuation', character });
+  // In a line that loads, the character is part of a name. Only a quote is unlikely to be meant that way.
+  return SMART_QUOTE_PATTERN.test(character)
+    ? createWarning(range, { code: 'smartPunctuation', character })
+    : undefined;
+}
+
+/** Replaces smart punctuation with its ASCII form, except in strings, messages and comments. */
+export function replaceSmartPunctuation(text: string, engineVersion: GameVersion, line: ParsedLine): string {
+  const lastValue = line.command?.arguments.at(-1)?.value;
+  const codeEnd = lastValue?.kind === 'message' ? lastValue.from : (line.comment?.from ?? text.length);
+  const [preferredText = text, alternativeText = text] = STRING_PATTERNS.map(
+    (stringPattern) => convertCode(text.slice(0, codeEnd), stringPattern) + text.slice(codeEnd),
+  );
+  const canParse = (candidate: string): boolean => !hasError(parseLine(candidate, engineVersion).diagnostics);
+  return alternativeText !== preferredText && !canParse(preferredText) && canParse(alternativeText)
+    ? alternativeText
+    : preferredText;
+}
+
+function convertCode(code: string, stringPattern: RegExp): string {
+  // Splitting on a capturing pattern leaves the strings at the odd indexes.
+  return code
+    .split(stringPattern)
+    .map((part, index) =>
+      index % 2 === 1 ? convertDelimiters(part) : part.replace(SMART_CHARACTERS_PATTERN, convertCharacter),
+    )
+    .join('');
+}
+
+function convertDelimiters(quotedText: string): string {
+  return quotedText.replace(/^.|[“”«»＂]$/g, '"');
+}
+
+function convertCharacter(character: string): string {
+  if (/[‐-—−]/.test(character)) return '-';
+  if (/[\u200b\ufeff]/.test(character)) return '';
+  // A keyboard turns three dots into an ellipsis. Commands use dots only for ranges, which have two.
+  if (character === '…') return '..';
+  return character === '˜' ? '~' : character.normalize('NFKC');
+}
