@@ -10,6 +10,7 @@ export * from './forEachArgument';
 export * from './getArgument';
 export * from './getFixes';
 export * from './getLineTokens';
+export * from './isRunnable';
 export * from './lineContext';
 export * from './parseLine';
 export * from './parsePrefix';

@@ -1,3 +1,5 @@
+export { describeDiagnostic } from './diagnostics/describeDiagnostic';
+export { describeFix } from './diagnostics/describeFix';
 export { describeCompletion } from './help/describeCompletion';
 export type { CommandHelp } from './help/commandHelp';
 export { findCommandHelp } from './help/findCommandHelp';

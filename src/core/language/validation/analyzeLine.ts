@@ -33,8 +33,11 @@ const PLAIN_COMMAND: LineAnalysis = {
   calledFunction: undefined,
 };
 
-export function analyzeLine(text: string, engineVersion: GameVersion): LineAnalysis {
-  const line = parseLine(text, engineVersion);
+export function analyzeLine(
+  text: string,
+  engineVersion: GameVersion,
+  line: ParsedLine = parseLine(text, engineVersion),
+): LineAnalysis {
   const isCommand = line.command !== undefined || line.clauses.length > 0;
   const diagnostics = line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line));
   const references: NameReference[] = [];
