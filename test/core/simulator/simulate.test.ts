@@ -44,7 +44,15 @@ describe('lines that do not run', () => {
     expect(getChatTexts(['fil 0 0 0', 'say after'])).toEqual(['after']);
   });
 
-  it.each(['fil 0 0 0', 'setblock 0 0', 'execute as @a'])('reports %s as a syntax error', (line) => {
+  it.each([
+    'fil 0 0 0',
+    'setblock 0 0',
+    'execute as @a',
+    'setblock 0 0 0 stoen',
+    'give @s aple',
+    'setblock ^ ~ ~ stone',
+    'summon player',
+  ])('reports %s as a syntax error', (line) => {
     expect(getWarningCodes(line)).toEqual(['syntaxError']);
   });
 

@@ -1,4 +1,4 @@
-import { canSummonEntity, normalizeIdentifier } from '../../catalog';
+import { normalizeIdentifier } from '../../catalog';
 import type { CommandNode } from '../../language/syntaxTree';
 import { findPosition, findString, hasArgument, requireString } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
@@ -9,7 +9,6 @@ import { isWithinWorldBorder } from '../world/boxRelations';
 export function runSummon(command: CommandNode, context: CommandContext): number {
   const { entities, tick } = context.simulation;
   const type = normalizeIdentifier(requireString(command, 'entity'));
-  if (!canSummonEntity(type)) return failCommand(context, { code: 'syntaxError' });
   if (entities.living.size >= MAX_ENTITY_COUNT) return failCommand(context, { code: 'entityLimit' });
 
   const position = findPosition(command, 'position', context) ?? context.position;

@@ -2,6 +2,7 @@ import type { GameVersion } from '../../catalog/gameVersion';
 import type { Diagnostic } from '../../language/diagnostic';
 import { parseLine } from '../../language/parseLine';
 import type { CommandNode, ParsedLine } from '../../language/syntaxTree';
+import { analyzeLine } from '../../language/validation/analyzeLine';
 
 export type Instruction = Pick<ParsedLine, 'clauses' | 'command'>;
 
@@ -9,7 +10,9 @@ export type Instruction = Pick<ParsedLine, 'clauses' | 'command'>;
 export type CompiledLine = Instruction | 'blank' | 'invalid';
 
 export function compileLine(text: string, engineVersion: GameVersion): CompiledLine {
-  const { clauses, command, diagnostics } = parseLine(text, engineVersion);
+  const line = parseLine(text, engineVersion);
+  const { clauses, command } = line;
+  const { diagnostics } = analyzeLine(text, engineVersion, line);
   if (diagnostics.some((diagnostic) => preventsLoading(diagnostic, command))) return 'invalid';
   return command === undefined && clauses.length === 0 ? 'blank' : { clauses, command };
 }
