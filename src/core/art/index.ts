@@ -9,6 +9,7 @@ export {
   type CharacterLookName,
 } from './figures/characterLooks';
 export { getAverageColor } from './getAverageColor';
+export { encodeImageUri } from './encodeImageUri';
 export { findBlockArt, getBlockArt } from './getBlockArt';
 export { createImage, getPixel, setPixel, type RgbaImage } from './image';
 export { packTextures, TEXTURE_SIZE, type Texture } from './texture';

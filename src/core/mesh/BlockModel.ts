@@ -2,6 +2,7 @@ import type { BlockAppearance, BlockArt, BlockStates } from '../art/blockArt';
 import { NORMALS, OPPOSITE_DIRECTIONS } from '../art/direction';
 import { getBlockArt } from '../art/getBlockArt';
 import type { Face } from '../art/shapes/cuboid';
+import { getBlockStates } from '../catalog';
 import type { Block } from '../catalog/block';
 import type { Vector3 } from '../geometry/box';
 import { addVectors, getManhattanDistance, scaleVector } from '../geometry/vector';
@@ -31,7 +32,7 @@ export class BlockModel implements BlockAppearance {
     private readonly encoder: QuadEncoder,
   ) {
     this.art = getBlockArt(block.id);
-    this.states = block.states;
+    this.states = { ...getDefaultStates(block.id), ...block.states };
     this.isTranslucent = this.art.opacity === 'translucent';
     this.receivesOcclusion = !this.isTranslucent && !this.art.isEmissive;
   }
@@ -49,6 +50,11 @@ export class BlockModel implements BlockAppearance {
       isHiddenByTwin: face.isOnBoundary && faces.some((other) => isOppositeFace(face, other)),
     }));
   }
+}
+
+function getDefaultStates(blockId: string): BlockStates {
+  const stateSpecs = [...(getBlockStates(blockId) ?? [])];
+  return Object.fromEntries(stateSpecs.map(([name, { defaultValue }]) => [name, defaultValue]));
 }
 
 /** Returns true when `other`, moved one block in the direction of `face`, coincides with it. */

@@ -19,7 +19,7 @@ export function meshEntityMarker(typeId: string): Mesh {
   return meshFaces(createFigureFaces(createEntityParts(typeId)));
 }
 
-function meshFaces(faces: readonly Face[]): Mesh {
+export function meshFaces(faces: readonly Face[]): Mesh {
   const encoder = new QuadEncoder();
   const quads = new QuadBuffer();
   for (const face of faces) quads.addQuad(encoder.encodeFace(face));

@@ -17,8 +17,8 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     skyColors: [0x58a8f0, 0x9ccdf5, 0xd4ebf6],
     layers: [
       { motif: defineClouds(), color: 0xffffff, strength: 0.5 },
-      { motif: defineHills({ horizon: 0.68, amplitude: 6 }), color: 0x7fb0dc, strength: 0.4 },
-      { motif: defineHills({ horizon: 0.82, amplitude: 4 }), color: 0x78b4c4, strength: 0.55 },
+      { motif: defineHills({ horizon: 0.68, amplitude: 6 }), color: 0x7cb0e0, strength: 0.5 },
+      { motif: defineHills({ horizon: 0.82, amplitude: 4 }), color: 0x68a8cc, strength: 0.7 },
     ],
     ground: { surfaceId: 'grass_block', soilId: 'dirt' },
   },
@@ -27,8 +27,8 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     name: 'sunset',
     skyColors: [0x45387c, 0xa8648c, 0xf09c70, 0xfcd08c],
     layers: [
-      { motif: defineDisc({ centerX: 0.8, centerY: 0.5, radius: 15 }), color: 0xffe0a0, strength: 0.3 },
-      { motif: defineDisc({ centerX: 0.8, centerY: 0.5, radius: 10 }), color: 0xfff0c0, strength: 0.9 },
+      { motif: defineDisc({ centerX: 0.82, centerY: 0.36, radius: 13 }), color: 0xffe0a0, strength: 0.3 },
+      { motif: defineDisc({ centerX: 0.82, centerY: 0.36, radius: 9 }), color: 0xfff0c0, strength: 0.9 },
       { motif: defineClouds(), color: 0xffd0c0, strength: 0.35 },
       { motif: defineHills({ horizon: 0.7, amplitude: 6 }), color: 0xb4688c, strength: 0.65 },
       { motif: defineHills({ horizon: 0.84, amplitude: 4 }), color: 0x7c4878, strength: 0.85 },
@@ -72,13 +72,13 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
       { motif: defineDisc({ centerX: 0.2, centerY: 0.24, radius: 13 }), color: 0xfff8dc, strength: 0.3 },
       { motif: defineDisc({ centerX: 0.2, centerY: 0.24, radius: 8 }), color: 0xfffbe8, strength: 1 },
       {
-        motif: defineMountains({ horizon: 0.74, maxHeight: 56, plateauHeight: 24 }),
-        color: 0xd8885c,
+        motif: defineMountains({ horizon: 0.74, maxHeight: 90, plateauHeight: 30 }),
+        color: 0xc86c48,
         strength: 0.55,
       },
       { motif: defineHills({ horizon: 0.84, amplitude: 3 }), color: 0xdc9c58, strength: 0.85 },
     ],
-    ground: { surfaceId: 'red_sand', soilId: 'red_sandstone' },
+    ground: { surfaceId: 'sand', soilId: 'red_sandstone' },
   },
   {
     id: 6,
@@ -147,7 +147,7 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
       { motif: defineDisc({ centerX: 0.18, centerY: 0.26, radius: 13 }), color: 0x78c8fc, strength: 0.15 },
       { motif: defineDisc({ centerX: 0.18, centerY: 0.26, radius: 10 }), color: 0x5898e8, strength: 0.95 },
       { motif: defineDisc({ centerX: 0.165, centerY: 0.245, radius: 4 }), color: 0x90e0c0, strength: 0.95 },
-      { motif: defineDisc({ centerX: 0.84, centerY: 0.52, radius: 4 }), color: 0xf8b888, strength: 0.9 },
+      { motif: defineDisc({ centerX: 0.86, centerY: 0.36, radius: 4 }), color: 0xf8b888, strength: 0.9 },
       { motif: defineMountains({ horizon: 0.94, maxHeight: 14 }), color: 0x1c1040, strength: 0.8 },
     ],
     ground: { surfaceId: 'end_stone', soilId: 'end_stone' },
@@ -163,7 +163,7 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
       { motif: defineHills({ horizon: 0.92, amplitude: 5 }), color: 0x101c28, strength: 0.9 },
       { motif: defineSpecks({ density: 12, maxSize: 1.1 }), color: 0x7cf4dc, strength: 0.85 },
     ],
-    ground: { surfaceId: 'stone', soilId: 'deepslate' },
+    ground: { surfaceId: 'dripstone_block', soilId: 'deepslate' },
   },
   {
     id: 12,
@@ -179,7 +179,7 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
         strength: 1,
       },
     ],
-    ground: { surfaceId: 'smooth_stone', soilId: 'stone_bricks' },
+    ground: { surfaceId: 'polished_deepslate', soilId: 'brick_block' },
   },
 ];
 

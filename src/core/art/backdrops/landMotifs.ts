@@ -23,7 +23,7 @@ export function defineMountains({
   plateauHeight = maxHeight,
 }: Landform & { plateauHeight?: number }): Motif {
   return (canvas) => {
-    const peaks = createRow(canvas, 38, (x) => ({
+    const peaks = createRow(canvas, 44, (x) => ({
       x,
       height: maxHeight * (0.55 + canvas.getRandom() * 0.45),
     }));

@@ -12,7 +12,10 @@ type ArtLookup = (id: string) => BlockArt | undefined;
 
 /** Identifiers that look like another one, which the replacement names. */
 const ALIASES: readonly (readonly [idPattern: RegExp, replacement: string])[] = [
-  [/^(?:waxed|infested|hard|lit|flowing|frosted|chipped|damaged|powered|unpowered|underwater)_/, ''],
+  [
+    /^(?:waxed|infested|hard|lit|flowing|frosted|brittle|calibrated|chipped|damaged|powered|unpowered|underwater)_/,
+    '',
+  ],
   [/^(?:sticky_(?=piston_arm)|glow_(?=frame))/, ''],
   [/^(?:wooden_|(?=trapdoor|fence_gate|standing_sign|wall_sign))/, 'oak_'],
   [/^darkoak_/, 'dark_oak_'],

@@ -120,6 +120,7 @@ export function createFurnitureTable(): ArtTable {
       top: addRectangles(speakerBox, 0x1c1418, [3, 7, 10, 2]),
     }),
     bed: defineArt(BED, paintWool(0xb8302c)),
+    straw_bed: defineArt(BED, paintBark(0xd0ac2c)),
     ladder: defineArt(WALL_DECAL, paintRungs(0x94703c, OAK_COLOR)),
     scaffolding: defineCube(
       addBorder(() => TRANSPARENT, paintPolished(0xd4b468), 2),

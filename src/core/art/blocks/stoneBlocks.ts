@@ -45,7 +45,7 @@ import {
 } from './defineArt';
 import { defineDoor, defineTrapdoor } from './woodBlocks';
 
-export const STONE_COLOR: Color = 0x86888c;
+export const STONE_COLOR: Color = 0x8b8e94;
 
 /** The stones that can be worked, by the name that their worked forms use. */
 const STONE_COLORS = {
@@ -60,6 +60,10 @@ const STONE_COLORS = {
   sandstone: 0xdccf9e,
   red_sandstone: 0xba6526,
   quartz: 0xede7e0,
+  calcite: 0xe0e1dd,
+  packed_ice: 0x8fb6f6,
+  snow: 0xeef5fa,
+  soulshale: 0x5a4a44,
   cinnabar: 0xa5483f,
   sulfur: 0xcdbf62,
 };
@@ -116,11 +120,12 @@ export function createStoneRules(): ArtRule[] {
 }
 
 export function createStoneTable(): ArtTable {
-  const { granite, diorite, andesite, deepslate, blackstone, tuff, basalt, quartz, sulfur } = STONE_COLORS;
+  const { granite, diorite, andesite, deepslate, blackstone, tuff, basalt, quartz, calcite, sulfur } =
+    STONE_COLORS;
   const obsidian = addSpeckles(paintCobble(0x241a38, 0x120d1e), 0x503a80, 0.04);
   return {
     stone: defineCube(paintStone(STONE_COLOR)),
-    cobblestone: defineCube(paintCobble(0x8c8d90)),
+    cobblestone: defineCube(paintCobble(0x909297)),
     smooth_stone: defineCube(paintPolished(0xa3a5a8, 0.03)),
     granite: defineCube(addSpeckles(paintSoil(granite), 0xc79a86, 0.08)),
     diorite: defineCube(addSpeckles(paintSoil(diorite), 0x88888c, 0.12)),
@@ -130,7 +135,8 @@ export function createStoneTable(): ArtTable {
     blackstone: defineCube(paintSoil(blackstone, 0.1)),
     gilded_blackstone: defineCube(addOre(paintSoil(blackstone, 0.1), ORE_COLORS.gold)),
     tuff: defineCube(paintSoil(tuff)),
-    calcite: defineCube(paintSoil(0xe0e1dd, 0.08)),
+    calcite: defineCube(paintSoil(calcite, 0.08)),
+    calcite_pillar: definePillar(calcite),
     basalt: defineCube(paintBark(basalt), { top: paintCobble(basalt) }),
     cinnabar: defineCube(paintStone(STONE_COLORS.cinnabar)),
     sulfur: defineCube(paintSoil(sulfur)),
@@ -151,11 +157,11 @@ export function createStoneTable(): ArtTable {
     red_nether_brick: defineCube(paintBricks(0x641418, SMALL_BRICKS)),
     chiseled_nether_bricks: defineCube(paintChiseled(0x3e1f26)),
     quartz_block: defineCube(addBevel(paintStone(quartz, 0.03), 0.06)),
-    quartz_pillar: defineCube(paintPillar(quartz, 0.08), { top: paintChiseled(quartz) }),
+    quartz_pillar: definePillar(quartz),
     end_stone: defineCube(paintSoil(0xdde0a2, 0.12)),
     end_bricks: defineCube(paintBricks(0xdfe3a8, LARGE_BRICKS)),
     purpur_block: defineCube(paintBricks(0xae82ae, LARGE_TILES)),
-    purpur_pillar: defineCube(paintPillar(0xae82ae), { top: paintChiseled(0xae82ae) }),
+    purpur_pillar: definePillar(0xae82ae),
     prismarine: defineCube(paintCobble(0x6aa89e, 0x47807f)),
     prismarine_bricks: defineCube(paintBricks(0x69b2a4, LARGE_TILES)),
     dark_prismarine: defineCube(paintBricks(0x386352, SMALL_TILES)),
@@ -171,6 +177,10 @@ export function createStoneTable(): ArtTable {
     budding_amethyst: defineCube(addCracks(paintCrystal(0x8a62c6))),
     amethyst_cluster: definePlant(SPIKE, 0xb48aee),
   };
+}
+
+function definePillar(color: Color): BlockArt {
+  return defineCube(paintPillar(color, 0.1), { top: paintChiseled(color) });
 }
 
 function defineSandstone(color: Color): BlockArt {

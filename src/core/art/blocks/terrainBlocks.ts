@@ -10,8 +10,10 @@ import {
   paintPillar,
   SMALL_TILES,
 } from '../patterns/masonryPatterns';
-import { addBorder, addRectangles, type Pattern } from '../patterns/pattern';
+import { paintSprite } from '../patterns/paintSprite';
+import { addBorder, addRectangles, flipPattern, type Pattern } from '../patterns/pattern';
 import { paintWeb } from '../patterns/plantPatterns';
+import { SPIKE } from '../patterns/plantSprites';
 import {
   addFringe,
   addOre,
@@ -24,10 +26,19 @@ import {
   paintStone,
   paintStrata,
 } from '../patterns/terrainPatterns';
-import { paintBark, paintRings } from '../patterns/woodPatterns';
-import { INVISIBLE, SLAB, SNOW_LAYER } from '../shapes/basicShapes';
+import { paintRings } from '../patterns/woodPatterns';
+import { INVISIBLE, PORTAL, SLAB, SNOW_LAYER } from '../shapes/basicShapes';
 import { CROSS } from '../shapes/flatShapes';
-import { addEmblem, type ArtTable, CUTOUT, defineArt, defineCube, EMISSIVE, TRANSLUCENT } from './defineArt';
+import {
+  addEmblem,
+  type ArtTable,
+  CUTOUT,
+  defineArt,
+  defineCube,
+  definePlant,
+  EMISSIVE,
+  TRANSLUCENT,
+} from './defineArt';
 import { FIRE_COLOR, SOUL_FIRE_COLOR } from './lightBlocks';
 
 export const GRASS_COLOR: Color = 0x74b84c;
@@ -50,7 +61,7 @@ export function createTerrainTable(): ArtTable {
     grass_path: defineCoveredSoil(dirt, paintSoil(0xb0914f, 0.08)),
     podzol: defineCoveredSoil(dirt, paintSoil(0x66451f, 0.18)),
     mycelium: defineCoveredSoil(dirt, paintSoil(0x7a6a73)),
-    farmland: defineCube(dirt, { top: paintBark(0x63401f, 0.18), bottom: dirt }),
+    farmland: defineCube(dirt, { top: paintPillar(0x5a3a1e, 0.2), bottom: dirt }),
     mud: defineCube(paintSoil(0x403c40, 0.07)),
     packed_mud: defineCube(paintSoil(0x926e52, 0.08)),
     clay: defineCube(paintSoil(0xa2a8b5, 0.05)),
@@ -68,6 +79,8 @@ export function createTerrainTable(): ArtTable {
     ice: defineCube(paintCrystal(0x94bcfb, 0.72), TRANSLUCENT),
     packed_ice: defineCube(paintCrystal(0x8fb6f6)),
     blue_ice: defineCube(paintCrystal(0x6ca4fa)),
+    ice_crystal: definePlant(SPIKE, 0xa8ccfc),
+    icicle: defineArt(CROSS, flipPattern(paintSprite(SPIKE, [0xa8ccfc], 'bottom'))),
     water: defineCube(paintLiquid(0x3a8ae8, 0x86c6fa, 0.8), TRANSLUCENT),
     lava: defineCube(paintLiquid(0xe8560e, 0xffd648), EMISSIVE),
     magma: defineCube(paintCobble(0x66281a, 0xfb8a1e)),
@@ -97,7 +110,7 @@ export function createTerrainTable(): ArtTable {
     fire: defineArt(CROSS, paintFlame(FIRE_COLOR), EMISSIVE),
     soul_fire: defineArt(CROSS, paintFlame(SOUL_FIRE_COLOR), EMISSIVE),
     web: defineArt(CROSS, paintWeb(0xe8ecee)),
-    portal: defineCube(paintLiquid(0x7426dc, 0xd096ff, 0.82), { ...TRANSLUCENT, ...EMISSIVE }),
+    portal: defineArt(PORTAL, paintLiquid(0x7426dc, 0xd096ff, 0.82), { ...TRANSLUCENT, ...EMISSIVE }),
     end_portal: defineCube(addSpeckles(paintGrain(0x0c1220, 0.02), 0x72d8c8, 0.04), EMISSIVE),
   };
 }

@@ -32,6 +32,11 @@ export const SNOW_LAYER: Shape = {
     createCuboidFaces([[0, 0, 0, 16, 2 + 2 * Number(states.height ?? 0), 16]], skin),
 };
 
+export const PORTAL: Shape = {
+  createFaces: (skin, states) =>
+    createCuboidFaces([[0, 0, 6, 16, 16, 10]], skin, states.portal_axis === 'z' ? 'east' : 'south'),
+};
+
 export const CARPET = defineUprightShape([0, 0, 0, 16, 1, 16]);
 export const PRESSURE_PLATE = defineUprightShape([1, 0, 1, 15, 1, 15]);
 export const BUTTON = defineMountedShape([5, 6, 0, 11, 10, 2]);

@@ -18,6 +18,12 @@ interface Placement {
   readonly states: BlockStates;
 }
 
+/** Turns the front of any oriented block towards the camera. */
+const FRONT_VIEW_STATES: BlockStates = {
+  'minecraft:cardinal_direction': 'south',
+  lever_direction: 'up_north_south',
+};
+
 const SINGLE_BLOCK: Placement = { position: ZERO_VECTOR, states: {} };
 const JOINED_PAIR = [SINGLE_BLOCK, { position: NORMALS.east, states: {} }];
 
@@ -35,7 +41,7 @@ const PLACEMENTS_BY_SHAPE = new Map<Shape, readonly Placement[]>([
 export function* renderBlockThumbnail(blockId: string, size: number): Task<RgbaImage> {
   const world = new World();
   for (const { position, states } of PLACEMENTS_BY_SHAPE.get(getBlockArt(blockId).shape) ?? [SINGLE_BLOCK]) {
-    world.setBlock(position, { id: blockId, states });
+    world.setBlock(position, { id: blockId, states: { ...FRONT_VIEW_STATES, ...states } });
   }
   const mesh = yield* meshWorld(world);
   return yield* renderScene([{ mesh }], { width: size, height: size, padding: 0.02 });
