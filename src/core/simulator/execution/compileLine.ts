@@ -1,8 +1,7 @@
 import type { GameVersion } from '../../catalog/gameVersion';
-import type { Diagnostic } from '../../language/diagnostic';
+import { isRunnable } from '../../language/isRunnable';
 import { parseLine } from '../../language/parseLine';
-import type { CommandNode, ParsedLine } from '../../language/syntaxTree';
-import { analyzeLine } from '../../language/validation/analyzeLine';
+import type { ParsedLine } from '../../language/syntaxTree';
 
 export type Instruction = Pick<ParsedLine, 'clauses' | 'command'>;
 
@@ -11,15 +10,6 @@ export type CompiledLine = Instruction | 'blank' | 'invalid';
 
 export function compileLine(text: string, engineVersion: GameVersion): CompiledLine {
   const line = parseLine(text, engineVersion);
-  const { clauses, command } = line;
-  const { diagnostics } = analyzeLine(text, engineVersion, line);
-  if (diagnostics.some((diagnostic) => preventsLoading(diagnostic, command))) return 'invalid';
-  return command === undefined && clauses.length === 0 ? 'blank' : { clauses, command };
-}
-
-/** The editor marks `say {hello` as an error, but the game accepts any brackets in a message. */
-function preventsLoading({ severity, code, from }: Diagnostic, command: CommandNode | undefined): boolean {
-  const lastValue = command?.arguments.at(-1)?.value;
-  const isInMessage = lastValue?.kind === 'message' && from >= lastValue.from;
-  return severity === 'error' && !(code === 'unbalancedBrace' && isInMessage);
+  if (!isRunnable(text, line, engineVersion)) return 'invalid';
+  return line.command === undefined && line.clauses.length === 0 ? 'blank' : line;
 }
