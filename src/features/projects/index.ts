@@ -1,0 +1,5 @@
+export { ProjectIcon } from './card/ProjectIcon';
+export { createProjectNameSchema } from './projectName';
+export { ProjectsScreen, type ProjectsScreenProps } from './ProjectsScreen';
+export { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+export { WizardScreen } from './wizard/WizardScreen';

@@ -1,0 +1,21 @@
+import { useLingui } from '@lingui/react/macro';
+import { useToast } from '../../ui';
+import { useStorage } from '../storage';
+import { CLOUD_FAILURE_MESSAGE } from './failureMessages';
+
+/** Returns an action that asks for access if needed, starts a sync, and resolves to the drive's availability. */
+export function useCloudConnection(): () => Promise<boolean> {
+  const { t } = useLingui();
+  const { cloudSync } = useStorage();
+  const showToast = useToast();
+  return async function connectCloudDrive() {
+    try {
+      const isAvailable = await cloudSync.requestAccess();
+      void cloudSync.syncProjects();
+      return isAvailable;
+    } catch {
+      showToast({ tone: 'error', message: t(CLOUD_FAILURE_MESSAGE) });
+      return false;
+    }
+  };
+}

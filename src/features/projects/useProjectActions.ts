@@ -1,0 +1,67 @@
+import { useLingui } from '@lingui/react/macro';
+import { useToast } from '../../ui';
+import { useProjectGate } from '../purchases';
+import { useStorage, type Project, type StorageLocation } from '../storage';
+import { CLOUD_FAILURE_MESSAGE, DISK_FAILURE_MESSAGE } from './failureMessages';
+import { getCopyName } from './projectName';
+
+/** Each action reports its own outcome in a toast, and never rejects. */
+export interface ProjectActions {
+  duplicateProject(project: Project): Promise<void>;
+  moveProject(project: Project, storage: StorageLocation): Promise<void>;
+  deleteProject(project: Project): Promise<void>;
+  restoreProject(project: Project): Promise<void>;
+  purgeProject(project: Project): Promise<void>;
+}
+
+export function useProjectActions(): ProjectActions {
+  const { t } = useLingui();
+  const { repository, cloudSync } = useStorage();
+  const { requestProjectSlot } = useProjectGate();
+  const showToast = useToast();
+  const showDiskFailure = (): void => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) });
+  const showCloudFailure = (): void => showToast({ tone: 'error', message: t(CLOUD_FAILURE_MESSAGE) });
+
+  async function duplicateProject({ id, name }: Project): Promise<void> {
+    if (!(await requestProjectSlot())) return;
+    const existingNames = repository.listProjects().map((project) => project.name);
+    showToast({ message: t`Copying “${name}”…` });
+    await repository
+      .duplicateProject(id, getCopyName(name, existingNames))
+      .then(() => showToast({ tone: 'accent', message: t`Copied “${name}”` }), showDiskFailure);
+  }
+
+  async function moveProject({ id, name }: Project, storage: StorageLocation): Promise<void> {
+    try {
+      if (!(await cloudSync.requestAccess())) return;
+      showToast({ message: t`Moving “${name}”…` });
+      await cloudSync.moveProject(id, storage);
+      showToast({ tone: 'accent', message: t`Moved “${name}”` });
+    } catch {
+      showCloudFailure();
+    }
+  }
+
+  async function deleteProject(project: Project): Promise<void> {
+    const { id, name } = project;
+    const action = { label: t`Undo`, onPress: () => restoreProject(project) };
+    await repository
+      .deleteProject(id)
+      .then(() => showToast({ message: t`Deleted “${name}”`, action }), showDiskFailure);
+  }
+
+  async function restoreProject({ id, name }: Project): Promise<void> {
+    if (!(await requestProjectSlot())) return;
+    await repository
+      .restoreProject(id)
+      .then(() => showToast({ tone: 'accent', message: t`Restored “${name}”` }), showDiskFailure);
+  }
+
+  async function purgeProject({ id }: Project): Promise<void> {
+    await cloudSync
+      .moveProject(id, 'device')
+      .then(() => repository.purgeProject(id).catch(showDiskFailure), showCloudFailure);
+  }
+
+  return { duplicateProject, moveProject, deleteProject, restoreProject, purgeProject };
+}

@@ -1,0 +1,122 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Trans, useLingui } from '@lingui/react/macro';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { createPackFiles } from '../../../core/pack/createPackFiles';
+import type { ScreenProps } from '../../../navigation/routes';
+import {
+  Button,
+  ConfirmDialog,
+  Screen,
+  ScreenHeader,
+  ScrollPage,
+  size,
+  spacing,
+  useDialog,
+  useIsWide,
+  useToast,
+} from '../../../ui';
+import { DEFAULT_ICON_CHOICE, renderPackIcon } from '../../icons';
+import { suggestNamespace, useProjectRepository, type Project, type ProjectRepository } from '../../storage';
+import { DISK_FAILURE_MESSAGE } from '../failureMessages';
+import { PackPreviewCard } from './PackPreviewCard';
+import { WizardFields } from './WizardFields';
+import { createWizardSchema, type WizardValues } from './wizardSchema';
+
+export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
+  const { t, i18n } = useLingui();
+  const isWide = useIsWide();
+  const repository = useProjectRepository();
+  const showToast = useToast();
+  const discardDialog = useDialog<NavigationAction>();
+  const { control, formState, handleSubmit } = useForm<WizardValues>({
+    defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon: DEFAULT_ICON_CHOICE },
+    resolver: zodResolver(createWizardSchema(i18n)),
+    mode: 'onChange',
+  });
+  const {
+    data: project,
+    isPending,
+    mutate,
+  } = useMutation({
+    mutationFn: (values: WizardValues) => createProject(repository, values),
+    onError: () => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) }),
+  });
+
+  usePreventRemove(formState.isDirty && !project, ({ data }) => discardDialog.openDialog(data.action));
+  // Navigating from an effect lets usePreventRemove release the screen first.
+  useEffect(() => {
+    if (project) navigation.replace('Editor', { projectId: project.id });
+  }, [navigation, project]);
+
+  function discardForm(): void {
+    discardDialog.closeDialog();
+    if (discardDialog.value) navigation.dispatch(discardDialog.value);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t`New pack`} isModal onBack={navigation.goBack}>
+        <Button
+          variant="primary"
+          isBusy={isPending || project !== undefined}
+          onPress={handleSubmit((values) => mutate(values))}
+          style={styles.createButton}
+        >
+          <Trans>Create</Trans>
+        </Button>
+      </ScreenHeader>
+      <ScrollPage isFullWidth>
+        <View style={[styles.layout, isWide && styles.wideLayout]}>
+          <View style={isWide && styles.previewColumn}>
+            <PackPreviewCard control={control} />
+          </View>
+          <View style={[styles.fields, isWide && styles.fieldsColumn]}>
+            <WizardFields control={control} />
+          </View>
+        </View>
+      </ScrollPage>
+      <ConfirmDialog
+        isOpen={discardDialog.isOpen}
+        title={t`Discard this pack?`}
+        message={t`It hasn’t been created yet.`}
+        confirmLabel={t`Discard`}
+        cancelLabel={t`Keep editing`}
+        isDestructive
+        onConfirm={discardForm}
+        onClose={discardDialog.closeDialog}
+      />
+    </Screen>
+  );
+}
+
+function createProject(repository: ProjectRepository, values: WizardValues): Promise<Project> {
+  const { name, description, namespace, storage, icon } = values;
+  const { createUuid } = repository;
+  const files = createPackFiles({ name, description, iconBytes: renderPackIcon(icon), createUuid });
+  return repository.createProject({
+    files,
+    namespace: namespace || suggestNamespace(name),
+    storage,
+    ...icon,
+  });
+}
+
+const styles = StyleSheet.create({
+  createButton: { marginRight: spacing.sm },
+  layout: { gap: spacing.lg, paddingTop: spacing.xs },
+  wideLayout: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.dialogWidth + size.sheetWidth,
+    alignSelf: 'center',
+    gap: spacing.xxxl,
+    paddingTop: spacing.xl,
+  },
+  previewColumn: { flex: 2 },
+  fieldsColumn: { flex: 3 },
+  fields: { gap: spacing.lg },
+});
