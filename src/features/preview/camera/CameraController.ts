@@ -1,8 +1,10 @@
 import { DEFAULT_CAMERA, type OrbitCamera } from './orbitCamera';
-import { addScaled, subtract } from './vectorMath';
+import { addScaledVector, subtractVectors } from './vectorMath';
 
 /** Holds the camera outside React state, so that a gesture re-renders only the components that subscribe. */
 export class CameraController {
+  /** True once the user has moved the camera. */
+  hasUserMoved = false;
   private camera = DEFAULT_CAMERA;
   private animationFrameId: number | undefined;
   private readonly listeners = new Set<() => void>();
@@ -13,6 +15,19 @@ export class CameraController {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  markUserMoved(): void {
+    this.hasUserMoved = true;
+  }
+
+  clearUserMoved(): void {
+    this.hasUserMoved = false;
+  }
+
+  applyGesture(transform: (camera: OrbitCamera) => OrbitCamera): void {
+    this.markUserMoved();
+    this.moveTo(transform(this.camera));
+  }
 
   moveTo(camera: OrbitCamera): void {
     this.stopAnimation();
@@ -41,7 +56,7 @@ export class CameraController {
 
 function interpolateCamera(start: OrbitCamera, end: OrbitCamera, fraction: number): OrbitCamera {
   return {
-    target: addScaled(start.target, subtract(end.target, start.target), fraction),
+    target: addScaledVector(start.target, subtractVectors(end.target, start.target), fraction),
     yaw: start.yaw + (end.yaw - start.yaw) * fraction,
     pitch: start.pitch + (end.pitch - start.pitch) * fraction,
     span: start.span * (end.span / start.span) ** fraction,

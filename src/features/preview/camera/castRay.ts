@@ -1,6 +1,6 @@
 import type { Box, Vector3 } from '../../../core/geometry/box';
 import type { Ray } from './orbitCamera';
-import { addScaled, AXES, floorVector } from './vectorMath';
+import { addScaledVector, AXES, floorVector } from './vectorMath';
 
 /** Moves a sample off a cell boundary and into the next cell. */
 const EPSILON = 1e-5;
@@ -15,7 +15,7 @@ export function castRay(ray: Ray, bounds: Box, isHit: (position: Vector3) => boo
   const { entry, exit } = intersectBox(ray, bounds);
   let distance = Math.max(entry, -MAX_DISTANCE) + EPSILON;
   while (distance < Math.min(exit, MAX_DISTANCE)) {
-    const position = floorVector(addScaled(ray.origin, ray.direction, distance));
+    const position = floorVector(addScaledVector(ray.origin, ray.direction, distance));
     if (isHit(position)) return position;
     distance = Math.max(distance, intersectBox(ray, { min: position, max: position }).exit) + EPSILON;
   }

@@ -1,13 +1,15 @@
 import type { Box } from '../../../core/geometry/box';
+import { getDotProduct } from '../../../core/geometry/vector';
 import {
   clampSpan,
   getBoxCorners,
   getCameraAxes,
   panCamera,
+  projectPosition,
   type OrbitCamera,
   type Viewport,
 } from './orbitCamera';
-import { addScaled, getDotProduct } from './vectorMath';
+import { addScaledVector } from './vectorMath';
 
 /** The height in points that controls cover at each end of the viewport. */
 export interface FrameInsets {
@@ -37,7 +39,7 @@ export function frameBoxes(
     const distances = corners.map((corner) => getDotProduct(corner, axes[axisName]));
     const [min, max] = [Math.min(...distances), Math.max(...distances)];
     extents[axisName] = max - min;
-    target = addScaled(target, axes[axisName], (min + max) / 2);
+    target = addScaledVector(target, axes[axisName], (min + max) / 2);
   }
   const freeHeight = Math.max(
     viewport.height - insets.top - insets.bottom,
@@ -46,4 +48,13 @@ export function frameBoxes(
   const pointsPerBlock = Math.min(viewport.width / extents.right, freeHeight / extents.up) * FILL_RATIO;
   const span = clampSpan(Math.min(viewport.width, viewport.height) / pointsPerBlock);
   return panCamera({ ...camera, target, span }, viewport, { x: 0, y: (insets.top - insets.bottom) / 2 });
+}
+
+/** Returns whether `boxes` lie inside the viewport, at more than a third of their framed size. */
+export function areBoxesInView(camera: OrbitCamera, viewport: Viewport, boxes: readonly Box[]): boolean {
+  const isInside = boxes
+    .flatMap(getBoxCorners)
+    .map((corner) => projectPosition(camera, viewport, corner))
+    .every(({ x, y }) => x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height);
+  return isInside && frameBoxes(camera, viewport, boxes).span > camera.span / 3;
 }

@@ -1,5 +1,6 @@
 import type { Box, Vector3 } from '../../../core/geometry/box';
-import { addScaled, clamp, getDotProduct, subtract } from './vectorMath';
+import { getDotProduct } from '../../../core/geometry/vector';
+import { addScaledVector, clampValue, subtractVectors } from './vectorMath';
 
 /** An orthographic camera that circles `target`. Immutable. */
 export interface OrbitCamera {
@@ -68,7 +69,7 @@ export function rotateCamera(camera: OrbitCamera, offset: ScreenPoint): OrbitCam
   return {
     ...camera,
     yaw: camera.yaw - offset.x * RADIANS_PER_POINT,
-    pitch: clamp(camera.pitch + offset.y * RADIANS_PER_POINT, MIN_PITCH, MAX_PITCH),
+    pitch: clampValue(camera.pitch + offset.y * RADIANS_PER_POINT, MIN_PITCH, MAX_PITCH),
   };
 }
 
@@ -94,12 +95,12 @@ export function zoomCamera(
 }
 
 export function clampSpan(span: number): number {
-  return clamp(span, MIN_SPAN, MAX_SPAN);
+  return clampValue(span, MIN_SPAN, MAX_SPAN);
 }
 
 export function projectPosition(camera: OrbitCamera, viewport: Viewport, position: Vector3): ScreenPoint {
   const { right, up } = getCameraAxes(camera);
-  const offset = subtract(position, camera.target);
+  const offset = subtractVectors(position, camera.target);
   const pointsPerBlock = getPointsPerBlock(camera, viewport);
   return {
     x: viewport.width / 2 + getDotProduct(offset, right) * pointsPerBlock,
@@ -111,9 +112,13 @@ export function projectPosition(camera: OrbitCamera, viewport: Viewport, positio
 export function getRay(camera: OrbitCamera, viewport: Viewport, point: ScreenPoint): Ray {
   const { right, up, forward } = getCameraAxes(camera);
   const pointsPerBlock = getPointsPerBlock(camera, viewport);
-  const shiftedTarget = addScaled(camera.target, right, (point.x - viewport.width / 2) / pointsPerBlock);
+  const shiftedTarget = addScaledVector(
+    camera.target,
+    right,
+    (point.x - viewport.width / 2) / pointsPerBlock,
+  );
   return {
-    origin: addScaled(shiftedTarget, up, (viewport.height / 2 - point.y) / pointsPerBlock),
+    origin: addScaledVector(shiftedTarget, up, (viewport.height / 2 - point.y) / pointsPerBlock),
     direction: forward,
   };
 }

@@ -1,0 +1,6 @@
+# backdrop: city
+# width: 300
+# height: 300
+# margin: 2
+
+setblock -1 0 -1 brick_block

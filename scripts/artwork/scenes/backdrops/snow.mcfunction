@@ -1,0 +1,6 @@
+# backdrop: snow
+# width: 300
+# height: 300
+# margin: 2
+
+setblock -1 0 -1 packed_ice

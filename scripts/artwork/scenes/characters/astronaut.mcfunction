@@ -1,0 +1,4 @@
+# character: astronaut
+# ground: none
+# width: 160
+# height: 240

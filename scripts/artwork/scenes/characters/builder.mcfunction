@@ -1,0 +1,4 @@
+# character: builder
+# ground: none
+# width: 160
+# height: 240

@@ -1,0 +1,4 @@
+# character: diver
+# ground: none
+# width: 160
+# height: 240

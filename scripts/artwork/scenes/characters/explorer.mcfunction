@@ -1,0 +1,4 @@
+# character: explorer
+# ground: none
+# width: 160
+# height: 240

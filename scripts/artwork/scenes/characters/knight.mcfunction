@@ -1,0 +1,4 @@
+# character: knight
+# ground: none
+# width: 160
+# height: 240

@@ -1,0 +1,4 @@
+# character: ranger
+# ground: none
+# width: 160
+# height: 240

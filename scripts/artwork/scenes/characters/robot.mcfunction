@@ -1,0 +1,4 @@
+# character: robot
+# ground: none
+# width: 160
+# height: 240

@@ -1,0 +1,4 @@
+# character: wizard
+# ground: none
+# width: 160
+# height: 240

@@ -1,0 +1,123 @@
+import { useLingui } from '@lingui/react/macro';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PackSource } from '../../core/pack/packSource';
+import type { SourceLocation } from '../../core/simulator';
+import { IconButton, size, spacing } from '../../ui';
+import { BuildProgress } from './controls/BuildProgress';
+import { BuildSummary } from './controls/BuildSummary';
+import { Compass } from './controls/Compass';
+import { LayerSlider } from './controls/LayerSlider';
+import { overlayStyles } from './controls/overlayStyles';
+import { CappedNotice, EmptyNotice } from './controls/SceneNotice';
+import { SceneToolbar } from './controls/SceneToolbar';
+import { ChatOverlay } from './hud/ChatOverlay';
+import { SidebarScores } from './hud/SidebarScores';
+import { TitleOverlay } from './hud/TitleOverlay';
+import type { SheetName } from './PreviewSheets';
+import type { Scene } from './scene/useScene';
+import { SelectionCard } from './selection/SelectionCard';
+import type { SelectionState } from './selection/useSelection';
+import { TimelineBar } from './timeline/TimelineBar';
+import type { Timeline } from './timeline/useTimeline';
+import { WarningsButton } from './warnings/WarningsButton';
+
+export interface PreviewOverlayProps {
+  readonly scene: Scene;
+  readonly timeline: Timeline;
+  readonly source: PackSource;
+  readonly selectionState: SelectionState;
+  readonly bottomInset: number;
+  readonly onOpenLine: (location: SourceLocation) => void;
+  readonly onOpenSheet: (sheetName: SheetName) => void;
+}
+
+/** In points. A shorter viewport gets a horizontal toolbar and fewer lines of text. */
+const MIN_TALL_HEIGHT = 520;
+
+/** The controls and the game's text over the preview. */
+export function PreviewOverlay({
+  scene,
+  timeline,
+  source,
+  selectionState: { selection, clearSelection },
+  bottomInset,
+  onOpenLine,
+  onOpenSheet,
+}: PreviewOverlayProps): ReactNode {
+  const { t } = useLingui();
+  const { result, finalResult } = timeline;
+  const isTall = scene.viewport === undefined || scene.viewport.height >= MIN_TALL_HEIGHT;
+  const direction = isTall ? 'column' : 'row';
+  return (
+    <>
+      {result && <TitleOverlay result={result} />}
+      <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
+        <View style={overlayStyles.topRow}>
+          <View style={overlayStyles.chips}>
+            {result && <BuildSummary result={result} />}
+            {finalResult && (
+              <WarningsButton warnings={finalResult.warnings} onPress={() => onOpenSheet('warnings')} />
+            )}
+            <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
+          </View>
+          <View style={[styles.tools, { flexDirection: direction }]}>
+            <SceneToolbar scene={scene} direction={direction} hasLayerButton>
+              <IconButton
+                icon={MountainSnow}
+                label={t`Backdrop and character`}
+                onPress={() => onOpenSheet('appearance')}
+              />
+              <IconButton
+                icon={ClipboardList}
+                label={t`Inspector`}
+                onPress={() => onOpenSheet('inspector')}
+              />
+            </SceneToolbar>
+            <Compass scene={scene} />
+          </View>
+        </View>
+        <View style={overlayStyles.middle}>
+          {result && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
+        </View>
+        <View style={styles.bottomStack}>
+          {result && !selection && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
+          {finalResult && <EmptyNotice result={finalResult} />}
+          {!selection && <CappedNotice content={scene.content} />}
+          {selection && (
+            <SelectionCard
+              selection={selection}
+              source={source}
+              onOpenLine={onOpenLine}
+              onClose={clearSelection}
+            />
+          )}
+          {(isTall || !selection) && (
+            <>
+              <LayerSlider scene={scene} />
+              <TimelineBar
+                timeline={timeline}
+                source={source}
+                isMeshing={scene.isMeshing}
+                onOpenLine={onOpenLine}
+              />
+            </>
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: spacing.sm },
+  bottomStack: {
+    width: '100%',
+    maxWidth: size.formWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

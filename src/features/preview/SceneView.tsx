@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Box } from '../../core/geometry/box';
+import type { SimulationResult } from '../../core/simulator';
+import { spacing, Text } from '../../ui';
+import { BuildProgress } from './controls/BuildProgress';
+import { LayerSlider } from './controls/LayerSlider';
+import { OverlayPanel } from './controls/OverlayPanel';
+import { overlayStyles } from './controls/overlayStyles';
+import { CappedNotice } from './controls/SceneNotice';
+import { SceneToolbar } from './controls/SceneToolbar';
+import { ChatOverlay } from './hud/ChatOverlay';
+import { SidebarScores } from './hud/SidebarScores';
+import { TitleOverlay } from './hud/TitleOverlay';
+import { SceneViewport } from './scene/SceneViewport';
+import { useScene } from './scene/useScene';
+
+export interface SceneViewProps {
+  /** Until it is defined, only the sky shows. */
+  readonly result: SimulationResult | undefined;
+  /** The `progress` of `useSimulation`. */
+  readonly progress?: number;
+  /** A short caption in the top left corner, such as "Goal". */
+  readonly label?: string;
+  /** Outlined regions. Compared by identity. */
+  readonly highlightedBoxes?: readonly Box[];
+  readonly hasLayerSlider?: boolean;
+  /** The view has rounded corners and grows to fill its parent. */
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A compact 3D view of any simulation result, with the game's text. It frames each new result. */
+export function SceneView({
+  result,
+  progress,
+  label,
+  highlightedBoxes,
+  hasLayerSlider = false,
+  style,
+}: SceneViewProps): ReactNode {
+  const scene = useScene(result, { framesEveryChange: true });
+  return (
+    <SceneViewport scene={scene} highlightedBoxes={highlightedBoxes} style={style}>
+      {result && <TitleOverlay result={result} />}
+      <View style={[overlayStyles.layer, { padding: spacing.sm, gap: spacing.xs }]}>
+        <View style={overlayStyles.topRow}>
+          <View style={overlayStyles.chips}>
+            {label !== undefined && (
+              <OverlayPanel style={overlayStyles.chip}>
+                <Text variant="captionStrong" style={overlayStyles.shrinking}>
+                  {label}
+                </Text>
+              </OverlayPanel>
+            )}
+            <BuildProgress simulationProgress={progress} meshingProgress={scene.meshingProgress} />
+          </View>
+          <SceneToolbar scene={scene} direction="row" hasLayerButton={hasLayerSlider} />
+        </View>
+        <View style={overlayStyles.middle}>
+          {result && <SidebarScores result={result} maxRowCount={4} />}
+        </View>
+        {result && <ChatOverlay result={result} maxMessageCount={3} />}
+        <CappedNotice content={scene.content} />
+        <LayerSlider scene={scene} />
+      </View>
+    </SceneViewport>
+  );
+}

@@ -1,0 +1,44 @@
+import { useLingui } from '@lingui/react/macro';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { IconButton, Slider, Text } from '../../../ui';
+import { clampValue } from '../camera/vectorMath';
+import type { Scene } from '../scene/useScene';
+import { OverlayPanel } from './OverlayPanel';
+import { overlayStyles } from './overlayStyles';
+
+/** Fits `Y -64`, so that the slider keeps its width during a drag. */
+const MIN_LABEL_WIDTH = 56;
+
+/** Hides the blocks above one layer. Renders nothing while the scene is not cut. */
+export function LayerSlider({ scene: { maxY, setMaxY, buildBounds } }: { readonly scene: Scene }): ReactNode {
+  const { t } = useLingui();
+  if (maxY === undefined || buildBounds === undefined) return null;
+  const { min, max } = buildBounds;
+  const y = clampValue(maxY, min.y, max.y);
+  return (
+    <OverlayPanel style={overlayStyles.controlRow}>
+      <IconButton
+        icon={Minus}
+        label={t`One layer down`}
+        isDisabled={y === min.y}
+        onPress={() => setMaxY(y - 1)}
+      />
+      <IconButton
+        icon={Plus}
+        label={t`One layer up`}
+        isDisabled={y === max.y}
+        onPress={() => setMaxY(y + 1)}
+      />
+      <Slider label={t`Top layer`} value={y} minimum={min.y} maximum={max.y} onChange={setMaxY} />
+      <Text
+        variant="captionStrong"
+        align="right"
+        style={[overlayStyles.counter, { minWidth: MIN_LABEL_WIDTH }]}
+      >
+        Y {y}
+      </Text>
+    </OverlayPanel>
+  );
+}

@@ -1,0 +1,7 @@
+export { FunctionPicker } from './controls/FunctionPicker';
+export { PreviewPanel, type PreviewPanelProps } from './PreviewPanel';
+export { PreviewScreen } from './PreviewScreen';
+export { SceneView, type SceneViewProps } from './SceneView';
+export { useDebouncedSource } from './simulation/useDebouncedSource';
+export { useSimulation } from './simulation/useSimulation';
+export { describeWarning } from './warnings/describeWarning';

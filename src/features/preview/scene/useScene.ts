@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import type { Backdrop } from '../../../core/art';
+import type { Box } from '../../../core/geometry/box';
+import type { SimulationResult } from '../../../core/simulator';
+import { useAppearance } from '../appearance/useAppearance';
+import { useSceneCamera, type CameraOptions, type SceneCamera } from '../camera/useSceneCamera';
+import { useTaskWithProgress } from '../simulation/useTaskWithProgress';
+import { buildSceneContent, type SceneContent } from './buildSceneContent';
+
+/** The state that a viewport and its controls share. */
+export interface Scene extends SceneCamera {
+  readonly content: SceneContent | undefined;
+  readonly backdrop: Backdrop;
+  /** The bounds of the finished build, which are the range of the layer slider. */
+  readonly buildBounds: Box | undefined;
+  readonly isMeshing: boolean;
+  readonly meshingProgress: number | undefined;
+  /** The highest visible layer. Undefined while the layer slider is closed. */
+  readonly maxY: number | undefined;
+  readonly setMaxY: (maxY: number | undefined) => void;
+}
+
+export interface SceneOptions extends CameraOptions {
+  /** See SceneInput. Defaults to `result`. */
+  readonly finalResult?: SimulationResult;
+}
+
+export function useScene(
+  result: SimulationResult | undefined,
+  { finalResult, ...cameraOptions }: SceneOptions,
+): Scene {
+  const { backdrop } = useAppearance();
+  const [maxY, setMaxY] = useState<number>();
+  const createTask = useMemo(
+    () => result && (() => buildSceneContent({ result, finalResult: finalResult ?? result, backdrop, maxY })),
+    [result, finalResult, backdrop, maxY],
+  );
+  const meshing = useTaskWithProgress(createTask);
+  const camera = useSceneCamera(meshing.result, cameraOptions);
+  return {
+    ...camera,
+    content: meshing.result,
+    backdrop,
+    buildBounds: (finalResult ?? result)?.bounds,
+    isMeshing: meshing.isRunning,
+    meshingProgress: meshing.progress,
+    maxY,
+    setMaxY,
+  };
+}

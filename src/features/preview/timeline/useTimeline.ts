@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+import type { PackSource } from '../../../core/pack/packSource';
+import { InstructionCache, type SimulationResult } from '../../../core/simulator';
+import { useSimulation } from '../simulation/useSimulation';
+import type { TaskState } from '../simulation/useTaskWithProgress';
+import type { RunSummary, TimelinePosition } from './timelinePosition';
+
+/** `result` is the state of the game at `position`. */
+export interface Timeline extends TaskState<SimulationResult> {
+  /** The state after the last step. */
+  readonly finalResult: SimulationResult | undefined;
+  readonly run: RunSummary;
+  readonly position: TimelinePosition;
+  readonly setPosition: (position: TimelinePosition) => void;
+}
+
+/** The simulator is deterministic, so an earlier position is a second run that stops sooner. */
+export function useTimeline(source: PackSource, entryFunction: string, initialTickCount = 0): Timeline {
+  const [position, setPosition] = useState<TimelinePosition>({
+    tickCount: initialTickCount,
+    stepLimit: undefined,
+  });
+  const { tickCount, stepLimit } = position;
+
+  // An edit moves to the last step, where its effect shows. Another function also starts at its first tick.
+  const [previousInput, setPreviousInput] = useState({ source, entryFunction });
+  const isSameFunction = entryFunction === previousInput.entryFunction;
+  if (!isSameFunction || source !== previousInput.source) {
+    setPreviousInput({ source, entryFunction });
+    setPosition({ tickCount: isSameFunction ? tickCount : initialTickCount, stepLimit: undefined });
+  }
+
+  const [cache] = useState(() => new InstructionCache());
+  const isAtEnd = stepLimit === undefined;
+  const fullRun = useSimulation(source, { entryFunction, tickCount, cache });
+  const partialRun = useSimulation(isAtEnd ? undefined : source, {
+    entryFunction,
+    tickCount,
+    stepLimit,
+    cache,
+  });
+
+  const finalResult = fullRun.result;
+  const run = useMemo(
+    () => ({
+      stepCount: finalResult?.steps.length ?? 0,
+      hasPendingWork: finalResult?.hasPendingWork ?? false,
+    }),
+    [finalResult],
+  );
+  return {
+    result: isAtEnd ? finalResult : (partialRun.result ?? finalResult),
+    isRunning: fullRun.isRunning || partialRun.isRunning,
+    progress: fullRun.progress ?? partialRun.progress,
+    finalResult,
+    run,
+    position,
+    setPosition,
+  };
+}
