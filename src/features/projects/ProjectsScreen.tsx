@@ -3,7 +3,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
-import { Button, EmptyState, PageTitle, Screen, ScrollPage, SearchInput, spacing, useDialog } from '../../ui';
+import {
+  ARTWORK,
+  Button,
+  EmptyState,
+  PageTitle,
+  Screen,
+  ScrollPage,
+  SearchInput,
+  spacing,
+  useDialog,
+} from '../../ui';
 import { useProjectGate } from '../purchases';
 import { useProjects, type Project } from '../storage';
 import { ProjectGrid } from './ProjectGrid';
@@ -54,7 +64,7 @@ export function ProjectsScreen({ header, footer }: ProjectsScreenProps): ReactNo
       {header}
       {isSearchable && <SearchInput label={t`Search packs`} value={query} onChangeText={setQuery} />}
       {matchingProjects.length === 0 && (
-        <EmptyState title={t`No pack has that name`}>
+        <EmptyState artwork={ARTWORK.emptyScene} title={t`No pack has that name`}>
           <Button onPress={() => setQuery('')}>
             <Trans>Show all</Trans>
           </Button>
@@ -77,6 +87,7 @@ export function ProjectsScreen({ header, footer }: ProjectsScreenProps): ReactNo
           <PageTitle title={t`Projects`} />
           {header}
           <EmptyState
+            artwork={ARTWORK.emptyProjects}
             title={t`Create your first pack`}
             description={t`Write commands, watch them build in 3D, then send them to your game.`}
           >

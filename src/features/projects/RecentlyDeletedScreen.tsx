@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import {
+  ARTWORK,
   Button,
   Card,
   ConfirmDialog,
@@ -51,7 +52,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
         {projects.length > 0 ? (
           <Text color="textMuted">{explanation}</Text>
         ) : (
-          <EmptyState title={t`No deleted packs`} description={explanation}>
+          <EmptyState artwork={ARTWORK.emptyScene} title={t`No deleted packs`} description={explanation}>
             <Button variant="primary" onPress={navigation.goBack}>
               <Trans>Back to Projects</Trans>
             </Button>

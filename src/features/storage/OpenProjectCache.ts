@@ -33,6 +33,13 @@ export class OpenProjectCache {
     await Promise.all([...this.unsavedProjects].map((project) => project.flush()));
   }
 
+  /** Drops a project that no longer exists, with any edits that could not be saved. */
+  discardProject(projectId: string): void {
+    const project = this.findOpenProject(projectId);
+    this.references.delete(projectId);
+    if (project) this.trackSaveStatus(project);
+  }
+
   setCloudAvailable(isCloudAvailable: boolean): void {
     this.isCloudAvailable = isCloudAvailable;
     for (const projectId of this.references.keys()) {
@@ -58,7 +65,8 @@ export class OpenProjectCache {
   }
 
   private trackSaveStatus(project: OpenProject): void {
-    if (project.saveStatus === 'saved') this.unsavedProjects.delete(project);
+    const isDiscarded = !this.references.has(project.id);
+    if (isDiscarded || project.saveStatus === 'saved') this.unsavedProjects.delete(project);
     else this.unsavedProjects.add(project);
     this.hasFailedSave.setValue([...this.unsavedProjects].some(({ saveStatus }) => saveStatus === 'failed'));
   }

@@ -1,7 +1,7 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
-import { Button, EmptyState, LoadingState, Screen, ScreenHeader } from '../../ui';
+import { ARTWORK, Button, EmptyState, LoadingState, Screen, ScreenHeader } from '../../ui';
 import type { OpenProject } from './OpenProject';
 import { useOpenProject } from './useOpenProject';
 import { useProject } from './useProjects';
@@ -24,7 +24,11 @@ export function ProjectLoader({ projectId, children }: ProjectLoaderProps): Reac
       {state.status === 'loading' ? (
         <LoadingState label={t`Opening your pack…`} />
       ) : (
-        <EmptyState title={t`Couldn’t open this pack`} description={t`Your saved packs are safe.`}>
+        <EmptyState
+          artwork={ARTWORK.failed}
+          title={t`Couldn’t open this pack`}
+          description={t`Your saved packs are safe.`}
+        >
           <Button variant="primary" onPress={state.retry}>
             <Trans>Try again</Trans>
           </Button>

@@ -102,8 +102,8 @@ export class ProjectRepository {
 
   /** Deletes this device's copy for good. Move a cloud project to the device first. */
   async purgeProject(projectId: string): Promise<void> {
-    await this.openProjects.findOpenProject(projectId)?.flush();
     await this.index.removeProject(projectId);
+    this.openProjects.discardProject(projectId);
   }
 
   findLastExport(projectId: string): ExportRecord | undefined {

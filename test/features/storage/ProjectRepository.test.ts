@@ -135,6 +135,14 @@ describe('deleting', () => {
     expect(await (await relaunchDevice(device)).disk.listDirectory('projects')).toEqual([]);
   });
 
+  it('stops reporting the failed save of a purged project', async () => {
+    const { device, repository, projectId } = await launchWithProject();
+    device.disk.faults.isDiskFull = true;
+    await device.saveFunction(projectId, 'main', 'say new');
+    await repository.purgeProject(projectId);
+    expect(device.openProjects.hasFailedSave.getValue()).toBe(false);
+  });
+
   it('removes the rows that belong to a purged project', async () => {
     const { device, repository, projectId } = await launchWithProject();
     device.store.setRow('editorSessions', projectId, { splitEnabled: true });
