@@ -1,6 +1,6 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Screen, ScrollPage } from '../ui';
+import { ARTWORK, Button, EmptyState, Screen, ScrollPage } from '../ui';
 
 interface FailureScreenProps {
   readonly onRetry: () => void;
@@ -12,7 +12,11 @@ export function FailureScreen({ onRetry, onBack }: FailureScreenProps): ReactNod
   return (
     <Screen>
       <ScrollPage>
-        <EmptyState title={t`Something went wrong`} description={t`Your saved packs are safe.`}>
+        <EmptyState
+          artwork={ARTWORK.failed}
+          title={t`Something went wrong`}
+          description={t`Your saved packs are safe.`}
+        >
           {onBack && (
             <Button onPress={onBack}>
               <Trans>Back</Trans>

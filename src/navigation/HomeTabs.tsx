@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProjectsScreen } from '../features/projects';
 import { SettingsScreen } from '../features/settings';
 import { useIsWide } from '../ui';
 import type { HomeTabRoutes } from './routes';
@@ -17,9 +18,14 @@ export function HomeTabs(): ReactNode {
       screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
       tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
     >
+      <Tab.Screen name="Projects" component={ProjectsTab} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
+}
+
+function ProjectsTab(): ReactNode {
+  return <ProjectsScreen />;
 }
 
 /** Removes the inset that the sidebar or the tab bar already covers. */

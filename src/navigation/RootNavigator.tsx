@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { FailureBoundary } from '../app/FailureBoundary';
+import { PreviewScreen } from '../features/preview';
+import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
 import { useTheme, type Theme } from '../ui';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackRoutes } from './routes';
@@ -21,6 +23,9 @@ export function RootNavigator(): ReactNode {
         )}
       >
         <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Wizard" getComponent={() => WizardScreen} />
+        <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+        <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

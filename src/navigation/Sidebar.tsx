@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { createStyles, fontFamily, Icon, radius, size, spacing, Text, Touchable } from '../ui';
+import { ARTWORK, createStyles, fontFamily, Icon, radius, size, spacing, Text, Touchable } from '../ui';
 import { getTabItems } from './tabItems';
 
 const APP_NAME = 'Command Editor';
@@ -20,6 +21,7 @@ export function Sidebar(props: BottomTabBarProps): ReactNode {
     >
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.brand}>
+          <Image source={ARTWORK.logo} alt="" contentFit="contain" style={styles.logo} />
           <Text variant="heading" maxFontSizeMultiplier={1} style={styles.brandName}>
             {APP_NAME}
           </Text>

@@ -21,7 +21,7 @@ export interface NoticeProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-const TONE_ICONS: Readonly<Record<Tone, LucideIcon>> = {
+export const TONE_ICONS: Readonly<Record<Tone, LucideIcon>> = {
   neutral: Info,
   accent: CircleCheck,
   warning: TriangleAlert,
