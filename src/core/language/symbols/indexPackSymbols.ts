@@ -23,7 +23,7 @@ interface IndexedFile {
 
 type MutableSymbolIndex = Record<SymbolKind, Map<string, SymbolLocation[]>>;
 
-const LINES_PER_STEP = 32;
+const CHARACTERS_PER_STEP = 2048;
 const LOCATIONS_PER_STEP = 4096;
 
 export function* indexPackSymbols(source: PackSource, cache: SymbolCache = new Map()): Task<SymbolIndex> {
@@ -35,6 +35,7 @@ export function* indexPackSymbols(source: PackSource, cache: SymbolCache = new M
   };
   const removedPaths = new Set(cache.keys());
   for (const file of source.functions.values()) {
+    yield;
     const indexedFile = yield* indexFile(file, source.engineVersion, cache.get(file.path));
     cache.set(file.path, indexedFile);
     removedPaths.delete(file.path);
@@ -56,8 +57,14 @@ function* indexFile(
   const locations: SymbolLocation[] = [];
   const symbolsByLineText = new Map<string, readonly LineSymbol[]>();
   let line = 0;
+  let stepLength = 0;
   for (const lineText of file.text.split('\n')) {
-    if (line++ % LINES_PER_STEP === 0) yield;
+    line++;
+    stepLength += lineText.length + 1;
+    if (stepLength > CHARACTERS_PER_STEP) {
+      stepLength = 0;
+      yield;
+    }
     const symbols = previous?.symbolsByLineText.get(lineText) ?? getLineSymbols(lineText, engineVersion);
     symbolsByLineText.set(lineText, symbols);
     for (const { kind, name, from, to, isDefinition } of symbols)
@@ -69,7 +76,7 @@ function* indexFile(
 function* addLocations(index: MutableSymbolIndex, locations: readonly SymbolLocation[]): Task<void> {
   let locationCount = 0;
   for (const location of locations) {
-    if (locationCount++ % LOCATIONS_PER_STEP === 0) yield;
+    if (++locationCount % LOCATIONS_PER_STEP === 0) yield;
     const key = getSymbolKey(location);
     const symbolLocations = index[location.kind].get(key);
     if (symbolLocations) symbolLocations.push(location);

@@ -17,6 +17,7 @@ export interface SnippetDefinition {
 export const SNIPPET_TAGS = [
   'building',
   'games',
+  'tick',
   'execute',
   'scores',
   'messages',
@@ -32,6 +33,7 @@ export type SnippetTag = (typeof SNIPPET_TAGS)[number];
 export const SNIPPET_TAG_TITLES: Readonly<Record<SnippetTag, MessageDescriptor>> = {
   building: msg`Building`,
   games: msg`Minigames`,
+  tick: msg`Every tick`,
   execute: msg`When and where`,
   scores: msg`Scores`,
   messages: msg`Messages`,

@@ -11,13 +11,13 @@ export const EXECUTE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'standing-on',
     title: msg`When a player stands on a block`,
-    tags: ['execute', 'games'],
+    tags: ['execute', 'games', 'tick'],
     lines: ['execute as @a at @s if block ~ ~-1 ~ ${1:gold_block} run ${2:effect @s speed 2 3}'],
   },
   {
     id: 'holding',
     title: msg`When a player holds an item`,
-    tags: ['execute', 'items'],
+    tags: ['execute', 'items', 'tick'],
     lines: [
       'execute as @a[hasitem={item=${1:torch},location=slot.weapon.mainhand}] at @s run ${2:effect @s night_vision 15 0 true}',
     ],
@@ -25,7 +25,7 @@ export const EXECUTE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'inside-area',
     title: msg`When a player is inside an area`,
-    tags: ['execute', 'players'],
+    tags: ['execute', 'players', 'tick'],
     lines: [
       'execute as @a[x=${1:0},y=${2:-60},z=${3:0},dx=${4:10},dy=${5:5},dz=${6:10}] run ${7:title @s actionbar Safe zone}',
     ],
@@ -33,7 +33,7 @@ export const EXECUTE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'mob-nearby',
     title: msg`When a mob is near`,
-    tags: ['execute', 'mobs'],
+    tags: ['execute', 'mobs', 'tick'],
     lines: [
       'execute as @a at @s if entity @e[type=${1:creeper},r=${2:8}] run ${3:title @s actionbar Look out!}',
     ],
@@ -47,7 +47,7 @@ export const EXECUTE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'once',
     title: msg`Only once for each player`,
-    tags: ['execute', 'players'],
+    tags: ['execute', 'players', 'tick'],
     lines: [
       'execute as @a[tag=!${1:welcomed}] at @s run ${2:title @s title Welcome!}',
       'tag @a add ${1:welcomed}',
@@ -62,7 +62,7 @@ export const EXECUTE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'trail',
     title: msg`Leave a trail of blocks`,
-    tags: ['execute', 'building'],
+    tags: ['execute', 'building', 'tick'],
     lines: ['execute at @a unless block ~ ~-1 ~ air run setblock ~ ~-1 ~ ${1:yellow_concrete}'],
   },
   {

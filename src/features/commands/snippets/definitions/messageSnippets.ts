@@ -27,7 +27,7 @@ export const MESSAGE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'score-bar',
     title: msg`Score above the hotbar`,
-    tags: ['messages', 'scores'],
+    tags: ['messages', 'scores', 'tick'],
     lines: [
       'execute as @a run titleraw @s actionbar {"rawtext":[{"text":"${1:Points}: "},{"score":{"name":"@s","objective":"${2:points}"}}]}',
     ],

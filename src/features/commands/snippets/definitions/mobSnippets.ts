@@ -45,7 +45,7 @@ export const MOB_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'watch-player',
     title: msg`Mobs that watch the player`,
-    tags: ['mobs', 'execute'],
+    tags: ['mobs', 'execute', 'tick'],
     lines: ['execute as @e[type=${1:armor_stand}] at @s run tp @s ~ ~ ~ facing @p'],
   },
   {

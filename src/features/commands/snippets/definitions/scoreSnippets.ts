@@ -62,7 +62,7 @@ export const SCORE_SNIPPETS: readonly SnippetDefinition[] = [
   {
     id: 'timer',
     title: msg`Repeat every few seconds`,
-    tags: ['scores', 'games'],
+    tags: ['scores', 'games', 'tick'],
     lines: [
       'scoreboard objectives add ${1:timer} dummy',
       'scoreboard players add ticks ${1:timer} 1',
