@@ -16,3 +16,4 @@ export { StorageProvider, useProjectRepository, useStorage } from './StorageProv
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';
 export { useStorageStatus } from './useStorageStatus';
+export { useUndoableChanges } from './useUndoableChanges';
