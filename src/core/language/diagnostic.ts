@@ -36,13 +36,16 @@ type ValueProblem =
   | { code: 'unknownBlockState'; block: string; name: string; choices: readonly string[] }
   | { code: 'invalidBlockState'; name: string; choices: readonly string[] }
   | { code: 'unknownKey'; name: string; choices: readonly string[] }
-  | { code: 'repeatedKey' | 'missingKey' | 'forbiddenCommand' | 'unsummonableEntity'; name: string }
+  | {
+      code: 'repeatedKey' | 'missingKey' | 'forbiddenCommand' | 'unsummonableEntity' | 'itemAsBlock';
+      name: string;
+    }
   | { code: 'invalidJsonValue'; example: string }
   | { code: 'numberTooSmall' | 'numberTooLarge'; limit: number }
   | { code: 'volumeTooLarge'; volume: number; limit: number }
   | { code: 'outsideWorld'; min: number; max: number }
   | { code: 'mixedCoordinates' | 'reversedRange' | 'playersOnly' | 'negativeExperience' }
-  | { code: 'missingRawtext' | 'missingNamespace' };
+  | { code: 'missingRawtext' | 'jsonInTitle' | 'missingNamespace' };
 
 type PackProblem =
   | { code: 'unknownFunction'; name: string }

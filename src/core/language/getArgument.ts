@@ -14,5 +14,10 @@ export function getArgument<Kind extends ValueNode['kind']>(
 
 /** Returns the value of the parameter `parameterName`, whatever its kind. */
 export function findArgument(command: CommandNode, parameterName: string): ValueNode | undefined {
-  return command.arguments.find(({ parameter }) => parameter.name === parameterName)?.value;
+  // The simulator calls this for every argument, and `find` with a closure took 8% of a run without a JIT.
+  for (let index = 0; index < command.arguments.length; index++) {
+    const argument = command.arguments[index];
+    if (argument?.parameter.name === parameterName) return argument.value;
+  }
+  return undefined;
 }

@@ -6,7 +6,13 @@ import { convertJavaState, type StatePair } from '../java/javaBlockStates';
 import type { BlockNode } from '../syntaxTree';
 import { getRangeText } from '../textRange';
 import { formatBlockStates } from './formatBlockStates';
-import { createEntryRemoval, createReplacement, type FixTarget, markAsManual } from './lineFixes';
+import {
+  createEntryRemoval,
+  createReplacement,
+  type FixTarget,
+  markAsManual,
+  removeSingleQuotes,
+} from './lineFixes';
 import { proposeSimilarNames } from './nameFixes';
 
 /** Rewrites the state list around `offset` with quotes, and with Bedrock's names for Java Edition's states. */
@@ -19,7 +25,10 @@ export function proposeBedrockStates(target: FixTarget, offset: number): LineFix
   );
   if (isIncomplete) return [];
 
-  const pairs = states.entries.map((entry): StatePair => [entry.name.value, entry.value.value]);
+  const pairs = states.entries.map(({ name: key, value: { value } }): StatePair => [
+    removeSingleQuotes(key.value),
+    typeof value === 'string' ? removeSingleQuotes(value) : value,
+  ]);
   const bedrockPairs = pairs.map((pair) => convertJavaState(normalizeIdentifier(name), pair));
   const action = bedrockPairs.every((pair, index) => pair === pairs[index])
     ? 'addQuotes'

@@ -27,6 +27,16 @@ export function proposeRawtext(target: FixTarget, from: number): LineFix[] {
   return [errors.length === 0 ? fix : markAsManual(fix)];
 }
 
+/** Changes a `title` whose text, at `from`, is JSON to `titleraw`. The line is valid, so this is not automatic. */
+export function proposeRawTitle(target: FixTarget, from: number): LineFix[] {
+  const { command } = target.line;
+  if (!command) return [];
+  const nameRange = { from: command.from, to: command.nameEnd };
+  return proposeRawtext(target, from).map(({ text }) =>
+    markAsManual(createReplacement({ ...target, text }, nameRange, 'titleraw')),
+  );
+}
+
 /** Puts double quotes around the bare words and the single-quoted strings of `json`. */
 export function proposeJsonQuotes(target: FixTarget, json: JsonNode): LineFix[] {
   const quotedJson = getRangeText(target.text, json).replace(

@@ -35,7 +35,7 @@ export function createInsertion(target: FixTarget, offset: number, insertion: st
 
 /** Puts double quotes around `range`, in place of single quotes if it has them. */
 export function createQuotation(target: FixTarget, range: TextRange): LineFix {
-  const content = getRangeText(target.text, range).replace(/^'(.*)'$/, '$1');
+  const content = removeSingleQuotes(getRangeText(target.text, range));
   return createReplacement(target, range, JSON.stringify(content), { action: 'addQuotes' });
 }
 
@@ -70,4 +70,8 @@ export function markAsManual(fix: LineFix): LineFix {
 /** Tells whether the line has no error at all after `fix`, which confirms a guess. */
 export function resolvesAllErrors({ context }: FixTarget, fix: LineFix): boolean {
   return !hasError(validateLine(fix.text, context));
+}
+
+export function removeSingleQuotes(text: string): string {
+  return text.replace(/^['‘](.*)['’]$/, '$1');
 }

@@ -4,16 +4,24 @@ import {
   listIdentifiers,
   MAX_FUNCTION_PERMISSION_LEVEL,
   normalizeIdentifier,
+  type RegistryName,
 } from '../../catalog';
 import type { DiagnosticOf } from '../diagnostic';
 import { findSimilarNames } from '../findSimilarNames';
 import type { Fix, LineFix } from '../fix';
 import type { TextRange } from '../textRange';
-import { createReplacement, type FixTarget, markAsManual, resolvesAllErrors } from './lineFixes';
+import {
+  createRemoval,
+  createReplacement,
+  type FixTarget,
+  markAsManual,
+  resolvesAllErrors,
+} from './lineFixes';
 
 /** Names that are safe as file paths on every platform. */
 const CREATABLE_FUNCTION_PATTERN = /^[\p{L}\p{N}_-]+(?:[./][\p{L}\p{N}_-]+)*$/u;
 const MAX_JOINED_WORD_COUNT = 3;
+const MAX_AUTOMATIC_EDIT_COUNT = 2;
 
 /** Replaces `range` with each of the `candidates` that resemble `name`. A clear winner is automatic. */
 export function proposeSimilarNames(
@@ -27,7 +35,8 @@ export function proposeSimilarNames(
   const runnerUpEditCount = similarNames[1]?.editCount ?? Infinity;
   return similarNames.map((similar) => {
     const fix = createReplacement(target, range, formatName(similar.name));
-    return similar.editCount < runnerUpEditCount ? fix : markAsManual(fix);
+    const isClear = similar.editCount < runnerUpEditCount && similar.editCount <= MAX_AUTOMATIC_EDIT_COUNT;
+    return isClear ? fix : markAsManual(fix);
   });
 }
 
@@ -46,6 +55,7 @@ export function proposeJoinedWords(target: FixTarget, from: number): LineFix[] {
 export function proposeCommandNames(target: FixTarget, diagnostic: TextRange & { name: string }): LineFix[] {
   const { from, name } = diagnostic;
   if (name.startsWith('//')) return [createReplacement(target, { from, to: from + 2 }, '#')];
+  if (name === 'run' && target.line.clauses.length > 0) return [createRemoval(target, diagnostic)];
   const allowedNames = listCommandNames().filter(
     (commandName) => (findCommand(commandName)?.permissionLevel ?? Infinity) <= MAX_FUNCTION_PERMISSION_LEVEL,
   );
@@ -57,7 +67,7 @@ export function proposeCommandNames(target: FixTarget, diagnostic: TextRange & {
 
 export function proposeIdentifiers(
   target: FixTarget,
-  diagnostic: DiagnosticOf<'unknownIdentifier'>,
+  diagnostic: TextRange & { registry: RegistryName; name: string },
 ): LineFix[] {
   const { registry, name, from } = diagnostic;
   const listedNames = new Map(

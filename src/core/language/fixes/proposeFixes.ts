@@ -7,7 +7,7 @@ import { getRangeText } from '../textRange';
 import { replaceSmartPunctuation } from '../validation/smartPunctuation';
 import { proposeArgumentFixes, proposeExtraArgumentFixes } from './argumentFixes';
 import { proposeBedrockStates, proposeStateNames, proposeStateValues } from './blockStateFixes';
-import { proposeJsonQuotes, proposeRawtext } from './jsonFixes';
+import { proposeJsonQuotes, proposeRawtext, proposeRawTitle } from './jsonFixes';
 import {
   createEntryRemoval,
   createInsertion,
@@ -40,6 +40,8 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
       return proposeCommandNames(target, diagnostic);
     case 'unknownIdentifier':
       return proposeIdentifiers(target, diagnostic);
+    case 'itemAsBlock':
+      return proposeIdentifiers(target, { ...diagnostic, registry: 'block' }).map(markAsManual);
     case 'unknownFunction':
       return proposeFunctions(target, diagnostic);
     case 'unknownObjective':
@@ -79,6 +81,8 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
       return [markAsManual(createInsertion(target, diagnostic.to, 'L'))];
     case 'volumeTooLarge':
       return proposeFillSplit(target);
+    case 'jsonInTitle':
+      return proposeRawTitle(target, diagnostic.from);
     case 'missingRawtext':
     case 'invalidJsonValue':
       return proposeRawtextRepair(target, diagnostic);

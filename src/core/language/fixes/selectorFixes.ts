@@ -48,7 +48,7 @@ export function proposeSelectorFixes(target: FixTarget, diagnostic: DiagnosticOf
     case 'negatedKey':
       return [markAsManual(createRemoval(target, diagnostic))];
     case 'emptyBrackets':
-      return [createRemoval(target, diagnostic)];
+      return name === '[]' ? [createRemoval(target, diagnostic)] : [];
   }
 }
 

@@ -11,7 +11,7 @@ import { findArgument, getArgument } from '../getArgument';
 import type { StatePair } from '../java/javaBlockStates';
 import { parseLine } from '../parseLine';
 import { isRemovedSyntax } from '../parser/checkSyntaxVersion';
-import type { BlockNode, BlockStatesNode, CommandNode, NumberNode } from '../syntaxTree';
+import type { BlockStatesNode, CommandNode } from '../syntaxTree';
 import { applyEdits, getRangeText, type TextEdit } from '../textRange';
 import { formatBlockStates } from './formatBlockStates';
 
@@ -63,7 +63,7 @@ function upgradeBlocks(text: string, command: CommandNode, version: GameVersion)
       {
         from: value.from,
         to: value.dataValue.to,
-        text: formatBlock(value, value.dataValue, isPlaced, version),
+        text: formatBlock(value.name, value.dataValue.value, isPlaced, version),
       },
     ];
   });
@@ -80,13 +80,13 @@ function upgradeSeparators(text: string, { entries }: BlockStatesNode): TextEdit
  * A placed block needs only the states that differ from their defaults. A block that is tested for needs them
  * all, because its data value matched exactly one variant.
  */
-function formatBlock(
-  { name }: BlockNode,
-  dataValue: NumberNode,
+export function formatBlock(
+  name: string,
+  dataValue: number,
   isPlaced: boolean,
   version: GameVersion,
 ): string {
-  const block = dataValue.value < 0 ? undefined : resolveBlock(name, dataValue.value);
+  const block = dataValue < 0 ? undefined : resolveBlock(name, dataValue);
   if (!block) return name;
   const states = [...(getBlockStates(block.id)?.values() ?? [])].flatMap((state): StatePair[] => {
     const value = block.states[state.name] ?? state.defaultValue;

@@ -64,6 +64,8 @@ function readTextValue(reader: LineReader): BlockStateEntry['value'] | undefined
   return text;
 }
 
+/** Reports only the first of a run of unquoted words, since one fix quotes the whole list. */
 function requireQuotes(reader: LineReader, text: StringNode): void {
-  if (!text.isQuoted) reader.reportError(text, { code: 'missingQuotes' });
+  if (text.isQuoted || reader.diagnostics.at(-1)?.code === 'missingQuotes') return;
+  reader.reportError(text, { code: 'missingQuotes' });
 }

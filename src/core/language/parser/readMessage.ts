@@ -26,5 +26,5 @@ function readNextSelector(reader: LineReader): SelectorNode | undefined {
   const match = SELECTOR_START_PATTERN.exec(reader.text);
   if (!match || reader.hasReachedDiagnosticLimit()) return undefined;
   reader.offset = match.index;
-  return readSelector(reader, true);
+  return readSelector(reader);
 }

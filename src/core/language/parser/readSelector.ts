@@ -5,10 +5,12 @@ import { readFilters } from './readFilters';
 import { SELECTOR_SCHEMA, SELECTOR_VARIABLES } from './selectorParameters';
 
 const VARIABLE_PATTERN = /[A-Za-z]+/y;
+/** After a space, a bracket opens filters only before `key=`. In `tell @a [Server] Hi` it opens the message. */
+const SPACES_BEFORE_FILTERS_PATTERN = /[ \t]+(?=\[[ \t]*(?:\w+[ \t]*)?(?:=|$))/y;
 const NO_FILTERS: readonly Filter[] = [];
 
-/** Reads a selector when `@` is next. In a message, a bracket after a space is ordinary text. */
-export function readSelector(reader: LineReader, isInMessage = false): SelectorNode | undefined {
+/** Reads a selector when `@` is next. */
+export function readSelector(reader: LineReader): SelectorNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '@') return undefined;
   reader.offset++;
@@ -21,9 +23,9 @@ export function readSelector(reader: LineReader, isInMessage = false): SelectorN
     );
   }
 
-  const bracketOffset = isInMessage ? variableEnd : reader.skipSpaces();
+  reader.readPattern(SPACES_BEFORE_FILTERS_PATTERN);
+  const bracketOffset = reader.offset;
   if (reader.text[bracketOffset] !== '[') {
-    reader.offset = variableEnd;
     return { kind: 'selector', from, to: variableEnd, variable, filters: NO_FILTERS };
   }
 
@@ -34,7 +36,7 @@ export function readSelector(reader: LineReader, isInMessage = false): SelectorN
     reader.diagnostics.push(
       createWarning(
         { from: bracketOffset, to },
-        { code: 'badSelector', reason: 'emptyBrackets', name: `@${variable}` },
+        { code: 'badSelector', reason: 'emptyBrackets', name: '[]' },
       ),
     );
   }

@@ -36,7 +36,10 @@ export function readSimpleValue(reader: LineReader, parameter: ValueParameter): 
     case 'propertyValue':
       return readRange(reader) ?? readString(reader);
     case 'functionPath':
+    case 'tag':
       return readString(reader);
+    case 'string':
+      return parameter.name === 'seed' ? readString(reader) : readName(reader);
     default:
       return parameter.keywords ? readKeyword(reader, parameter) : readName(reader);
   }

@@ -43,8 +43,7 @@ export function analyzeLine(
   const references: NameReference[] = [];
   const check: LineCheck = { text, engineVersion, diagnostics };
 
-  // Java Edition orders its arguments differently, so checking them as Bedrock's would only add noise.
-  if (!diagnostics.some(({ code }) => code === 'javaSyntax')) {
+  if (!diagnostics.some(invalidatesArguments)) {
     forEachArgument(line, (argument) => {
       checkArgument(check, argument);
       const { parameter, value } = argument;
@@ -67,6 +66,13 @@ export function analyzeLine(
     isCommand,
     calledFunction: findCalledFunction(line),
   };
+}
+
+/** After these problems the parsed arguments are not the ones that the user meant. */
+function invalidatesArguments(diagnostic: Diagnostic): boolean {
+  return (
+    diagnostic.code === 'javaSyntax' || (diagnostic.code === 'unbalancedBrace' && diagnostic.opening === '"')
+  );
 }
 
 function findCalledFunction({ clauses, command }: ParsedLine): string | undefined {

@@ -5,7 +5,7 @@ import type { Argument, MessageNode, PositionNode, RangeNode, StringNode } from 
 import { checkBlockStates } from './checkBlockStates';
 import { checkIdentifier } from './checkIdentifier';
 import { checkJson } from './checkJson';
-import { checkItemFilters, checkRepeatedKeys, checkSelector } from './checkSelector';
+import { checkFilterGroup, checkItemFilters, checkSelector } from './checkSelector';
 import { checkAvailability, checkBounds, type LineCheck } from './LineCheck';
 
 const MIN_INT32 = -(2 ** 31);
@@ -18,6 +18,7 @@ export function checkArgument(check: LineCheck, { parameter, value }: Argument):
       return checkAvailability(check, value, parameter.keywords?.get(value.value)?.since);
     case 'string':
       if (parameter.type === 'axes') checkAxes(check, value);
+      if (parameter.type === 'tag') checkTag(check, value);
       if (parameter.registry) checkIdentifier(check, value, value.value, parameter.registry);
       return;
     case 'selector':
@@ -34,7 +35,7 @@ export function checkArgument(check: LineCheck, { parameter, value }: Argument):
     case 'range':
       return checkRange(check, value);
     case 'filterGroup':
-      return checkRepeatedKeys(check, value.filters);
+      return checkFilterGroup(check, value);
     case 'filterList':
       return value.groups.forEach((group) => checkItemFilters(check, group));
     case 'json':
@@ -59,6 +60,12 @@ function checkRange(check: LineCheck, { from, to, min, max }: RangeNode): void {
   const lowest = min === -Infinity ? max : min;
   const highest = max === Infinity ? min : max;
   checkBounds(check, { from, to, value: lowest < MIN_INT32 ? lowest : highest }, MIN_INT32, MAX_INT32);
+}
+
+/** The game probably reads a bare number as a number, and so not as a tag. */
+function checkTag(check: LineCheck, tag: StringNode): void {
+  if (!tag.isQuoted && /^-?\d+$/.test(tag.value))
+    check.diagnostics.push(createWarning(tag, { code: 'missingQuotes' }));
 }
 
 function checkAxes(check: LineCheck, axes: StringNode): void {

@@ -26,6 +26,7 @@ const RULES_BY_COMMAND = new Map<string, CommandRule>([
   ['setblock', checkHeights],
   ['spreadplayers', checkSpreadRange],
   ['summon', checkSummonedEntity],
+  ['title', checkTitleText],
   ['xp', checkExperience],
 ]);
 
@@ -106,5 +107,12 @@ function checkExperience(check: LineCheck, command: CommandNode): void {
   const amount = getArgument(command, 'amount', 'number');
   if (amount && amount.value < 0 && amount.suffix === '') {
     check.diagnostics.push(createWarning(amount, { code: 'negativeExperience' }));
+  }
+}
+
+function checkTitleText(check: LineCheck, command: CommandNode): void {
+  const message = getArgument(command, 'message', 'message');
+  if (message && /^\{ *"(?:raw)?text" *:/.test(message.value)) {
+    check.diagnostics.push(createWarning(message, { code: 'jsonInTitle' }));
   }
 }

@@ -26,6 +26,8 @@ export function checkIdentifier(
     const bedrockName = findBedrockIdentifier(registry, id);
     if (bedrockName !== undefined) {
       diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName }));
+    } else if (registry === 'block' && hasIdentifier('item', id)) {
+      diagnostics.push(createError(range, { code: 'itemAsBlock', name }));
     } else if (!isCustomIdentifier(id) || /^[#:]|:$/.test(id)) {
       diagnostics.push(createError(range, { code: 'unknownIdentifier', registry, name }));
     }

@@ -5,6 +5,9 @@ import { getRangeText, type TextRange } from '../textRange';
 import { ITEM_COMPONENTS_SHAPE, type JsonShape, RAWTEXT_SHAPE } from './jsonShapes';
 import type { LineCheck } from './LineCheck';
 
+/** An object with one of these keys is a component that only lacks its `rawtext` wrapper. */
+const COMPONENT_KEYS = ['text', 'selector', 'score', 'translate'];
+
 interface ShapeProblem {
   readonly problem: Problem;
   readonly path: JSONPath;
@@ -14,7 +17,7 @@ interface ShapeProblem {
 export function checkJson({ text, diagnostics }: LineCheck, json: JsonNode, parameter: ValueParameter): void {
   const { value } = json;
   if (!isJsonObject(value)) return;
-  if (parameter.type === 'rawtext' && !('rawtext' in value)) {
+  if (parameter.type === 'rawtext' && !('rawtext' in value) && COMPONENT_KEYS.some((key) => key in value)) {
     diagnostics.push(createWarning(json, { code: 'missingRawtext' }));
     return;
   }

@@ -37,7 +37,16 @@ export function checkSelector(check: LineCheck, selector: SelectorNode, paramete
   });
 }
 
-export function checkRepeatedKeys(check: LineCheck, filters: readonly Filter[]): void {
+export function checkFilterGroup(check: LineCheck, group: FilterGroupNode): void {
+  checkRepeatedKeys(check, group.filters);
+  if (group.isComplete && group.filters.length === 0) {
+    check.diagnostics.push(
+      createWarning(group, { code: 'badSelector', reason: 'emptyBrackets', name: '{}' }),
+    );
+  }
+}
+
+function checkRepeatedKeys(check: LineCheck, filters: readonly Filter[]): void {
   if (filters.length < 2) return;
   const seenNames: string[] = [];
   filters.forEach(({ parameter, key, value, isNegated }) => {

@@ -6,7 +6,7 @@ import type { ParsedLine } from '../syntaxTree';
 import { getRangeText } from '../textRange';
 
 /** The start of NBT, `{NoAI:1b}`, or of item components, `[enchantments=…]`. */
-const JAVA_DATA_PATTERN = /^[{[] *\w+ *[:=]/;
+const JAVA_DATA_PATTERN = /^(?:\{ *\w+ *:|\[ *[\w:]+ *=)/;
 
 /** Replaces a syntax error with a more specific one when the text is valid in Java Edition. */
 export function explainJavaSyntax(diagnostic: Diagnostic, text: string, line: ParsedLine): Diagnostic {

@@ -13,6 +13,8 @@ export function describeDiagnostic(problem: Problem): MessageDescriptor {
       return msg`There is no command called ${name}.`;
     case 'unknownIdentifier':
       return describeUnknownIdentifier(problem.registry, name);
+    case 'itemAsBlock':
+      return msg`${name} is an item, and this needs a block.`;
     case 'unknownFunction':
       return msg`There is no function called ${name}.`;
     case 'unknownObjective':
@@ -87,6 +89,8 @@ export function describeDiagnostic(problem: Problem): MessageDescriptor {
 
     case 'missingRawtext':
       return describeExpectedValue({ type: 'rawtext' });
+    case 'jsonInTitle':
+      return msg`Players would see these brackets, so use ${{ command: 'titleraw' }} instead.`;
     case 'invalidJsonValue':
       return msg`Write this part like ${{ example: problem.example }}`;
     case 'invalidJson':
