@@ -1,4 +1,5 @@
 export { FunctionPicker } from './controls/FunctionPicker';
+export { FormattedText } from './hud/FormattedText';
 export { PreviewPanel, type PreviewPanelProps } from './PreviewPanel';
 export { PreviewScreen } from './PreviewScreen';
 export { SceneView, type SceneViewProps } from './SceneView';

@@ -1,0 +1,44 @@
+import { redoDepth, undoDepth } from '@codemirror/commands';
+import type { EditorView } from '@codemirror/view';
+import { completionField } from './completion';
+import { findCaretProblem } from './diagnostics';
+import { getCaretLine } from './documentLines';
+import { getFindStatus } from './find';
+import { getLineStatus } from './getLineStatus';
+import { lineContextFacet } from './languageFacets';
+import type { CompletionStatus, EditorStatus } from './protocol';
+
+const MAX_SELECTED_TEXT_LENGTH = 100;
+
+/** Reads the layout, so call it in a measure phase. */
+export function getEditorStatus(view: EditorView): EditorStatus {
+  const { state } = view;
+  const { from, to, head } = state.selection.main;
+  const line = getCaretLine(state);
+  const column = head - line.from;
+  const context = state.facet(lineContextFacet);
+  const isShortSelection = from >= line.from && to <= line.to && to - from <= MAX_SELECTED_TEXT_LENGTH;
+  return {
+    ...(context && getLineStatus(line.text, column, context.engineVersion)),
+    caret: { line: line.number, from: column, to: column },
+    selectedText: isShortSelection ? state.sliceDoc(from, to) : '',
+    isFocused: view.hasFocus,
+    canUndo: !state.readOnly && undoDepth(state) > 0,
+    canRedo: !state.readOnly && redoDepth(state) > 0,
+    completion: getCompletionStatus(view),
+    problem: findCaretProblem(state),
+    find: getFindStatus(state),
+  };
+}
+
+function getCompletionStatus(view: EditorView): CompletionStatus | undefined {
+  const completion = view.state.field(completionField);
+  const caretRectangle = completion && view.coordsAtPos(view.state.selection.main.head);
+  if (!completion || !caretRectangle) return undefined;
+  const { left, top, bottom } = caretRectangle;
+  return {
+    items: completion.items,
+    selectedIndex: completion.selectedIndex ?? 0,
+    anchor: { left, top, bottom },
+  };
+}

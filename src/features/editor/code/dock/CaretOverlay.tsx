@@ -1,0 +1,89 @@
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Completion, Fix } from '../../../../core/language';
+import type { CaretProblem, EditorStatus } from '../../../../editor-page/protocol';
+import { createStyles, playHaptic, radius, shadow, useIsWide } from '../../../../ui';
+import { CompletionList } from '../completion/CompletionList';
+import { getDockedListHeight, getFloatingListFrame } from '../completion/listLayout';
+import type { PageConnection } from '../page/PageConnection';
+import { MessagePreview } from './MessagePreview';
+import { ProblemCard } from './ProblemCard';
+
+interface CaretOverlayProps {
+  readonly connection: PageConnection;
+  readonly status: EditorStatus;
+  readonly canApplyFix: (fix: Fix) => boolean;
+  readonly onApplyFix: (problem: CaretProblem, fix: Fix) => void;
+}
+
+/**
+ * The completion list, the problem card and the message preview. They come and go with each keystroke, so
+ * they lie over the page instead of resizing it, and the page keeps the caret above them.
+ */
+export function CaretOverlay({ connection, status, canApplyFix, onApplyFix }: CaretOverlayProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const [area, setArea] = useState({ width: 0, height: 0 });
+  const { completion, problem, formattedText } = status;
+  const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area) : undefined;
+
+  useEffect(() => () => connection.configurePage({ bottomInset: 0 }), [connection]);
+
+  const acceptCompletion = useCallback(
+    ({ kind, label }: Completion) => {
+      playHaptic('selection');
+      connection.sendCommand({ kind: 'acceptCompletion', completion: { kind, label } });
+    },
+    [connection],
+  );
+
+  function renderDockedContent(): ReactNode {
+    if (completion && !floatingFrame) {
+      return (
+        <View style={[styles.dockedList, { height: getDockedListHeight(completion, area) }]}>
+          <CompletionList completion={completion} onAccept={acceptCompletion} />
+        </View>
+      );
+    }
+    if (problem) {
+      return (
+        <ProblemCard
+          diagnostic={problem.diagnostic}
+          fixes={problem.fixes.filter(canApplyFix)}
+          onApplyFix={(fix) => onApplyFix(problem, fix)}
+        />
+      );
+    }
+    return formattedText !== undefined && <MessagePreview formattedText={formattedText} />;
+  }
+
+  return (
+    <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={layoutStyles.overlay}>
+      <View
+        onLayout={({ nativeEvent }) => connection.configurePage({ bottomInset: nativeEvent.layout.height })}
+      >
+        {renderDockedContent()}
+      </View>
+      {completion && floatingFrame && (
+        <View style={[styles.floatingList, floatingFrame]}>
+          <CompletionList completion={completion} onAccept={acceptCompletion} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const layoutStyles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
+const useStyles = createStyles(({ colors, colorScheme }) => ({
+  dockedList: { backgroundColor: colors.surface, boxShadow: `0 -1px 0 ${colors.border}` },
+  floatingList: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colorScheme === 'dark' ? colors.surfaceRaised : colors.surface,
+    boxShadow: `0 0 0 1px ${colors.border}, ${shadow.floating}`,
+  },
+}));

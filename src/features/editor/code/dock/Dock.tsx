@@ -1,0 +1,106 @@
+import { useLingui } from '@lingui/react/macro';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import Palette from 'lucide-react-native/icons/palette';
+import Puzzle from 'lucide-react-native/icons/puzzle';
+import TextSearch from 'lucide-react-native/icons/text-search';
+import { type ReactNode, useCallback, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { PackSymbol } from '../../../../core/language';
+import type { EditorStatus } from '../../../../editor-page/protocol';
+import { Button, createStyles, IconButton } from '../../../../ui';
+import { FormattingKeyRow } from '../keys/FormattingKeyRow';
+import { KeyRow } from '../keys/KeyRow';
+import type { PageConnection } from '../page/PageConnection';
+import type { PaneTools } from '../usePaneTools';
+import { SignatureBar } from './SignatureBar';
+
+interface DockProps {
+  readonly connection: PageConnection;
+  readonly status: EditorStatus;
+  readonly tools: PaneTools;
+  readonly isFunction: boolean;
+  readonly isReadOnly: boolean;
+  readonly onShowSymbol?: (symbol: PackSymbol) => void;
+}
+
+/** The bars between the text and the keyboard. */
+export function Dock({
+  connection,
+  status,
+  tools,
+  isFunction,
+  isReadOnly,
+  onShowSymbol,
+}: DockProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const [isFormattingOpen, setIsFormattingOpen] = useState(false);
+  const openFormatting = useCallback(() => setIsFormattingOpen(true), []);
+  const { signatureHelp, symbol, isInMessage, canUndo, canRedo } = status;
+  const isEditing = status.isFocused && !isReadOnly;
+
+  function insertFormattingCode(text: string): void {
+    connection.sendCommand({ kind: 'typeText', text });
+    setIsFormattingOpen(false);
+  }
+
+  return (
+    <View>
+      {(isFunction || isEditing) && (
+        <View style={styles.bar}>
+          {signatureHelp && <SignatureBar help={signatureHelp} onPress={tools.openHelp} />}
+          {!signatureHelp && isFunction && (
+            <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+              <Button variant="link" icon={Puzzle} onPress={tools.openSnippets}>
+                {t`Snippets`}
+              </Button>
+              <Button variant="link" icon={BookOpen} onPress={tools.openHelp}>
+                {t`Commands`}
+              </Button>
+            </ScrollView>
+          )}
+          {symbol && onShowSymbol && !status.completion && (
+            <IconButton icon={TextSearch} label={t`Find uses`} onPress={() => onShowSymbol(symbol)} />
+          )}
+          {isEditing && isInMessage && (
+            <IconButton
+              icon={Palette}
+              label={t`Text colours`}
+              isChecked={isFormattingOpen}
+              onPress={() => setIsFormattingOpen(!isFormattingOpen)}
+            />
+          )}
+          {isEditing && (
+            <IconButton
+              icon={KeyboardOff}
+              label={t`Hide keyboard`}
+              onPress={() => connection.sendCommand({ kind: 'blur' })}
+            />
+          )}
+        </View>
+      )}
+      {isEditing && isFormattingOpen && (
+        <FormattingKeyRow onSelect={insertFormattingCode} onClose={() => setIsFormattingOpen(false)} />
+      )}
+      {isEditing && !isFormattingOpen && (
+        <KeyRow
+          connection={connection}
+          canUndo={canUndo}
+          canRedo={canRedo}
+          onOpenFormatting={openFormatting}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,12 @@
+export { CodePane } from './CodePane';
+export type {
+  CaretPosition,
+  CodePaneHandle,
+  CodePaneProps,
+  PackFix,
+  ScreenShortcutId,
+} from './CodePaneProps';
+export { HighlightedCode } from './HighlightedCode';
+export { ShortcutList } from './shortcuts/ShortcutList';
+export { ShortcutSheet } from './shortcuts/ShortcutSheet';
+export { useSymbolIndex } from './useSymbolIndex';

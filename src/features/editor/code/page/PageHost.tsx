@@ -1,0 +1,61 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, type ReactNode, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { getFunctionName } from '../../../../core/pack/packPaths';
+import { EDITOR_PAGE_HTML } from '../../../../generated/editorPage';
+import { useServices } from '../../../../services/Services';
+import { usePreference } from '../../../../store';
+import { typography, useTheme } from '../../../../ui';
+import { MAX_FONT_SCALE } from '../../../../ui/Text';
+import { type OpenProject, useProjectValue } from '../../../storage';
+import type { PageConnection } from './PageConnection';
+import { useLanguageContext } from './useLanguageContext';
+
+interface PageHostProps {
+  readonly connection: PageConnection;
+  readonly project: OpenProject;
+  readonly path: string;
+}
+
+const LINE_HEIGHT_RATIO = typography.code.lineHeight / typography.code.fontSize;
+
+/** Mounts the page, keeps its configuration current, and mounts it again when its process ends. */
+export const PageHost = memo(function PageHost({ connection, project, path }: PageHostProps): ReactNode {
+  const { t } = useLingui();
+  const { PageView } = useServices();
+  const { setPageView, receiveMessage } = connection;
+  const [restartCount, setRestartCount] = useState(0);
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const emptyFunctionLabel = t`Type a command, like fill`;
+
+  useAppearance(connection);
+  useLanguageContext(connection, project);
+  useEffect(() => {
+    const labels = { textArea: getFunctionName(path) ?? path, emptyFunction: emptyFunctionLabel };
+    connection.configurePage({ isReadOnly, labels });
+  }, [connection, isReadOnly, path, emptyFunctionLabel]);
+
+  return (
+    <PageView
+      key={`${project.id}/${restartCount}`}
+      ref={setPageView}
+      html={EDITOR_PAGE_HTML}
+      accessibilityLabel={t`Code`}
+      onMessage={receiveMessage}
+      onTerminate={() => setRestartCount(restartCount + 1)}
+    />
+  );
+});
+
+function useAppearance(connection: PageConnection): void {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [preferredFontSize] = usePreference('editorFontSize');
+  const [hasSoftWrap] = usePreference('softWrap');
+  const fontSize = preferredFontSize * Math.min(fontScale, MAX_FONT_SCALE);
+
+  useEffect(() => {
+    const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+    connection.configurePage({ appearance: { colors, fontSize, lineHeight, hasSoftWrap } });
+  }, [connection, colors, fontSize, hasSoftWrap]);
+}

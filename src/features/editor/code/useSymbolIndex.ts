@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+import { indexPackSymbols, type SymbolCache, type SymbolIndex } from '../../../core/language';
+import { type TaskResultState, useTaskResult } from '../../../ui/useTaskResult';
+import { type OpenProject, useProjectValue } from '../../storage';
+
+const INDEXING_DELAY_MS = 300;
+
+const cacheByProject = new WeakMap<OpenProject, SymbolCache>();
+
+/** Indexes the pack after each pause in typing. All callers share one cache for each project. */
+export function useSymbolIndex(project: OpenProject): TaskResultState<SymbolIndex> {
+  const source = useProjectValue(project, 'source');
+  const createTask = useCallback(() => indexPackSymbols(source, getCache(project)), [project, source]);
+  return useTaskResult(createTask, INDEXING_DELAY_MS);
+}
+
+function getCache(project: OpenProject): SymbolCache {
+  const cache = cacheByProject.get(project) ?? new Map();
+  cacheByProject.set(project, cache);
+  return cache;
+}
