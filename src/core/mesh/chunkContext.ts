@@ -9,6 +9,8 @@ export interface ChunkContext {
   readonly cells: Uint16Array;
   /** Scratch space of meshCubeFaces. All zero between passes. */
   readonly faceKeys: Int32Array;
+  /** Scratch space of meshShapedBlocks. */
+  readonly variants: Int8Array;
   readonly opaqueQuads: QuadBuffer;
   readonly translucentQuads: QuadBuffer;
 }
@@ -18,6 +20,7 @@ export function createChunkContext(palette: MeshPalette): ChunkContext {
     palette,
     cells: new Uint16Array(PADDED_CELL_COUNT),
     faceKeys: new Int32Array(PADDED_CELL_COUNT),
+    variants: new Int8Array(PADDED_CELL_COUNT),
     opaqueQuads: new QuadBuffer(),
     translucentQuads: new QuadBuffer(),
   };

@@ -1,11 +1,12 @@
-import type { BlockArt, NeighborLookup } from '../art/blockArt';
+import type { BlockArt } from '../art/blockArt';
 import { DIRECTIONS, NORMALS } from '../art/direction';
 import { scaleVector } from '../geometry/vector';
 import type { Task } from '../scheduler';
 import { AIR_PALETTE_INDEX, type Chunk, CHUNK_SIZE } from '../simulator/world/Chunk';
 import type { ChunkContext } from './chunkContext';
 import { meshCubeFaces } from './meshCubeFaces';
-import { getCellOffset, getCellPosition, getRowStartCell } from './paddedChunk';
+import { meshShapedBlocks } from './meshShapedBlocks';
+import { getCellOffset, getRowStartCell } from './paddedChunk';
 import type { ChunkMesh } from './sceneMesh';
 
 interface ExposedCells {
@@ -13,8 +14,6 @@ interface ExposedCells {
   readonly shapedCells: number[];
   readonly translucentArts: Set<BlockArt>;
 }
-
-const SHAPED_CELLS_PER_STEP = 128;
 
 /** Requires that `context.cells` holds `chunk`, padded. */
 export function* meshChunk(context: ChunkContext, chunk: Chunk): Task<ChunkMesh> {
@@ -24,11 +23,7 @@ export function* meshChunk(context: ChunkContext, chunk: Chunk): Task<ChunkMesh>
     // Only faces of single blocks can be sorted exactly.
     yield* meshCubeFaces(context, cubeCells, direction, { mergesTranslucentFaces: !needsSorting });
   }
-  for (let start = 0; start < shapedCells.length; start += SHAPED_CELLS_PER_STEP) {
-    for (const cell of shapedCells.slice(start, start + SHAPED_CELLS_PER_STEP))
-      meshShapedBlock(context, cell);
-    yield;
-  }
+  yield* meshShapedBlocks(context, shapedCells);
   return {
     origin: scaleVector({ x: chunk.chunkX, y: chunk.chunkY, z: chunk.chunkZ }, CHUNK_SIZE),
     opaqueQuads: context.opaqueQuads.takeQuads(),
@@ -41,6 +36,8 @@ export function* meshChunk(context: ChunkContext, chunk: Chunk): Task<ChunkMesh>
 function findExposedCells({ cells, palette }: ChunkContext, { rowMasks }: Chunk): ExposedCells {
   const { models, cubeFlags, occluderFlags } = palette;
   const exposed: ExposedCells = { cubeCells: [], shapedCells: [], translucentArts: new Set() };
+  // Metro turns each use of an imported constant into a call, so the inner loop reads a local.
+  const airIndex = AIR_PALETTE_INDEX;
   const stepY = getCellOffset(NORMALS.up);
   const stepZ = getCellOffset(NORMALS.south);
   for (let rowIndex = 0; rowIndex < CHUNK_SIZE * CHUNK_SIZE; rowIndex++) {
@@ -49,7 +46,7 @@ function findExposedCells({ cells, palette }: ChunkContext, { rowMasks }: Chunk)
     const endCell = startCell + CHUNK_SIZE;
     for (let cell = startCell; cell < endCell; cell++) {
       const paletteIndex = cells[cell]!;
-      if (paletteIndex === AIR_PALETTE_INDEX) continue;
+      if (paletteIndex === airIndex) continue;
       const isEnclosed =
         occluderFlags[cells[cell + stepY]!] &&
         occluderFlags[cells[cell - stepY]!] &&
@@ -64,20 +61,4 @@ function findExposedCells({ cells, palette }: ChunkContext, { rowMasks }: Chunk)
     }
   }
   return exposed;
-}
-
-function meshShapedBlock(context: ChunkContext, cell: number): void {
-  const { cells, palette } = context;
-  const model = palette.models[cells[cell]!]!;
-  const getNeighbor: NeighborLookup = (direction) =>
-    palette.models[cells[cell + getCellOffset(NORMALS[direction])]!]!;
-  const variant = model.art.shape.getVariant?.(model, getNeighbor) ?? 0;
-  const quads = model.isTranslucent ? context.translucentQuads : context.opaqueQuads;
-  const { x, y, z } = getCellPosition(cell);
-  for (const { quad, neighborOffset, isHiddenByTwin } of model.getTemplates(variant)) {
-    const neighborIndex = cells[cell + neighborOffset]!;
-    const isHidden =
-      palette.occluderFlags[neighborIndex] || (isHiddenByTwin && neighborIndex === cells[cell]);
-    if (!isHidden) quads.addQuad(quad, x, y, z);
-  }
 }

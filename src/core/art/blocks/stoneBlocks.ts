@@ -149,7 +149,7 @@ export function createStoneTable(): ArtTable {
     crying_obsidian: defineCube(addOre(obsidian, 0x9a2cf0)),
     sandstone: defineSandstone(STONE_COLORS.sandstone),
     red_sandstone: defineSandstone(STONE_COLORS.red_sandstone),
-    brick_block: defineCube(paintBricks(0xa8523e, SMALL_BRICKS, 0xb3a196)),
+    brick_block: defineCube(paintBricks(0xbb5440, SMALL_BRICKS, 0x80463c)),
     mud_bricks: defineCube(paintBricks(0x926f53, SMALL_BRICKS)),
     resin_bricks: defineCube(paintBricks(0xd8621e, SMALL_BRICKS)),
     chiseled_resin_bricks: defineCube(paintChiseled(0xd8621e)),

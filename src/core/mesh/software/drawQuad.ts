@@ -69,7 +69,7 @@ function createFragmentShader(
   { data }: RgbaImage,
   { quad, texture, isTranslucent }: QuadSurface,
 ): (pixelIndex: number, u: number, v: number) => boolean {
-  const texels = texture.data;
+  const { data: texels, width: rowLength } = texture;
   const firstColumn = quad[QUAD_OFFSETS.textureOrigin]!;
   const firstRow = quad[QUAD_OFFSETS.textureOrigin + 1]!;
   const textureWidth = quad[QUAD_OFFSETS.textureWidth]!;
@@ -82,7 +82,7 @@ function createFragmentShader(
   return (pixelIndex, u, v) => {
     const column = Math.floor(firstColumn + u * textureWidth) & TEXEL_MASK;
     const row = Math.floor(firstRow + v * textureHeight) & TEXEL_MASK;
-    const source = (row * TEXTURE_SIZE + column) * 4;
+    const source = (row * rowLength + column) * 4;
     const texelOpacity = texels[source + 3]! / 255;
     const opacity = isTranslucent ? texelOpacity : Math.round(texelOpacity);
     if (opacity === 0) return false;
