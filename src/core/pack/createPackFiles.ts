@@ -11,6 +11,7 @@ export const MAIN_FUNCTION_PATH = getFunctionPath('main');
 
 export interface NewPackOptions {
   readonly name: string;
+  /** Defaults to the name, because Mojang's pack validator rejects an empty description. */
   readonly description?: string;
   /** A PNG from `encodePackIcon`. Defaults to `createDefaultPackIcon()`. */
   readonly iconBytes?: Uint8Array;
@@ -38,11 +39,17 @@ interface ManifestJson {
   modules: { type: string; uuid: string; version: GameVersion }[];
 }
 
-export function createManifestJson({ name, description = '', createUuid }: NewPackOptions): ManifestJson {
+export function createManifestJson({ name, description, createUuid }: NewPackOptions): ManifestJson {
   const version = INITIAL_PACK_VERSION;
   return {
     format_version: MANIFEST_FORMAT_VERSION,
-    header: { name, description, uuid: createUuid(), version, min_engine_version: DEFAULT_ENGINE_VERSION },
+    header: {
+      name,
+      description: description || name,
+      uuid: createUuid(),
+      version,
+      min_engine_version: DEFAULT_ENGINE_VERSION,
+    },
     modules: [{ type: 'data', uuid: createUuid(), version }],
   };
 }

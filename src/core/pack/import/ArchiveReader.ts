@@ -34,6 +34,7 @@ export class ArchiveReader {
   async listEntries(bytes: Uint8Array, depth: number): Promise<ArchiveEntry[]> {
     const directory = readZipDirectory(bytes);
     if (directory?.isEncrypted) throw new ImportError({ kind: 'encryptedArchive' });
+    if (directory?.isTruncated) throw new ImportError({ kind: 'corruptArchive' });
     // The declared totals allow a quick refusal. They can be false, so the actual totals are checked too.
     this.checkLimit('archiveDepth', depth);
     this.checkLimit('entryCount', this.entryCount + (directory?.entryCount ?? 0));

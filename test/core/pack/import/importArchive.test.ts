@@ -189,6 +189,12 @@ describe('refusals', () => {
     });
   });
 
+  it('refuses an archive whose directory lost an entry', async () => {
+    const archive = Buffer.from(await createZip(createPackContents()));
+    archive.write('XX', archive.lastIndexOf(CENTRAL_HEADER_SIGNATURE));
+    expect(await importFile('a.zip', archive)).toEqual({ kind: 'corruptArchive' });
+  });
+
   it('names the entry whose checksum is wrong', async () => {
     const result = await importAlteredZip(createPackContents(), (text) => text.replace('say hi', 'say ho'));
     expect(result).toEqual({ kind: 'corruptEntry', entryPath: 'functions/main.mcfunction' });
