@@ -21,7 +21,7 @@ interface ProjectGridProps {
 /** Virtualizes whole rows, so that the cards of a row share one height. */
 export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGridProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const paddingHorizontal = usePageMargin();
+  const margin = usePageMargin();
   const gap = useIsWide() ? spacing.lg : spacing.md;
   const columnCount = useColumnCount();
   const rows = Array.from({ length: Math.ceil(projects.length / columnCount) }, (_, rowIndex) =>
@@ -37,7 +37,11 @@ export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGri
       recycleItems={false}
       maintainVisibleContentPosition={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal, paddingBottom: bottom + spacing.xl }}
+      contentContainerStyle={{
+        paddingLeft: margin,
+        paddingRight: margin,
+        paddingBottom: bottom + spacing.xl,
+      }}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderItem={({ item: row }) => (

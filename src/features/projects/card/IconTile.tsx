@@ -1,11 +1,10 @@
 import { Image, type ImageSource } from 'expo-image';
-import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyles, Icon, radius, spacing } from '../../../ui';
+import { ARTWORK, createStyles, radius, spacing } from '../../../ui';
 
 interface IconTileProps {
-  /** Null shows a generic icon, and undefined an empty tile. */
+  /** Null shows the app's logo, and undefined an empty tile. */
   readonly source: ImageSource | null | undefined;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -17,7 +16,7 @@ export function IconTile({ source, style }: IconTileProps): ReactNode {
       {source && (
         <Image key={source.cacheKey} source={source} cachePolicy="memory" alt="" style={styles.image} />
       )}
-      {source === null && <Icon icon={Package} color="textMuted" />}
+      {source === null && <Image source={ARTWORK.logo} alt="" contentFit="contain" style={styles.logo} />}
     </View>
   );
 }
@@ -32,5 +31,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.small,
     backgroundColor: colors.surfaceRaised,
   },
+  logo: { width: '72%', height: '72%' },
   image: { width: '100%', height: '100%' },
 }));

@@ -33,10 +33,10 @@ export function ProjectCard({ project, onOpenMenu }: ProjectCardProps): ReactNod
         aria-label={[name, t(location.label), modifiedTime].join(', ')}
         onPress={() => navigation.navigate('Editor', { projectId: project.id })}
         onLongPress={() => onOpenMenu(project)}
-        style={styles.button}
+        style={styles.grow}
       >
         <ProjectCover project={project} hasIconOverlay={!isWide} />
-        <View style={styles.caption}>
+        <View style={[styles.caption, isWide ? styles.wideCaption : styles.grow]}>
           {isWide && <ProjectIcon project={project} />}
           <View style={styles.texts}>
             <Text
@@ -71,9 +71,10 @@ export function ProjectCard({ project, onOpenMenu }: ProjectCardProps): ReactNod
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  button: { flexGrow: 1 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  grow: { flexGrow: 1 },
+  caption: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  wideCaption: { alignItems: 'center' },
+  texts: { flex: 1, justifyContent: 'space-between', gap: spacing.xxs },
   details: { gap: spacing.xxs },
   inlineDetails: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
   location: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },

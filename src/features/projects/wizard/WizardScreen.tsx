@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Trans, useLingui } from '@lingui/react/macro';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,13 +8,12 @@ import { createPackFiles } from '../../../core/pack/createPackFiles';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
   Button,
-  ConfirmDialog,
+  DiscardGuard,
   Screen,
   ScreenHeader,
   ScrollPage,
   size,
   spacing,
-  useDialog,
   useIsWide,
   useToast,
 } from '../../../ui';
@@ -31,7 +29,6 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
   const isWide = useIsWide();
   const repository = useProjectRepository();
   const showToast = useToast();
-  const discardDialog = useDialog<NavigationAction>();
   const { control, formState, handleSubmit } = useForm<WizardValues>({
     defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon: DEFAULT_ICON_CHOICE },
     resolver: zodResolver(createWizardSchema(i18n)),
@@ -46,16 +43,10 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
     onError: () => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) }),
   });
 
-  usePreventRemove(formState.isDirty && !project, ({ data }) => discardDialog.openDialog(data.action));
-  // Navigating from an effect lets usePreventRemove release the screen first.
+  // Navigating from an effect lets DiscardGuard release the screen first.
   useEffect(() => {
     if (project) navigation.replace('Editor', { projectId: project.id });
   }, [navigation, project]);
-
-  function discardForm(): void {
-    discardDialog.closeDialog();
-    if (discardDialog.value) navigation.dispatch(discardDialog.value);
-  }
 
   return (
     <Screen>
@@ -79,16 +70,7 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
           </View>
         </View>
       </ScrollPage>
-      <ConfirmDialog
-        isOpen={discardDialog.isOpen}
-        title={t`Discard this pack?`}
-        message={t`It hasn’t been created yet.`}
-        confirmLabel={t`Discard`}
-        cancelLabel={t`Keep editing`}
-        isDestructive
-        onConfirm={discardForm}
-        onClose={discardDialog.closeDialog}
-      />
+      <DiscardGuard isActive={formState.isDirty && !project} />
     </Screen>
   );
 }
