@@ -7,7 +7,7 @@ export function rebuildManifest(text: string, options: NewPackOptions): string {
   const defaults = createManifestJson(options);
   const recoverySchema = z
     .looseObject({
-      format_version: z.int().positive().catch(defaults.format_version),
+      format_version: z.coerce.number().int().positive().catch(defaults.format_version),
       header: z.looseObject({ name: z.string().regex(/\S/).catch(options.name) }).catch(defaults.header),
       modules: z
         .array(z.looseObject({ type: z.string() }))

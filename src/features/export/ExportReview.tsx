@@ -1,0 +1,95 @@
+import { useLingui } from '@lingui/react/macro';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatVersion } from '../../core/catalog/gameVersion';
+import type { ExportProblem } from '../../core/pack/export/exportCheck';
+import { getExportFix } from '../../core/pack/export/exportFixes';
+import type { ExportFormat } from '../../core/pack/export/exportPack';
+import type { ExportReport } from '../../core/pack/export/exportReport';
+import { useRootNavigation } from '../../navigation/routes';
+import { Card, Notice, playHaptic, ScrollPage, spacing, useIsWide } from '../../ui';
+import { SaveNotice, useProjectRepository, useProjectValue, type OpenProject } from '../storage';
+import { Checklist } from './Checklist';
+import { ExportActions } from './ExportActions';
+import { FormatPicker } from './FormatPicker';
+import { PackSummary } from './PackSummary';
+import type { ExportTarget } from './useSendFile';
+
+export interface ExportReviewProps {
+  readonly project: OpenProject;
+  readonly name: string;
+  readonly report: ExportReport;
+  /** True while `report` is older than the project's files. */
+  readonly isChecking: boolean;
+  readonly hasFailed: boolean;
+  readonly format: ExportFormat;
+  readonly onChangeFormat: (format: ExportFormat) => void;
+  readonly onExport: (target: ExportTarget) => void;
+}
+
+export function ExportReview(props: ExportReviewProps): ReactNode {
+  const { project, name, report, isChecking, hasFailed, format, onChangeFormat, onExport } = props;
+  const { t } = useLingui();
+  const navigation = useRootNavigation();
+  const { createUuid } = useProjectRepository();
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const isWide = useIsWide();
+  const version = format === 'mcpack' && report.nextVersion ? formatVersion(report.nextVersion) : undefined;
+
+  function fixProblem(problem: ExportProblem): void {
+    project.applyChanges(getExportFix(problem, project.readFiles(), { name, createUuid }));
+    playHaptic('selection');
+  }
+
+  const summary = (
+    <>
+      <Card isPadded>
+        <PackSummary name={name} files={report.files} />
+        {version !== undefined && (
+          <Notice
+            icon={ArrowUp}
+          >{t`The version goes up to ${version}, so that the game takes your changes.`}</Notice>
+        )}
+      </Card>
+      <SaveNotice project={project} />
+    </>
+  );
+  const formatPicker = <FormatPicker format={format} onChange={onChangeFormat} />;
+  const checklist = (
+    <Checklist
+      report={report}
+      canFix={!isReadOnly && !isChecking}
+      onFix={fixProblem}
+      onOpenFile={({ path, line }) => navigation.popTo('Editor', { projectId: project.id, path, line })}
+    />
+  );
+
+  return (
+    <>
+      {isWide ? (
+        <ScrollPage isFullWidth>
+          <View style={styles.columns}>
+            <View style={styles.column}>
+              {summary}
+              {formatPicker}
+            </View>
+            <View style={styles.column}>{checklist}</View>
+          </View>
+        </ScrollPage>
+      ) : (
+        <ScrollPage>
+          {summary}
+          {checklist}
+          {formatPicker}
+        </ScrollPage>
+      )}
+      <ExportActions report={report} isChecking={isChecking} hasFailed={hasFailed} onExport={onExport} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1, gap: spacing.lg },
+});

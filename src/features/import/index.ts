@@ -1,0 +1,3 @@
+export { ImportScreen } from './ImportScreen';
+export { IncomingFileListener } from './IncomingFileListener';
+export { useImportFromPicker } from './useImportFromPicker';
