@@ -1,7 +1,9 @@
 import { type Diagnostic as LintDiagnostic, forEachDiagnostic, linter, lintGutter } from '@codemirror/lint';
 import type { EditorState, Extension, Line } from '@codemirror/state';
 import { type EditorView, type ViewUpdate } from '@codemirror/view';
-import { type Diagnostic, type DiagnosticCode, getFixes, validateLine } from '../core/language';
+import type { Diagnostic, DiagnosticCode } from '../core/language/diagnostic';
+import { getFixes } from '../core/language/getFixes';
+import { validateLine } from '../core/language/validateLine';
 import { createLazyValue } from '../core/catalog/createLazyValue';
 import { completionField } from './completion';
 import { getCaretLine, getLinesInRange } from './documentLines';

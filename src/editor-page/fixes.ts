@@ -1,6 +1,6 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
-import { fixAll } from '../core/language';
+import { fixAll } from '../core/language/fixAll';
 import { runTask } from '../core/scheduler';
 import { getCaretLine, getNearestLine } from './documentLines';
 import { lineContextFacet } from './languageFacets';

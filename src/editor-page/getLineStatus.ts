@@ -1,5 +1,6 @@
 import type { GameVersion } from '../core/catalog';
-import { type Argument, parseLine } from '../core/language';
+import type { Argument } from '../core/language/syntaxTree';
+import { parseLine } from '../core/language/parseLine';
 import { getSignatureHelp } from '../core/language/signature/getSignatureHelp';
 import { findSymbolAt } from '../core/language/symbols/findSymbolAt';
 import { FORMATTING_PREFIX, type RawTextResolver, renderRawText } from '../core/text';

@@ -7,7 +7,8 @@ import {
   type ViewUpdate,
 } from '@codemirror/view';
 import { DEFAULT_ENGINE_VERSION } from '../core/catalog/gameVersion';
-import { getLineTokens, type LineContext } from '../core/language';
+import { getLineTokens } from '../core/language/getLineTokens';
+import type { LineContext } from '../core/language/lineContext';
 import { getLinesInRange } from './documentLines';
 import { createFunctionLink } from './functionLinks';
 import { lineContextFacet } from './languageFacets';

@@ -62,7 +62,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
         <PageHost connection={connection} project={project} path={path} />
         {!status && (
           <View style={[StyleSheet.absoluteFill, styles.pane]}>
-            <LoadingState label={t`Loading`} />
+            <LoadingState label={t`Opening your pack…`} />
           </View>
         )}
         {status && isActive && (

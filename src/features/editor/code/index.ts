@@ -9,4 +9,4 @@ export type {
 export { HighlightedCode } from './HighlightedCode';
 export { ShortcutList } from './shortcuts/ShortcutList';
 export { ShortcutSheet } from './shortcuts/ShortcutSheet';
-export { useSymbolIndex } from './useSymbolIndex';
+export { getSymbolCache, useSymbolIndex } from './useSymbolIndex';

@@ -10,11 +10,11 @@ const cacheByProject = new WeakMap<OpenProject, SymbolCache>();
 /** Indexes the pack after each pause in typing. All callers share one cache for each project. */
 export function useSymbolIndex(project: OpenProject): TaskResultState<SymbolIndex> {
   const source = useProjectValue(project, 'source');
-  const createTask = useCallback(() => indexPackSymbols(source, getCache(project)), [project, source]);
+  const createTask = useCallback(() => indexPackSymbols(source, getSymbolCache(project)), [project, source]);
   return useTaskResult(createTask, INDEXING_DELAY_MS);
 }
 
-function getCache(project: OpenProject): SymbolCache {
+export function getSymbolCache(project: OpenProject): SymbolCache {
   const cache = cacheByProject.get(project) ?? new Map();
   cacheByProject.set(project, cache);
   return cache;
