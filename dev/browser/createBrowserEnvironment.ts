@@ -1,6 +1,8 @@
 import type { DevelopmentEnvironment } from '../DevelopmentEnvironment';
 import { createSharedStandIns } from '../createSharedStandIns';
 import { webCryptoProvider } from '../standIns/webCryptoProvider';
+import { BrowserDocuments } from './BrowserDocuments';
+import { DownloadSharing } from './DownloadSharing';
 import { IframePageView, TERMINATE_PAGE_EVENT } from './IframePageView';
 import { IndexedDbFileStorage } from './IndexedDbFileStorage';
 
@@ -13,6 +15,8 @@ export function createBrowserEnvironment(): DevelopmentEnvironment {
       ...standIns.services,
       fileStorage,
       cryptoProvider: webCryptoProvider,
+      documents: new BrowserDocuments(),
+      sharing: new DownloadSharing(),
       PageView: IframePageView,
     },
     controls: [

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IncomingFileListener } from '../features/import';
 import { ProjectsScreen } from '../features/projects';
 import { SettingsScreen } from '../features/settings';
 import { useIsWide } from '../ui';
@@ -13,14 +14,17 @@ const Tab = createBottomTabNavigator<HomeTabRoutes>();
 export function HomeTabs(): ReactNode {
   const isWide = useIsWide();
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-      screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
-      tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
-    >
-      <Tab.Screen name="Projects" component={ProjectsTab} />
-      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
+        tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+      >
+        <Tab.Screen name="Projects" component={ProjectsTab} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Tab.Navigator>
+      <IncomingFileListener />
+    </>
   );
 }
 

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { FailureBoundary } from '../app/FailureBoundary';
+import { ExportScreen } from '../features/export';
+import { ImportScreen } from '../features/import';
 import { PreviewScreen } from '../features/preview';
 import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
 import { useTheme, type Theme } from '../ui';
@@ -26,6 +28,8 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Wizard" getComponent={() => WizardScreen} />
         <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
         <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DocumentReference } from '../services/documents/Documents';
 
 export type HomeTabRoutes = {
   Projects: undefined;
@@ -18,6 +19,7 @@ export type RootStackRoutes = {
   Manifest: { projectId: string };
   EveryTick: { projectId: string };
   Preview: { projectId: string; entryFunction: string; tickCount?: number };
+  Import: { document: DocumentReference };
   Export: { projectId: string };
 };
 

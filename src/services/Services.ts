@@ -1,7 +1,9 @@
 import { createContext, use } from 'react';
 import type { CloudDrive } from './cloud/CloudDrive';
 import type { CryptoProvider } from './crypto/CryptoProvider';
+import type { Documents } from './documents/Documents';
 import type { FileStorage } from './files/FileStorage';
+import type { Sharing } from './sharing/Sharing';
 import type { PageView } from './webview/PageView';
 
 /** Everything that the app needs from its platform. The entry point supplies it. */
@@ -9,6 +11,8 @@ export interface Services {
   readonly fileStorage: FileStorage;
   readonly cloudDrive: CloudDrive;
   readonly cryptoProvider: CryptoProvider;
+  readonly documents: Documents;
+  readonly sharing: Sharing;
   readonly PageView: PageView;
 }
 

@@ -1,6 +1,8 @@
 import { deviceCryptoProvider } from './crypto/deviceCryptoProvider';
+import { DeviceDocuments } from './documents/DeviceDocuments';
 import { DeviceFileStorage } from './files/DeviceFileStorage';
 import type { Services } from './Services';
+import { DeviceSharing } from './sharing/DeviceSharing';
 import { NativePageView } from './webview/NativePageView';
 
 /** The native services that need no store account, cloud entitlement or backend. */
@@ -8,6 +10,8 @@ export function createDeviceServices(): Omit<Services, 'cloudDrive'> {
   return {
     fileStorage: new DeviceFileStorage(),
     cryptoProvider: deviceCryptoProvider,
+    documents: new DeviceDocuments(),
+    sharing: new DeviceSharing(),
     PageView: NativePageView,
   };
 }
