@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { FailureBoundary } from '../app/FailureBoundary';
 import { ExportScreen } from '../features/export';
 import { ImportScreen } from '../features/import';
+import { EditorScreen } from '../features/editor';
+import { EveryTickScreen, ManifestScreen } from '../features/manifest';
 import { PreviewScreen } from '../features/preview';
 import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
 import { useTheme, type Theme } from '../ui';
@@ -27,6 +29,9 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Wizard" getComponent={() => WizardScreen} />
         <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+        <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
+        <Stack.Screen name="Manifest" getComponent={() => ManifestScreen} />
+        <Stack.Screen name="EveryTick" getComponent={() => EveryTickScreen} />
         <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />

@@ -1,5 +1,6 @@
 export type { CloudStatus } from './cloud/CloudSync';
 export { MAX_NAMESPACE_LENGTH, suggestNamespace } from './deriveMetadata';
+export { ObservableValue } from './ObservableValue';
 export { OpenProject, type ProjectListener, type SaveStatus } from './OpenProject';
 export { openStorage, type AppStorage, type StorageDependencies } from './openStorage';
 export {

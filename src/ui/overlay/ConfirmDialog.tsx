@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { Text } from '../Text';
 import { spacing } from '../theme/tokens';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 
-export interface ConfirmDialogProps {
-  readonly isOpen: boolean;
-  readonly title: string;
+export interface ConfirmDialogProps extends Pick<
+  SheetProps,
+  'isOpen' | 'title' | 'onClose' | 'onClosed' | 'children'
+> {
   readonly message?: string;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
@@ -16,8 +17,6 @@ export interface ConfirmDialogProps {
   readonly isBusy?: boolean;
   /** The caller closes the dialog, so that it can stay open after a failure. */
   readonly onConfirm: () => void;
-  readonly onClose: () => void;
-  readonly children?: ReactNode;
 }
 
 export function ConfirmDialog({

@@ -1,0 +1,3 @@
+export * from './code';
+export { EditorScreen } from './EditorScreen';
+export { UpdatePackSheet } from './tools/UpdatePackSheet';

@@ -1,0 +1,90 @@
+import { useLingui } from '@lingui/react/macro';
+import { Fragment, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles, Divider, Icon, radius, Sheet, size, spacing, Text, Touchable } from '../../../ui';
+import { useToolSheet } from '../workspace/useWorkspace';
+import {
+  useWorkspaceActions,
+  type WorkspaceAction,
+  type WorkspaceActionName,
+} from '../workspace/useWorkspaceActions';
+
+const ACTION_GROUPS: readonly (readonly WorkspaceActionName[])[] = [
+  ['export', 'manifest', 'updatePack'],
+  ['undo', 'redo', 'openSnippets', 'openHelp', 'problems', 'fixAll'],
+  ['openFind', 'search', 'quickOpen', 'symbols'],
+  ['split', 'pinPreview', 'theme', 'textSettings', 'shortcuts'],
+];
+
+export function ToolMenu(): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const sheetProps = useToolSheet('menu');
+  const actions = useWorkspaceActions();
+  const selectedNameRef = useRef<WorkspaceActionName>(undefined);
+
+  function selectAction(name: WorkspaceActionName): void {
+    selectedNameRef.current = name;
+    sheetProps.onClose();
+  }
+
+  function runSelectedAction(): void {
+    if (selectedNameRef.current) actions[selectedNameRef.current].onPress();
+    selectedNameRef.current = undefined;
+  }
+
+  return (
+    <Sheet {...sheetProps} title={t`More`} layout="rows" onClosed={runSelectedAction}>
+      {ACTION_GROUPS.map((names, groupIndex) => (
+        <Fragment key={groupIndex}>
+          {groupIndex > 0 && <Divider />}
+          <View style={styles.group}>
+            {names.map((name) => (
+              <MenuItem key={name} {...actions[name]} onPress={() => selectAction(name)} />
+            ))}
+          </View>
+        </Fragment>
+      ))}
+    </Sheet>
+  );
+}
+
+function MenuItem({ label, icon, isChecked, isDisabled, onPress }: WorkspaceAction): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <View style={[styles.iconFrame, isChecked && styles.checkedIconFrame]}>
+        <Icon icon={icon} color={isChecked ? 'onAccent' : 'text'} />
+      </View>
+      <Text variant={isChecked ? 'label' : 'row'} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  item: {
+    width: '50%',
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+  },
+  iconFrame: { padding: spacing.sm, borderRadius: radius.control, backgroundColor: colors.surfaceRaised },
+  checkedIconFrame: { backgroundColor: colors.accent },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '../../../navigation/routes';
+import { Button, IconButton, ScreenHeader, spacing, useIsWide, type ButtonProps } from '../../../ui';
+import { SaveStatusText, useProject } from '../../storage';
+import { useWorkspace } from './useWorkspace';
+import { useWorkspaceActions, type WorkspaceAction } from './useWorkspaceActions';
+import { useWorkspaceLayout } from './useWorkspaceLayout';
+
+export function WorkspaceHeader(): ReactNode {
+  const navigation = useRootNavigation();
+  const { project } = useWorkspace();
+  const actions = useWorkspaceActions();
+  const isWide = useIsWide();
+  const { hasSidebar } = useWorkspaceLayout();
+  const projectName = useProject(project.id)?.name ?? '';
+  return (
+    <ScreenHeader
+      title={projectName}
+      subtitle={<SaveStatusText project={project} />}
+      onBack={navigation.goBack}
+    >
+      <View style={styles.iconButtons}>
+        {!hasSidebar && <IconButton {...actions.files} />}
+        {isWide && <IconButton {...actions.openFind} />}
+        {isWide && <IconButton {...actions.split} />}
+        {hasSidebar && <IconButton {...actions.theme} />}
+        {actions.preview.isChecked && <IconButton {...actions.pinPreview} />}
+        {!isWide && <IconButton {...actions.preview} variant="link" />}
+        <IconButton {...actions.menu} />
+      </View>
+      {isWide && (
+        <View style={styles.buttons}>
+          <ActionButton
+            action={actions.preview}
+            variant={actions.preview.isChecked === false ? 'secondary' : 'tonal'}
+          />
+          <ActionButton action={actions.export} variant="primary" />
+        </View>
+      )}
+    </ScreenHeader>
+  );
+}
+
+function ActionButton({
+  action,
+  variant,
+}: { readonly action: WorkspaceAction } & Pick<ButtonProps, 'variant'>): ReactNode {
+  return (
+    <Button variant={variant} icon={action.icon} isDisabled={action.isDisabled} onPress={action.onPress}>
+      {action.label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  iconButtons: { flexDirection: 'row' },
+  buttons: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xs },
+});

@@ -1,0 +1,101 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import { base64 } from '@scure/base';
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Trash2 from 'lucide-react-native/icons/trash';
+import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { PACK_ICON_PATH } from '../../core/pack/packPaths';
+import {
+  Button,
+  createStyles,
+  Icon,
+  IconButton,
+  radius,
+  Section,
+  Sheet,
+  size,
+  spacing,
+  Text,
+} from '../../ui';
+import { IconPicker, renderPackIcon, type IconChoice } from '../icons';
+import { useProjectValue, useUndoableChanges, type OpenProject } from '../storage';
+
+const ICON_SIZE = 88;
+
+export function IconSection({ project }: { readonly project: OpenProject }): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const applyUndoableChanges = useUndoableChanges(project);
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const iconBytes = useSyncExternalStore(project.subscribe, () => project.readBytes(PACK_ICON_PATH));
+  const iconUri = useMemo(
+    () => iconBytes && `data:image/png;base64,${base64.encode(iconBytes)}`,
+    [iconBytes],
+  );
+
+  function changeIcon(choice: IconChoice): void {
+    setIsPickerOpen(false);
+    applyUndoableChanges(
+      [{ kind: 'writeBytes', path: PACK_ICON_PATH, bytes: renderPackIcon(choice) }],
+      t`Icon changed`,
+    );
+  }
+
+  function deleteIcon(): void {
+    applyUndoableChanges([{ kind: 'delete', path: PACK_ICON_PATH }], t`Icon deleted`);
+  }
+
+  return (
+    <Section title={t`Pack icon`} isPadded>
+      <View style={styles.row}>
+        <View style={styles.frame}>
+          {iconUri ? (
+            <Image source={iconUri} alt={t`Pack icon`} contentFit="contain" style={styles.image} />
+          ) : (
+            <Icon icon={ImageOff} color="textMuted" size={size.iconLarge} />
+          )}
+        </View>
+        <View style={styles.details}>
+          <Text variant="bodySmall" color={iconUri ? 'textMuted' : 'warning'}>
+            {iconUri ? t`Players see this in their list of packs.` : t`Choose an icon before you export.`}
+          </Text>
+          <View style={styles.actions}>
+            <Button variant="tonal" isDisabled={isReadOnly} onPress={() => setIsPickerOpen(true)}>
+              <Trans>Choose icon</Trans>
+            </Button>
+            {iconUri && (
+              <IconButton
+                icon={Trash2}
+                label={t`Delete icon`}
+                variant="secondary"
+                isDisabled={isReadOnly}
+                onPress={deleteIcon}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      <Sheet isOpen={isPickerOpen} title={t`Choose icon`} onClose={() => setIsPickerOpen(false)}>
+        <IconPicker value={undefined} onChange={changeIcon} />
+      </Sheet>
+    </Section>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  frame: {
+    width: ICON_SIZE,
+    height: ICON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceRaised,
+    overflow: 'hidden',
+  },
+  image: { width: ICON_SIZE, height: ICON_SIZE },
+  details: { flex: 1, gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

@@ -1,0 +1,2 @@
+export { EveryTickScreen } from './EveryTickScreen';
+export { ManifestScreen } from './ManifestScreen';

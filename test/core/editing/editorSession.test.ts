@@ -1,0 +1,33 @@
+import { closeTab, openTab, reconcileTabs, restoreTabs } from '../../../src/core/editing/editorSession';
+
+const TABS = { openTabs: ['a', 'b', 'c'], activeTab: 'b', secondaryTab: 'c' };
+
+it('opens a file in one pane only', () => {
+  expect(openTab(TABS, 'a', 'secondary')).toEqual({ ...TABS, secondaryTab: 'a' });
+});
+
+it('selects the tab on the right of a closed tab', () => {
+  expect(closeTab(TABS, 'b').activeTab).toBe('c');
+});
+
+it('selects the tab on the left of a closed last tab', () => {
+  expect(closeTab(TABS, 'c').secondaryTab).toBe('b');
+});
+
+it('follows a moved file', () => {
+  const changes = [{ kind: 'move', path: 'b', destinationPath: 'z' }];
+  expect(reconcileTabs(TABS, ['a', 'z', 'c'], changes)).toEqual({
+    ...TABS,
+    openTabs: ['a', 'z', 'c'],
+    activeTab: 'z',
+  });
+});
+
+it('closes the tabs of deleted files', () => {
+  expect(reconcileTabs(TABS, ['a'])).toEqual({ openTabs: ['a'], activeTab: 'a', secondaryTab: 'a' });
+});
+
+it('starts on main when no stored tab exists', () => {
+  const paths = ['functions/a.mcfunction', 'functions/main.mcfunction'];
+  expect(restoreTabs(TABS, paths).openTabs).toEqual(['functions/main.mcfunction']);
+});
