@@ -14,7 +14,18 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
     'lucide',
     'react-error-boundary',
   ],
-  ...['jsonc-parser', 'fast-png', 'iobuffer', 'nbtify', 'mutf-8', '@noble', '@scure', 'jose'],
+  ...[
+    'jsonc-parser',
+    'fast-png',
+    'iobuffer',
+    'nbtify',
+    'mutf-8',
+    '@noble',
+    '@scure',
+    'jose',
+    'fast-check',
+    'pure-rand',
+  ],
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`];
 
