@@ -1,9 +1,13 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { PackSource } from '../../core/pack/packSource';
 import { getLineBoxes, type SourceLocation } from '../../core/simulator';
+import { Card } from '../../ui';
 import type { OpenProject } from '../storage';
 import { PreviewOverlay } from './PreviewOverlay';
 import { PreviewSheets, type SheetName } from './PreviewSheets';
+import { RendererFailure } from './scene/RendererFailure';
 import { SceneViewport } from './scene/SceneViewport';
 import { useScene } from './scene/useScene';
 import { useSelection } from './selection/useSelection';
@@ -28,16 +32,33 @@ export interface PreviewPanelProps {
 const FRAME_INSETS = { top: 56, bottom: 72 };
 
 /** The live preview of one function, with all of its controls. It grows to fill its parent. */
-export function PreviewPanel({
+export function PreviewPanel(props: PreviewPanelProps): ReactNode {
+  const source = useDebouncedSource(props.project);
+  // A function that crashes the preview must not take the editor beside it down too.
+  return (
+    <ErrorBoundary
+      resetKeys={[source, props.entryFunction]}
+      fallbackRender={(fallbackProps) => (
+        <Card style={[{ flexGrow: 1 }, props.style]}>
+          <RendererFailure {...fallbackProps} />
+        </Card>
+      )}
+    >
+      <LivePreview {...props} source={source} />
+    </ErrorBoundary>
+  );
+}
+
+function LivePreview({
   project,
+  source,
   entryFunction,
   initialTickCount,
   caret,
   onOpenLine,
   bottomInset = 0,
   style,
-}: PreviewPanelProps): ReactNode {
-  const source = useDebouncedSource(project);
+}: PreviewPanelProps & { readonly source: PackSource }): ReactNode {
   const timeline = useTimeline(source, entryFunction, initialTickCount);
   const { finalResult } = timeline;
   const scene = useScene(timeline.result, { finalResult, insets: FRAME_INSETS });

@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
+import FileCode from 'lucide-react-native/icons/file-code';
 import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../navigation/routes';
-import { IconButton, Screen, ScreenHeader, Sheet } from '../../ui';
+import { IconButton, Screen, ScreenHeader, SearchSheet } from '../../ui';
 import { ProjectLoader } from '../storage';
-import { FunctionPicker } from './controls/FunctionPicker';
 import { PreviewPanel } from './PreviewPanel';
 
 export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): ReactNode {
@@ -14,11 +14,6 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
   const { t } = useLingui();
   const { bottom } = useSafeAreaInsets();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  function selectFunction(functionName: string): void {
-    setIsPickerOpen(false);
-    if (functionName !== entryFunction) navigation.setParams({ entryFunction: functionName, tickCount: 0 });
-  }
 
   return (
     <ProjectLoader projectId={projectId}>
@@ -35,14 +30,14 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
             onOpenLine={({ path, line }) => navigation.popTo('Editor', { projectId, path, line })}
             style={styles.panel}
           />
-          <Sheet
+          <SearchSheet
             isOpen={isPickerOpen}
             title={t`Choose a function`}
-            layout="fill"
+            names={[...project.source.functions.keys()]}
+            getRowProps={(name) => ({ icon: FileCode, isSelected: name === entryFunction })}
+            onSelect={(name) => navigation.setParams({ entryFunction: name, tickCount: 0 })}
             onClose={() => setIsPickerOpen(false)}
-          >
-            <FunctionPicker project={project} selectedName={entryFunction} onSelect={selectFunction} />
-          </Sheet>
+          />
         </Screen>
       )}
     </ProjectLoader>

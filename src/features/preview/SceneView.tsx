@@ -29,7 +29,7 @@ export interface SceneViewProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** A compact 3D view of any simulation result, with the game's text. It frames each new result. */
+/** A compact 3D view of any simulation result, with the game's text. It keeps the build framed. */
 export function SceneView({
   result,
   progress,

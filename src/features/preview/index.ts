@@ -1,4 +1,3 @@
-export { FunctionPicker } from './controls/FunctionPicker';
 export { FormattedText } from './hud/FormattedText';
 export { PreviewPanel, type PreviewPanelProps } from './PreviewPanel';
 export { PreviewScreen } from './PreviewScreen';

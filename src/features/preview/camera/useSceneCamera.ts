@@ -8,7 +8,7 @@ import { DEFAULT_CAMERA, type OrbitCamera, type Viewport } from './orbitCamera';
 export interface CameraOptions {
   readonly insets?: FrameInsets;
   /**
-   * Frames every new scene. Otherwise the camera stays put, except that it follows a build that
+   * Frames the scene whenever its bounds change. Otherwise the camera stays put, except that it follows a build that
    * leaves the view until the user first moves it.
    */
   readonly framesEveryChange?: boolean;
@@ -49,7 +49,7 @@ export function useSceneCamera(
     frameScene({ ...DEFAULT_CAMERA, yaw: DEFAULT_CAMERA.yaw + turnCount * FULL_TURN });
   }
 
-  const handleContentChange = useEffectEvent(() => {
+  const handleBoundsChange = useEffectEvent(() => {
     if (!content || !viewport) return;
     const camera = controller.getCamera();
     const isOutOfView = camera === DEFAULT_CAMERA || !areBoxesInView(camera, viewport, content.framedBoxes);
@@ -59,7 +59,8 @@ export function useSceneCamera(
     if (!controller.hasUserMoved) frameScene(controller.getCamera());
   });
 
-  useLayoutEffect(() => handleContentChange(), [content]);
+  const framedBoxesKey = JSON.stringify(content?.framedBoxes);
+  useLayoutEffect(() => handleBoundsChange(), [framedBoxesKey]);
   useLayoutEffect(() => handleViewportChange(), [viewport]);
   useEffect(() => () => controller.stopAnimation(), [controller]);
 

@@ -9,5 +9,9 @@ export function OverlayPanel({ style, ...props }: ViewProps): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { borderRadius: radius.control, backgroundColor: colors.overlay },
+  panel: {
+    borderRadius: radius.control,
+    backgroundColor: colors.overlay,
+    boxShadow: `inset 0 0 0 1px ${colors.border}`,
+  },
 }));

@@ -4,7 +4,7 @@ import type { SimulationResult } from '../../../core/simulator';
 import { createStyles, spacing } from '../../../ui';
 import { FormattedText } from './FormattedText';
 
-/** The title and subtitle, with the game's hard drop shadow. */
+/** The title and subtitle, with the game's hard drop shadow. They sit above the centre, clear of the build. */
 export function TitleOverlay({ result: { screenText } }: { readonly result: SimulationResult }): ReactNode {
   const styles = useStyles();
   const textProps = { align: 'center', numberOfLines: 3, style: styles.text } as const;
@@ -24,6 +24,7 @@ const useStyles = createStyles(({ colors }) => ({
   layer: {
     position: 'absolute',
     inset: 0,
+    bottom: '44%',
     justifyContent: 'center',
     padding: spacing.xl,
     pointerEvents: 'none',

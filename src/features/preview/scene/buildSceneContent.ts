@@ -31,7 +31,7 @@ export function* buildSceneContent({ result, finalResult, backdrop, maxY }: Scen
   const opaqueBatches = yield* batchQuads(
     mesh.chunks.map(({ origin, opaqueQuads }) => ({ origin, quads: opaqueQuads })),
   );
-  const framedBoxes = mesh.groundBounds ? [focusBounds, mesh.groundBounds] : [focusBounds];
+  const framedBoxes = mesh.groundBounds ? [focusBounds, trimCorners(mesh.groundBounds)] : [focusBounds];
   return {
     result,
     backdrop,
@@ -40,5 +40,14 @@ export function* buildSceneContent({ result, finalResult, backdrop, maxY }: Scen
     opaqueBatches,
     entityGroups: groupEntities(result.entities),
     framedBoxes,
+  };
+}
+
+/** The island's corners are rounded off, so framing its whole box would waste space. */
+function trimCorners({ min, max }: Box): Box {
+  const inset = Math.min(2, (Math.min(max.x - min.x, max.z - min.z) + 1) / 16);
+  return {
+    min: { ...min, x: min.x + inset, z: min.z + inset },
+    max: { ...max, x: max.x - inset, z: max.z - inset },
   };
 }

@@ -31,7 +31,8 @@ function getBuildBounds({ bounds, world }: SimulationResult): Box | undefined {
     .reduce(getBoxUnion);
 }
 
-function getGap(first: Box, second: Box): number {
+/** Returns the largest distance between two boxes along one axis. It is not positive when they overlap. */
+export function getGap(first: Box, second: Box): number {
   return Math.max(
     ...AXES.flatMap((axis) => [first.min[axis] - second.max[axis], second.min[axis] - first.max[axis]]),
   );

@@ -1,6 +1,6 @@
-import { runTask, type AsyncTask, type Task } from '../../../core/scheduler';
+import { runTask, type Task } from '../../../core/scheduler';
 
-type CreateRenderTask = () => Task<Uint8Array> | AsyncTask<Uint8Array>;
+type CreateRenderTask = () => Task<Uint8Array>;
 
 export const IDLE_DELAY_MS = 10_000;
 

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import StepForward from 'lucide-react-native/icons/step-forward';
@@ -27,7 +28,11 @@ const FIGURE_SPACE = '\u2007';
 
 export function TimelineBar({ timeline, source, isMeshing, onOpenLine }: TimelineBarProps): ReactNode {
   const { t } = useLingui();
-  const { isPlaying, startPlayback, pausePlayback } = usePlayback(timeline, timeline.isRunning || isMeshing);
+  const isFocused = useIsFocused();
+  const { isPlaying, startPlayback, pausePlayback } = usePlayback(
+    timeline,
+    timeline.isRunning || isMeshing || !isFocused,
+  );
   const { position, run, finalResult } = timeline;
   const hasTicks = run.hasPendingWork || position.tickCount > 0;
   if (run.stepCount === 0 && !hasTicks) return null;

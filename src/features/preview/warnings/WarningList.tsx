@@ -31,7 +31,9 @@ export function WarningList({ warnings, onOpenLine }: WarningListProps): ReactNo
       renderItem={({ item: { warning, startsGroup } }) => (
         <>
           {startsGroup && (
-            <ListHeading title={isPreviewNotice(warning) ? t`Only in the preview` : t`In the game too`} />
+            <ListHeading
+              title={isPreviewNotice(warning) ? t`Only in the preview` : t`Fails in the game too`}
+            />
           )}
           <ListRow
             hasChevron
