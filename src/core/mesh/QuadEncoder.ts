@@ -1,7 +1,7 @@
 import { getTexture, type Pattern } from '../art/patterns/pattern';
 import type { Face } from '../art/shapes/cuboid';
 import type { Texture } from '../art/texture';
-import { getFaceBrightness } from './lighting';
+import { getFaceBrightness, RISER_OCCLUSION_FACTOR } from './lighting';
 import { QUAD_OFFSETS, QUAD_STRIDE } from './sceneMesh';
 
 /** Converts faces to quads, and collects the textures that they use. */
@@ -11,15 +11,13 @@ export class QuadEncoder {
 
   encodeFace(face: Face, isEmissive = false): Int16Array {
     const { corner, edgeU, edgeV, textureRegion } = face;
+    const brightness = getFaceBrightness(face.direction, isEmissive);
+    const lowerBrightness = face.isRiser ? brightness * RISER_OCCLUSION_FACTOR : brightness;
     const quad = new Int16Array(QUAD_STRIDE);
     quad.set([corner.x, corner.y, corner.z, this.getLayer(face.pattern)], QUAD_OFFSETS.corner);
     quad.set([edgeU.x, edgeU.y, edgeU.z, textureRegion.width], QUAD_OFFSETS.edgeU);
     quad.set([edgeV.x, edgeV.y, edgeV.z, textureRegion.height], QUAD_OFFSETS.edgeV);
-    quad.fill(
-      getFaceBrightness(face.direction, isEmissive),
-      QUAD_OFFSETS.brightness,
-      QUAD_OFFSETS.textureOrigin,
-    );
+    quad.set([lowerBrightness, lowerBrightness, brightness, brightness], QUAD_OFFSETS.brightness);
     quad.set([textureRegion.column, textureRegion.row], QUAD_OFFSETS.textureOrigin);
     return quad;
   }

@@ -17,6 +17,8 @@ const EMISSIVE_SHADING_SHARE = 0.3;
 /** Indexed by the number of blocks, from 0 to 3, that crowd a corner. */
 export const OCCLUSION_FACTORS: readonly number[] = [1, 0.82, 0.68, 0.56];
 
+export const RISER_OCCLUSION_FACTOR = 0.66;
+
 /** How far a shadow moves along the ground for each block of height. */
 export const SHADOW_DRIFT = { x: 0.5, z: -0.12 };
 

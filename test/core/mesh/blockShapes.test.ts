@@ -35,6 +35,11 @@ describe('stairs', () => {
     expect(getExtent(listTopQuads(mesh, 1))).toEqual(expectedExtent);
   });
 
+  it('darkens the foot of the riser', () => {
+    const riser = listQuads(meshCommands(['setblock 0 0 0 oak_stairs'])).find(({ max }) => max.x === 0.5);
+    expect(riser?.brightness).toEqual([128, 128, 194, 194]);
+  });
+
   it('loses a quarter at an outer corner', () => {
     const mesh = meshCommands([
       'setblock 0 0 0 oak_stairs',

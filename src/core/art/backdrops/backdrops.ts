@@ -27,8 +27,8 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     name: 'sunset',
     skyColors: [0x45387c, 0xa8648c, 0xf09c70, 0xfcd08c],
     layers: [
-      { motif: defineDisc({ centerX: 0.82, centerY: 0.36, radius: 13 }), color: 0xffe0a0, strength: 0.3 },
-      { motif: defineDisc({ centerX: 0.82, centerY: 0.36, radius: 9 }), color: 0xfff0c0, strength: 0.9 },
+      { motif: defineDisc({ centerX: 0.84, centerY: 0.56, radius: 13 }), color: 0xffe0a0, strength: 0.3 },
+      { motif: defineDisc({ centerX: 0.84, centerY: 0.56, radius: 9 }), color: 0xfff0c0, strength: 0.9 },
       { motif: defineClouds(), color: 0xffd0c0, strength: 0.35 },
       { motif: defineHills({ horizon: 0.7, amplitude: 6 }), color: 0xb4688c, strength: 0.65 },
       { motif: defineHills({ horizon: 0.84, amplitude: 4 }), color: 0x7c4878, strength: 0.85 },

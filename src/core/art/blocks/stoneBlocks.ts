@@ -142,7 +142,7 @@ export function createStoneTable(): ArtTable {
     sulfur: defineCube(paintSoil(sulfur)),
     potent_sulfur: defineCube(addOre(paintSoil(sulfur), 0xf7ee5a)),
     sulfur_spike: definePlant(SPIKE, sulfur),
-    dripstone_block: defineCube(paintStrata(0x8a6e5e, 0.14)),
+    dripstone_block: defineCube(paintStrata(0x8a6e5e, 0.14), { top: paintSoil(0x8a6e5e, 0.1) }),
     pointed_dripstone: definePlant(SPIKE, 0x8a6e5e),
     bedrock: defineCube(paintStone(0x58585c, 0.5)),
     obsidian: defineCube(obsidian),

@@ -25,6 +25,8 @@ export interface Face {
   readonly direction: Direction;
   /** True when the face lies on the block's boundary, where the neighbor in `direction` can hide it. */
   readonly isOnBoundary: boolean;
+  /** True when the face rises from another part of its block, which occludes its lower edge. */
+  readonly isRiser?: boolean;
 }
 
 interface TextureRegion {

@@ -43,7 +43,9 @@ export const STAIRS: Shape = {
     const hiddenDirection = states.upside_down_bit ? 'up' : 'down';
     return [
       ...createCuboidFaces([[0, baseY, 0, 16, baseY + 8, 16]], skin),
-      ...createCuboidFaces(steps, skin).filter((face) => face.direction !== hiddenDirection),
+      ...createCuboidFaces(steps, skin)
+        .filter((face) => face.direction !== hiddenDirection)
+        .map((face) => ({ ...face, isRiser: !face.isOnBoundary && !states.upside_down_bit })),
     ];
   },
 };

@@ -9,8 +9,7 @@ export interface Island {
   readonly rowCount: number;
 }
 
-/** The four blocks around the character, who stands on the corner that they share. */
-const CHARACTER_BOUNDS: Box = { min: { x: -1, y: 0, z: -1 }, max: { x: 0, y: 1, z: 0 } };
+const CHARACTER_BOUNDS: Box = { min: { x: 0, y: 0, z: 0 }, max: { x: 0, y: 1, z: 0 } };
 
 /** A build further than this from the character gets an island of its own. */
 const MAX_SHARED_GAP = 24;
