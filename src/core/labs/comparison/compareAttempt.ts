@@ -1,0 +1,83 @@
+import type { PackSource } from '../../pack/packSource';
+import type { Task } from '../../scheduler';
+import { isPreviewNotice, simulate, type SimulationOptions, type SimulationWarning } from '../../simulator';
+import { listRunOptions, rotatePlayer, translateScene } from '../checkRuns';
+import { createReferenceSource } from '../createReferenceSource';
+import type { Difference } from '../Difference';
+import { listCommandNames } from '../parseCommands';
+import type { StepContext } from '../stepCode';
+import { getStep, type StepDefinition } from '../StepDefinition';
+import { compareArguments } from './compareArguments';
+import { compareBlocks } from './compareBlocks';
+import { compareMessages } from './compareMessages';
+import { compareState } from './compareState';
+import type { Outcomes } from './Outcomes';
+
+interface Attempt {
+  readonly step: StepDefinition;
+  readonly code: string;
+  readonly sources: Outcomes<PackSource>;
+}
+
+/** Compares `context.source`, in which `code` is the answer to the step, with the goal. */
+export function* compareAttempt(context: StepContext, code: string): Task<Difference | undefined> {
+  const { source, steps, stepIndex } = context;
+  const step = getStep(steps, stepIndex);
+  const commandNames = listCommandNames(code);
+  if (step.requiredCommand !== undefined && !commandNames.includes(step.requiredCommand)) {
+    return { kind: 'missingCommand', commandName: step.requiredCommand };
+  }
+
+  const sources = {
+    baseline: createReferenceSource(steps, stepIndex, ''),
+    expected: createReferenceSource(steps, stepIndex),
+    actual: source,
+  };
+  const difference = yield* compareRuns({ step, code, sources });
+  if (difference === undefined) return undefined;
+
+  const commandName = listCommandNames(step.solution).find((name) => !commandNames.includes(name));
+  return commandName === undefined ? difference : { kind: 'missingCommand', commandName };
+}
+
+function* compareRuns(attempt: Attempt): Task<Difference | undefined> {
+  const runOptions = listRunOptions(attempt.step);
+  for (const options of runOptions) {
+    const difference = yield* compareRun(attempt, options);
+    if (difference) return difference;
+  }
+  for (const options of runOptions) {
+    if (yield* compareRun(attempt, { ...options, scene: translateScene(options.scene) }))
+      return { kind: 'dependsOnPosition' };
+    if (yield* compareRun(attempt, { ...options, scene: rotatePlayer(options.scene) }))
+      return { kind: 'dependsOnRotation' };
+  }
+  return undefined;
+}
+
+function* compareRun(
+  { step, code, sources }: Attempt,
+  options: SimulationOptions,
+): Task<Difference | undefined> {
+  const outcomes = {
+    baseline: yield* simulate(sources.baseline, options),
+    expected: yield* simulate(sources.expected, options),
+    actual: yield* simulate(sources.actual, options),
+  };
+  const difference =
+    (yield* compareBlocks(outcomes)) ??
+    compareState(outcomes, options.scene) ??
+    compareMessages(outcomes, step.textComparison ?? 'any') ??
+    (step.comparesArguments ? yield* compareArguments(step.solution, code, options.scene) : undefined);
+  if (difference === undefined) return undefined;
+
+  const warning = findNewFailure(outcomes);
+  return warning ? { kind: 'commandFailed', warning } : difference;
+}
+
+/** Leaves out `noTarget`, because the difference names the entity that was missed. */
+function findNewFailure({ expected, actual }: Outcomes): SimulationWarning | undefined {
+  return actual.warnings
+    .filter((warning) => warning.code === 'cycle' || !isPreviewNotice(warning))
+    .find(({ code }) => code !== 'noTarget' && !expected.warnings.some((warning) => warning.code === code));
+}

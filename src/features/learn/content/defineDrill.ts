@@ -1,0 +1,32 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Lab, LabStep } from './Lab';
+
+type DrillTask = Omit<LabStep, 'title' | 'functionName'>;
+
+interface DrillDefinition {
+  /** The canonical name, such as `teleport`. Every answer must use this command. */
+  readonly commandName: string;
+  readonly title: MessageDescriptor;
+  readonly blockId: string;
+  /** In order of rising difficulty. Each has a function of its own. */
+  readonly tasks: readonly [DrillTask, DrillTask, DrillTask];
+}
+
+export function defineDrill({ commandName, title, blockId, tasks }: DrillDefinition): Lab {
+  const taskTitles = [msg`Warm-up`, msg`Step it up`, msg`Challenge`];
+  return {
+    id: `drill-${commandName}`,
+    kind: 'drill',
+    title,
+    topic: commandName,
+    blockId,
+    entryFunction: `${commandName}_1`,
+    steps: tasks.map((task, taskIndex) => ({
+      title: taskTitles[taskIndex]!,
+      functionName: `${commandName}_${taskIndex + 1}`,
+      requiredCommand: commandName,
+      ...task,
+    })),
+  };
+}
