@@ -1,0 +1,4 @@
+/** Shared by the stand-ins whose real counterparts need a connection. */
+export interface FakeNetwork {
+  isOffline: boolean;
+}

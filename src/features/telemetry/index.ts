@@ -1,0 +1,3 @@
+export { TelemetryListener } from './TelemetryListener';
+export { useRecordError } from './useRecordError';
+export { useRecordEvent } from './useRecordEvent';

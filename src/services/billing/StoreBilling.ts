@@ -1,0 +1,155 @@
+import { Mutex } from 'async-mutex';
+import type { Purchase } from 'expo-iap';
+import { entitlementEndpoint, type StoreName } from '../../core/api/entitlementEndpoint';
+import { findProduct } from '../../core/entitlement/products';
+import { verifySignedEntitlement } from '../../core/entitlement/verifySignedEntitlement';
+import type { Backend } from '../backend/Backend';
+import type {
+  Billing,
+  EntitlementListener,
+  EntitlementResult,
+  ProductOffer,
+  PurchaseResult,
+} from './Billing';
+import { classifyBillingError, hasErrorCode } from './billingErrors';
+import type { IapModule } from './IapModule';
+import { requestStorePurchase } from './requestStorePurchase';
+import { createProductOffer, fetchStoreProducts } from './storeOffers';
+
+interface StoreBillingOptions {
+  readonly iap: IapModule;
+  readonly store: StoreName;
+  readonly applicationId: string;
+  readonly backend: Backend;
+  readonly publicKey: string;
+}
+
+interface Verification {
+  readonly signedEntitlement: string;
+  readonly activeProductIds: readonly string[];
+}
+
+/** StoreKit or Play Billing takes the payment, and the backend verifies it and signs the entitlement. */
+export class StoreBilling implements Billing {
+  readonly publicKey: string;
+  /** Verifications run in order, so that an older entitlement never arrives after a newer one. */
+  private readonly verificationMutex = new Mutex();
+  private isConnected = false;
+
+  constructor(private readonly options: StoreBillingOptions) {
+    this.publicKey = options.publicKey;
+  }
+
+  async loadOffers(productIds: readonly string[]): Promise<ProductOffer[]> {
+    const iap = await this.connectToStore();
+    const products = await fetchStoreProducts(iap, productIds);
+    const offers = await Promise.all(products.map((product) => createProductOffer(iap, product)));
+    return offers.filter((offer) => offer.displayPrice !== '');
+  }
+
+  async purchaseProduct(productId: string): Promise<PurchaseResult> {
+    try {
+      const purchase = await requestStorePurchase(await this.connectToStore(), this.options.store, productId);
+      if (purchase.purchaseState === 'pending') return { kind: 'pending' };
+      return await this.confirmOwnership(purchase.productId, purchase);
+    } catch (error) {
+      if (hasErrorCode(error, ['deferred-payment', 'pending'])) return { kind: 'pending' };
+      // An earlier attempt was paid for, and the backend could not be reached.
+      if (hasErrorCode(error, ['already-owned', 'duplicate-purchase'])) {
+        return this.confirmOwnership(productId).catch(classifyBillingError);
+      }
+      return classifyBillingError(error);
+    }
+  }
+
+  async refreshEntitlement(): Promise<EntitlementResult> {
+    try {
+      const verification = await this.verifyPurchases();
+      if (!verification?.activeProductIds.length) return { kind: 'noPurchases' };
+      return { kind: 'verified', signedEntitlement: verification.signedEntitlement };
+    } catch (error) {
+      return classifyBillingError(error);
+    }
+  }
+
+  async restorePurchases(): Promise<EntitlementResult> {
+    try {
+      const iap = await this.connectToStore();
+      await iap.restorePurchases();
+    } catch (error) {
+      return classifyBillingError(error);
+    }
+    return this.refreshEntitlement();
+  }
+
+  subscribeToEntitlement(listener: EntitlementListener): () => void {
+    const subscription = this.options.iap.purchaseUpdatedListener(async (purchase) => {
+      // After a failure the transaction stays unfinished, and the next refresh verifies it.
+      const verification = await this.verifyPurchases(purchase).catch(() => undefined);
+      if (verification) listener(verification.signedEntitlement);
+    });
+    return () => subscription.remove();
+  }
+
+  async openSubscriptionManagement(): Promise<void> {
+    const iap = await this.connectToStore();
+    const purchases = await iap.getAvailablePurchases();
+    const subscription = purchases.find(({ productId }) => findProduct(productId)?.kind === 'subscription');
+    await iap.deepLinkToSubscriptions({
+      packageNameAndroid: this.options.applicationId,
+      skuAndroid: subscription?.productId,
+    });
+  }
+
+  private async connectToStore(): Promise<IapModule> {
+    this.isConnected ||= await this.options.iap.initConnection();
+    return this.options.iap;
+  }
+
+  private async confirmOwnership(productId: string, newPurchase?: Purchase): Promise<PurchaseResult> {
+    const verification = await this.verifyPurchases(newPurchase);
+    if (!verification?.activeProductIds.includes(productId)) return { kind: 'refused' };
+    return { kind: 'verified', signedEntitlement: verification.signedEntitlement };
+  }
+
+  /** Resolves to undefined, without contacting the backend, when nothing has been paid for. */
+  private verifyPurchases(newPurchase?: Purchase): Promise<Verification | undefined> {
+    return this.verificationMutex.runExclusive(async () => {
+      const purchases = await this.listPaidPurchases(newPurchase);
+      if (purchases.length === 0) return undefined;
+      const { signedEntitlement, statuses } = await this.options.backend.postJson(entitlementEndpoint, {
+        store: this.options.store,
+        purchases: purchases.map(({ productId, purchaseToken }) => ({ productId, token: purchaseToken })),
+      });
+      if (!verifySignedEntitlement(signedEntitlement, this.publicKey)) {
+        throw new Error('signedEntitlement does not match the bundled public key');
+      }
+      const activePurchases = purchases.filter((_, index) => statuses[index] === 'active');
+      const endedPurchases = purchases.filter((_, index) => statuses[index] === 'ended');
+      await this.finishPurchases([...activePurchases, ...endedPurchases]);
+      return { signedEntitlement, activeProductIds: activePurchases.map(({ productId }) => productId) };
+    });
+  }
+
+  /** The store's list can lag behind `newPurchase`. */
+  private async listPaidPurchases(newPurchase?: Purchase): Promise<PaidPurchase[]> {
+    const iap = await this.connectToStore();
+    const otherPurchases = (await iap.getAvailablePurchases()).filter(({ id }) => id !== newPurchase?.id);
+    return (newPurchase ? [newPurchase, ...otherPurchases] : otherPurchases).filter(isPaidPurchase);
+  }
+
+  /** A failure does not withhold the entitlement: the next refresh finishes the transaction. */
+  private async finishPurchases(purchases: readonly Purchase[]): Promise<void> {
+    await Promise.allSettled(
+      purchases
+        .filter((purchase) => !('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid))
+        .map((purchase) => this.options.iap.finishTransaction({ purchase, isConsumable: false })),
+    );
+  }
+}
+
+type PaidPurchase = Purchase & { readonly purchaseToken: string };
+
+function isPaidPurchase(purchase: Purchase): purchase is PaidPurchase {
+  return purchase.purchaseState !== 'pending' && Boolean(purchase.purchaseToken);
+}
