@@ -1,10 +1,11 @@
 import type { FileStorage } from '../src/services/files/FileStorage';
-import type { Services } from '../src/services/Services';
+import type { BackendServices, Services } from '../src/services/Services';
+import { createBackendStandIns } from './createBackendStandIns';
 import type { PanelControl } from './DevelopmentEnvironment';
 import { FakeCloudDrive } from './standIns/FakeCloudDrive';
 
 interface SharedStandIns {
-  readonly services: Pick<Services, 'cloudDrive'>;
+  readonly services: Pick<Services, 'cloudDrive'> & BackendServices;
   readonly controls: readonly PanelControl[];
 }
 
@@ -19,5 +20,6 @@ export function createSharedStandIns(standInStorage: FileStorage): SharedStandIn
       'Needs access': () => (cloudDrive.availability = 'needsAccess'),
     },
   };
-  return { services: { cloudDrive }, controls: [cloudControl] };
+  const backend = createBackendStandIns(standInStorage);
+  return { services: { ...backend.services, cloudDrive }, controls: [...backend.controls, cloudControl] };
 }

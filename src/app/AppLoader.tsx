@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { openStorage, StorageProvider, type AppStorage } from '../features/storage';
+import { TelemetryListener } from '../features/telemetry';
 import { useServices, type Services } from '../services/Services';
 import { createAppStore, StoreProvider } from '../store';
 import { loadFonts } from '../ui';
@@ -41,6 +42,7 @@ export function AppLoader({ children }: { readonly children: ReactNode }): React
   }
   return (
     <StorageProvider storage={storage}>
+      <TelemetryListener />
       <InterfaceProviders>
         <FailureBoundary>{children}</FailureBoundary>
       </InterfaceProviders>

@@ -1,19 +1,31 @@
 import { createContext, use } from 'react';
+import type { LegalUrls } from './backend/LegalUrls';
+import type { Billing } from './billing/Billing';
 import type { CloudDrive } from './cloud/CloudDrive';
 import type { CryptoProvider } from './crypto/CryptoProvider';
 import type { Documents } from './documents/Documents';
 import type { FileStorage } from './files/FileStorage';
+import type { Recorder } from './recorder/Recorder';
 import type { Sharing } from './sharing/Sharing';
+import type { SupportClient } from './support/SupportClient';
 import type { PageView } from './webview/PageView';
 
 /** Everything that the app needs from its platform. The entry point supplies it. */
-export interface Services {
+export interface Services extends BackendServices {
   readonly fileStorage: FileStorage;
   readonly cloudDrive: CloudDrive;
   readonly cryptoProvider: CryptoProvider;
   readonly documents: Documents;
   readonly sharing: Sharing;
   readonly PageView: PageView;
+}
+
+/** The services that need a store account or the backend. */
+export interface BackendServices {
+  readonly billing: Billing;
+  readonly recorder: Recorder;
+  readonly supportClient: SupportClient;
+  readonly legalUrls: LegalUrls;
 }
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -1,12 +1,12 @@
 import { deviceCryptoProvider } from './crypto/deviceCryptoProvider';
 import { DeviceDocuments } from './documents/DeviceDocuments';
 import { DeviceFileStorage } from './files/DeviceFileStorage';
-import type { Services } from './Services';
+import type { BackendServices, Services } from './Services';
 import { DeviceSharing } from './sharing/DeviceSharing';
 import { NativePageView } from './webview/NativePageView';
 
 /** The native services that need no store account, cloud entitlement or backend. */
-export function createDeviceServices(): Omit<Services, 'cloudDrive'> {
+export function createDeviceServices(): Omit<Services, 'cloudDrive' | keyof BackendServices> {
   return {
     fileStorage: new DeviceFileStorage(),
     cryptoProvider: deviceCryptoProvider,

@@ -1,7 +1,10 @@
+import { FakeBilling } from '../../dev/standIns/FakeBilling';
 import { FakeCloudDrive } from '../../dev/standIns/FakeCloudDrive';
 import { webCryptoProvider } from '../../dev/standIns/webCryptoProvider';
 import { MemoryDocuments } from '../../dev/standIns/MemoryDocuments';
 import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
+import { MemoryRecorder } from '../../dev/standIns/MemoryRecorder';
+import { MemorySupportClient } from '../../dev/standIns/MemorySupportClient';
 import { MemorySharing } from '../../dev/standIns/MemorySharing';
 
 export function createTestServices(overrides = {}) {
@@ -12,6 +15,10 @@ export function createTestServices(overrides = {}) {
     documents: new MemoryDocuments(),
     sharing: new MemorySharing(),
     PageView: () => null,
+    billing: new FakeBilling(),
+    recorder: new MemoryRecorder(),
+    supportClient: new MemorySupportClient(),
+    legalUrls: { terms: 'https://legal.invalid/terms', privacy: 'https://legal.invalid/privacy' },
     ...overrides,
   };
 }
