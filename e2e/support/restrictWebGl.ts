@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { BrowserContext, Page } from '@playwright/test';
 
 export interface WebGlUsage {
+  contextCount: number;
   drawCallCount: number;
   /** Buffers, textures, programs, vertex arrays, framebuffers and renderbuffers that were not deleted. */
   liveObjectCount: number;
@@ -43,7 +44,7 @@ function readNativeApi(): NativeApi {
 
 /** Runs in the page, so it cannot refer to anything else in this file. */
 function installRestrictedContext({ methodNames, unimplementedMethodNames, constantNames }: NativeApi) {
-  const usage = { drawCallCount: 0, liveObjectCount: 0 };
+  const usage = { contextCount: 0, drawCallCount: 0, liveObjectCount: 0 };
   globalThis.webGlUsage = usage;
 
   function recordUsage(methodName: string) {
@@ -69,6 +70,7 @@ function installRestrictedContext({ methodNames, unimplementedMethodNames, const
   }
 
   function restrictContext(gl: WebGL2RenderingContext) {
+    usage.contextCount++;
     return {
       ...Object.fromEntries(constantNames.map((name) => [name, Reflect.get(gl, name)])),
       ...Object.fromEntries(

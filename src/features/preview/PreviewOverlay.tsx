@@ -10,6 +10,7 @@ import { BuildProgress } from './controls/BuildProgress';
 import { BuildSummary } from './controls/BuildSummary';
 import { Compass } from './controls/Compass';
 import { LayerSlider } from './controls/LayerSlider';
+import { CORNER_STACK_WIDTH, getOverlayLayout } from './controls/overlayLayout';
 import { overlayStyles } from './controls/overlayStyles';
 import { CappedNotice, EmptyNotice } from './controls/SceneNotice';
 import { SceneToolbar } from './controls/SceneToolbar';
@@ -34,9 +35,6 @@ export interface PreviewOverlayProps {
   readonly onOpenSheet: (sheetName: SheetName) => void;
 }
 
-/** In points. A shorter viewport gets a horizontal toolbar and fewer lines of text. */
-const MIN_TALL_HEIGHT = 520;
-
 /** The controls and the game's text over the preview. */
 export function PreviewOverlay({
   scene,
@@ -49,8 +47,9 @@ export function PreviewOverlay({
 }: PreviewOverlayProps): ReactNode {
   const { t } = useLingui();
   const { result, finalResult } = timeline;
-  const isTall = scene.viewport === undefined || scene.viewport.height >= MIN_TALL_HEIGHT;
-  const direction = isTall ? 'column' : 'row';
+  const layout = getOverlayLayout(scene.viewport);
+  const isTall = layout === 'tall';
+  const direction = layout === 'landscape' ? 'row' : 'column';
   return (
     <>
       {result && <TitleOverlay result={result} />}
@@ -76,13 +75,13 @@ export function PreviewOverlay({
                 onPress={() => onOpenSheet('inspector')}
               />
             </SceneToolbar>
-            <Compass scene={scene} />
+            {layout !== 'compact' && <Compass scene={scene} />}
           </View>
         </View>
         <View style={overlayStyles.middle}>
           {result && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
         </View>
-        <View style={styles.bottomStack}>
+        <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
           {result && !selection && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
           {finalResult && <EmptyNotice result={finalResult} />}
           {!selection && <CappedNotice content={scene.content} />}
@@ -112,6 +111,7 @@ export function PreviewOverlay({
 }
 
 const styles = StyleSheet.create({
+  cornerStack: { alignSelf: 'flex-start', maxWidth: CORNER_STACK_WIDTH },
   tools: { gap: spacing.sm },
   bottomStack: {
     width: '100%',

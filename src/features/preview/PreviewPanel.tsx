@@ -5,6 +5,7 @@ import type { PackSource } from '../../core/pack/packSource';
 import { getLineBoxes, type SourceLocation } from '../../core/simulator';
 import { Card } from '../../ui';
 import type { OpenProject } from '../storage';
+import { getOverlayInsets } from './controls/overlayLayout';
 import { PreviewOverlay } from './PreviewOverlay';
 import { PreviewSheets, type SheetName } from './PreviewSheets';
 import { RendererFailure } from './scene/RendererFailure';
@@ -28,9 +29,6 @@ export interface PreviewPanelProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** The heights, in points, of the summary row and of the timeline. */
-const FRAME_INSETS = { top: 56, bottom: 72 };
-
 /** The live preview of one function, with all of its controls. It grows to fill its parent. */
 export function PreviewPanel(props: PreviewPanelProps): ReactNode {
   const source = useDebouncedSource(props.project);
@@ -44,12 +42,12 @@ export function PreviewPanel(props: PreviewPanelProps): ReactNode {
         </Card>
       )}
     >
-      <LivePreview {...props} source={source} />
+      <PanelContent {...props} source={source} />
     </ErrorBoundary>
   );
 }
 
-function LivePreview({
+function PanelContent({
   project,
   source,
   entryFunction,
@@ -61,7 +59,7 @@ function LivePreview({
 }: PreviewPanelProps & { readonly source: PackSource }): ReactNode {
   const timeline = useTimeline(source, entryFunction, initialTickCount);
   const { finalResult } = timeline;
-  const scene = useScene(timeline.result, { finalResult, insets: FRAME_INSETS });
+  const scene = useScene(timeline.result, { finalResult, getInsets: getOverlayInsets });
   const selectionState = useSelection(scene);
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
 

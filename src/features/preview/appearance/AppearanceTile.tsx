@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radius, spacing, Text, Touchable } from '../../../ui';
+import { createStyles, radius, spacing, Text, Touchable, useIsWide } from '../../../ui';
 import type { AppearanceOption } from './appearanceOptions';
 
 export interface AppearanceTileProps {
@@ -15,8 +15,14 @@ export interface AppearanceTileProps {
 export function AppearanceTile({ option, contentFit, isSelected, onPress }: AppearanceTileProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.tile}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={{ width: isWide ? '16.6%' : '25%' }}
+    >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, contentFit === 'contain' && styles.paddedPicture]}>
           <Image source={option.image} alt="" contentFit={contentFit} style={styles.image} />
@@ -34,7 +40,6 @@ export function AppearanceTile({ option, contentFit, isSelected, onPress }: Appe
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { width: '25%' },
   ring: {
     padding: spacing.xxs,
     borderWidth: spacing.xxs,

@@ -11,13 +11,12 @@ import {
 } from './orbitCamera';
 import { addScaledVector } from './vectorMath';
 
-/** The height in points that controls cover at each end of the viewport. */
+/** The points that controls cover at each edge of the viewport. */
 export interface FrameInsets {
-  readonly top: number;
-  readonly bottom: number;
+  readonly top?: number;
+  readonly bottom?: number;
+  readonly left?: number;
 }
-
-export const NO_INSETS: FrameInsets = { top: 0, bottom: 0 };
 
 const FILL_RATIO = 0.94;
 /** In a short viewport the scene extends under the controls instead of shrinking further. */
@@ -28,7 +27,7 @@ export function frameBoxes(
   camera: OrbitCamera,
   viewport: Viewport,
   boxes: readonly Box[],
-  insets: FrameInsets = NO_INSETS,
+  { top = 0, bottom = 0, left = 0 }: FrameInsets = {},
 ): OrbitCamera {
   if (boxes.length === 0) return camera;
   const corners = boxes.flatMap(getBoxCorners);
@@ -41,13 +40,11 @@ export function frameBoxes(
     extents[axisName] = max - min;
     target = addScaledVector(target, axes[axisName], (min + max) / 2);
   }
-  const freeHeight = Math.max(
-    viewport.height - insets.top - insets.bottom,
-    viewport.height * MIN_HEIGHT_RATIO,
-  );
-  const pointsPerBlock = Math.min(viewport.width / extents.right, freeHeight / extents.up) * FILL_RATIO;
+  const freeHeight = Math.max(viewport.height - top - bottom, viewport.height * MIN_HEIGHT_RATIO);
+  const pointsPerBlock =
+    Math.min((viewport.width - left) / extents.right, freeHeight / extents.up) * FILL_RATIO;
   const span = clampSpan(Math.min(viewport.width, viewport.height) / pointsPerBlock);
-  return panCamera({ ...camera, target, span }, viewport, { x: 0, y: (insets.top - insets.bottom) / 2 });
+  return panCamera({ ...camera, target, span }, viewport, { x: left / 2, y: (top - bottom) / 2 });
 }
 
 /** Returns whether `boxes` lie inside the viewport, at more than a third of their framed size. */

@@ -6,7 +6,7 @@ import { areBoxesInView, frameBoxes, type FrameInsets } from './frameBoxes';
 import { DEFAULT_CAMERA, type OrbitCamera, type Viewport } from './orbitCamera';
 
 export interface CameraOptions {
-  readonly insets?: FrameInsets;
+  readonly getInsets?: (viewport: Viewport) => FrameInsets;
   /**
    * Frames the scene whenever its bounds change. Otherwise the camera stays put, except that it follows a build that
    * leaves the view until the user first moves it.
@@ -29,7 +29,7 @@ const FULL_TURN = 2 * Math.PI;
 
 export function useSceneCamera(
   content: SceneContent | undefined,
-  { insets, framesEveryChange }: CameraOptions,
+  { getInsets, framesEveryChange }: CameraOptions,
 ): SceneCamera {
   const [controller] = useState(() => new CameraController());
   const [viewport, setViewport] = useState<Viewport>();
@@ -41,7 +41,8 @@ export function useSceneCamera(
   }
 
   function frameScene(camera: OrbitCamera): void {
-    if (content && viewport) animateCamera(frameBoxes(camera, viewport, content.framedBoxes, insets));
+    if (content && viewport)
+      animateCamera(frameBoxes(camera, viewport, content.framedBoxes, getInsets?.(viewport)));
   }
 
   function resetCamera(): void {

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { IconButton, Slider, Text } from '../../../ui';
 import { clampValue } from '../camera/vectorMath';
 import type { Scene } from '../scene/useScene';
@@ -31,7 +32,9 @@ export function LayerSlider({ scene: { maxY, setMaxY, buildBounds } }: { readonl
         isDisabled={y === max.y}
         onPress={() => setMaxY(y + 1)}
       />
-      <Slider label={t`Top layer`} value={y} minimum={min.y} maximum={max.y} onChange={setMaxY} />
+      <View style={overlayStyles.slider}>
+        <Slider label={t`Top layer`} value={y} minimum={min.y} maximum={max.y} onChange={setMaxY} />
+      </View>
       <Text
         variant="captionStrong"
         align="right"

@@ -17,6 +17,7 @@ export const overlayStyles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   controlRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  slider: { flex: 1 },
   counter: { fontVariant: ['tabular-nums'], paddingHorizontal: spacing.sm },
   shrinking: { flexShrink: 1 },
 });

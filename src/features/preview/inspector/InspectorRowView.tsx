@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radius, size, spacing, Text } from '../../../ui';
+import { COLORS, createStyles, radius, size, spacing, Text } from '../../../ui';
 import { FormattedText } from '../hud/FormattedText';
 import type { InspectorRow } from './inspectorRows';
 import { ItemIcon } from './ItemIcon';
@@ -55,6 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.small,
-    backgroundColor: colors.overlay,
+    backgroundColor: COLORS.dark.background,
   },
 }));

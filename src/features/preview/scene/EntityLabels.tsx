@@ -7,6 +7,7 @@ import { projectPosition, type Viewport } from '../camera/orbitCamera';
 import { FormattedText } from '../hud/FormattedText';
 import { getEntityName } from '../inspector/displayNames';
 import type { SceneContent } from './buildSceneContent';
+import { getFigureHeight } from './getFigureHeight';
 import { getEntityBox, type EntityGroup } from './groupEntities';
 
 interface ViewProps {
@@ -16,8 +17,8 @@ interface ViewProps {
 
 /** Each label is a native view that moves on every frame of a gesture. */
 const MAX_LABEL_COUNT = 12;
-/** In blocks above the feet. */
-const LABEL_ELEVATION = 2.05;
+/** In blocks above the figure. */
+const LABEL_GAP = 0.35;
 const ANCHOR_SIZE = { width: 160, height: 48 };
 
 /** Name tags above the figures. */
@@ -55,8 +56,9 @@ function LabelAnchor({
   children,
 }: ViewProps & { readonly group: EntityGroup; readonly children: ReactNode }): ReactNode {
   const camera = useSyncExternalStore(controller.subscribe, controller.getCamera);
-  const { position } = group.entity;
-  const { x, y } = projectPosition(camera, viewport, { ...position, y: position.y + LABEL_ELEVATION });
+  const { position, type } = group.entity;
+  const labelPosition = { ...position, y: position.y + getFigureHeight(type) + LABEL_GAP };
+  const { x, y } = projectPosition(camera, viewport, labelPosition);
   return (
     <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>{children}</View>
   );

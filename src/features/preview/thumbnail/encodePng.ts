@@ -17,11 +17,9 @@ export function* encodePng({ width, height, data }: RgbaImage): Task<Uint8Array>
   const rowLength = data.length / height;
   for (let y = 0; y < height; y++) {
     const row = data.subarray(y * rowLength, (y + 1) * rowLength);
-    compressor.push(concatBytes(Uint8Array.of(NO_FILTER), row));
-    compressor.flush();
+    compressor.push(concatBytes(Uint8Array.of(NO_FILTER), row), y === height - 1);
     yield;
   }
-  compressor.push(new Uint8Array(), true);
   return concatBytes(Uint8Array.from(PNG_SIGNATURE), ...chunks, encodeChunk('IEND', new Uint8Array()));
 }
 

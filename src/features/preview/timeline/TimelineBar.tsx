@@ -63,13 +63,15 @@ export function TimelineBar({ timeline, source, isMeshing, onOpenLine }: Timelin
           label={t`Next command`}
           onPress={() => moveTo(advanceStep(position, run))}
         />
-        <Slider
-          label={t`Commands`}
-          value={stepNumber}
-          minimum={0}
-          maximum={run.stepCount}
-          onChange={(stepLimit) => moveTo(seekToStep(position, run, stepLimit))}
-        />
+        <View style={overlayStyles.slider}>
+          <Slider
+            label={t`Commands`}
+            value={stepNumber}
+            minimum={0}
+            maximum={run.stepCount}
+            onChange={(stepLimit) => moveTo(seekToStep(position, run, stepLimit))}
+          />
+        </View>
         <Text variant="captionStrong" style={overlayStyles.counter}>
           {String(stepNumber).padStart(String(run.stepCount).length, FIGURE_SPACE)} / {run.stepCount}
         </Text>
