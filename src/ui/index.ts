@@ -26,7 +26,6 @@ export { Sheet } from './overlay/Sheet';
 export { useDialog, type DialogState } from './overlay/useDialog';
 export { WindowInsetsContext } from './overlay/WindowInsetsContext';
 export { PageTitle } from './PageTitle';
-export { PixelImage } from './PixelImage';
 export { playHaptic } from './playHaptic';
 export { ProgressBar } from './ProgressBar';
 export { Screen } from './Screen';

@@ -3,4 +3,4 @@ export { MAX_QUAD_COUNT, meshWorld, type MeshOptions } from './meshWorld';
 export * from './sceneMesh';
 export { renderBlockThumbnail } from './software/renderBlockThumbnail';
 export { renderScene, type PlacedMesh, type RenderOptions } from './software/renderScene';
-export { getChunkDistance, getSortKey, sortTranslucentQuads } from './translucentOrder';
+export { getChunkDistance, sortTranslucentQuads } from './translucentOrder';

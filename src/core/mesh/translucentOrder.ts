@@ -1,7 +1,6 @@
 import type { Vector3 } from '../geometry/box';
 import { addVectors, getManhattanDistance } from '../geometry/vector';
 import { CHUNK_SIZE } from '../simulator/world/Chunk';
-import { getCellOffset } from './paddedChunk';
 import { getQuadCenter, splitQuads } from './quads';
 import { type ChunkMesh, QUAD_STRIDE } from './sceneMesh';
 
@@ -13,11 +12,6 @@ export function getChunkDistance({ origin }: ChunkMesh, camera: Vector3): number
   const getAxisDistance = (axis: keyof Vector3): number =>
     Math.abs(Math.floor((camera[axis] - origin[axis]) / CHUNK_SIZE));
   return getAxisDistance('x') + getAxisDistance('y') + getAxisDistance('z');
-}
-
-/** Returns a number that changes only when sortTranslucentQuads would give another order. */
-export function getSortKey(chunk: ChunkMesh, camera: Vector3): number {
-  return getCellOffset(getCameraCell(chunk, camera));
 }
 
 /** Returns the chunk's translucent quads from back to front. */
