@@ -6,8 +6,9 @@ import { size, spacing, useIsWide, usePageMargin } from '../../ui';
 import type { Project } from '../storage';
 import { ProjectCard } from './card/ProjectCard';
 
-const MIN_NARROW_CARD_WIDTH = 160;
-const MIN_WIDE_CARD_WIDTH = 228;
+const MIN_PHONE_COLUMN_WIDTH = 160;
+const MIN_TABLET_COLUMN_WIDTH = 208;
+const MIN_WIDE_CARD_WIDTH = 270;
 const MAX_COLUMN_COUNT = 3;
 const ESTIMATED_ROW_HEIGHT = 240;
 
@@ -23,7 +24,7 @@ export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGri
   const { bottom } = useSafeAreaInsets();
   const margin = usePageMargin();
   const gap = useIsWide() ? spacing.lg : spacing.md;
-  const columnCount = useColumnCount();
+  const { columnCount, hasWideCards } = useGridLayout();
   const rows = Array.from({ length: Math.ceil(projects.length / columnCount) }, (_, rowIndex) =>
     Array.from({ length: columnCount }, (_, columnIndex) => projects[rowIndex * columnCount + columnIndex]),
   );
@@ -31,7 +32,7 @@ export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGri
   return (
     <LegendList
       data={rows}
-      extraData={gap}
+      extraData={`${gap} ${hasWideCards}`}
       keyExtractor={(_, rowIndex) => String(rowIndex)}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems={false}
@@ -48,7 +49,7 @@ export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGri
         <View style={[styles.row, { gap, paddingBottom: gap }]}>
           {row.map((project, columnIndex) =>
             project ? (
-              <ProjectCard key={project.id} project={project} onOpenMenu={onOpenMenu} />
+              <ProjectCard key={project.id} project={project} isWide={hasWideCards} onOpenMenu={onOpenMenu} />
             ) : (
               <View key={columnIndex} style={styles.fill} />
             ),
@@ -61,12 +62,14 @@ export function ProjectGrid({ projects, header, footer, onOpenMenu }: ProjectGri
 }
 
 /** Larger text gets wider cards. */
-function useColumnCount(): number {
+function useGridLayout(): { columnCount: number; hasWideCards: boolean } {
   const { width, fontScale } = useWindowDimensions();
   const isWide = useIsWide();
   const gridWidth = width - (isWide ? size.sidebarWidth : 0) - 2 * usePageMargin();
-  const minCardWidth = (isWide ? MIN_WIDE_CARD_WIDTH : MIN_NARROW_CARD_WIDTH) * Math.max(1, fontScale);
-  return Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(gridWidth / minCardWidth)));
+  const scaledWidth = gridWidth / Math.max(1, fontScale);
+  const minColumnWidth = isWide ? MIN_TABLET_COLUMN_WIDTH : MIN_PHONE_COLUMN_WIDTH;
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(scaledWidth / minColumnWidth)));
+  return { columnCount, hasWideCards: scaledWidth / columnCount >= MIN_WIDE_CARD_WIDTH };
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, fill: { flex: 1 } });

@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
-import { Card, Icon, IconButton, size, spacing, Text, Touchable, typography, useIsWide } from '../../../ui';
+import { Card, Icon, IconButton, size, spacing, Text, Touchable, typography } from '../../../ui';
 import { useStorageStatus, type Project } from '../../storage';
 import { STORAGE_LOCATIONS } from '../storageLocations';
 import { useCurrentTime } from '../useCurrentTime';
@@ -14,13 +14,14 @@ import { ProjectIcon } from './ProjectIcon';
 
 interface ProjectCardProps {
   readonly project: Project;
+  /** Whether the icon fits beside the name, and the location and date on one line. */
+  readonly isWide: boolean;
   readonly onOpenMenu: (project: Project) => void;
 }
 
-export function ProjectCard({ project, onOpenMenu }: ProjectCardProps): ReactNode {
+export function ProjectCard({ project, isWide, onOpenMenu }: ProjectCardProps): ReactNode {
   const { t, i18n } = useLingui();
   const navigation = useRootNavigation();
-  const isWide = useIsWide();
   const isOffline = useStorageStatus().isCloudOffline && project.storage === 'cloud';
   const location = STORAGE_LOCATIONS[isOffline ? 'offline' : project.storage];
   const locationColor = isOffline ? 'warning' : 'textMuted';

@@ -1,0 +1,75 @@
+import { runPanelAction } from './support/developerPanel';
+import { createProject, getProjectCard, runProjectAction } from './support/projects';
+import { expect, tapButton, test } from './support/test';
+
+function getNameField(page) {
+  return page.getByRole('textbox', { name: 'Name', exact: true });
+}
+
+async function addProjectCard(page, options?) {
+  await createProject(page, 'Castle', options);
+  await tapButton(page, 'Back');
+}
+
+async function deleteProject(page) {
+  await runProjectAction(page, 'Castle', 'Delete');
+  await tapButton(page.getByRole('dialog', { name: 'Delete “Castle”?' }), 'Delete');
+  await expect(page.getByText('Create your first pack')).toBeVisible();
+}
+
+test('a pack without a name is refused at its field', async ({ page }) => {
+  await tapButton(page, 'New pack');
+  await tapButton(page, 'Create');
+  await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+});
+
+test('the form keeps what was typed when the disk is full', async ({ page }) => {
+  await tapButton(page, 'New pack');
+  await getNameField(page).fill('Castle');
+  await runPanelAction(page, 'Disk', 'Full');
+  await tapButton(page, 'Create');
+  await expect(page.getByRole('alert')).toContainText('Free up some space');
+  await expect(getNameField(page)).toHaveValue('Castle');
+});
+
+test('a new name survives a relaunch', async ({ page }) => {
+  await addProjectCard(page);
+  await runProjectAction(page, 'Castle', 'Rename');
+  await getNameField(page).fill('Fort');
+  await tapButton(page, 'Save');
+  await expect(getProjectCard(page, 'Fort')).toBeVisible();
+  await page.reload();
+  await expect(getProjectCard(page, 'Fort')).toBeVisible();
+});
+
+test('a duplicate gets a numbered name', async ({ page }) => {
+  await addProjectCard(page);
+  await runProjectAction(page, 'Castle', 'Duplicate');
+  await expect(getProjectCard(page, 'Castle 2')).toBeVisible();
+});
+
+test('a deleted pack can be restored after a relaunch', async ({ page }) => {
+  await addProjectCard(page);
+  await deleteProject(page);
+  await page.reload();
+  await tapButton(page, 'Recently deleted');
+  await tapButton(page, 'Restore');
+  await tapButton(page, 'Back to Projects');
+  await expect(getProjectCard(page)).toBeVisible();
+});
+
+test('a pack moves to the cloud drive', async ({ page }) => {
+  await addProjectCard(page);
+  await runProjectAction(page, 'Castle', 'Move to cloud drive');
+  await expect(getProjectCard(page)).toContainText('Cloud drive');
+});
+
+test('a cloud pack opens read-only while the drive is unavailable', async ({ page }) => {
+  await addProjectCard(page, { isInCloud: true });
+  await runPanelAction(page, 'Cloud drive', 'Unavailable');
+  // The app checks the drive whenever it returns to the foreground.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(getProjectCard(page)).toContainText('Offline');
+  await getProjectCard(page).tap();
+  await expect(page.getByText('you can read this pack but not change it')).toBeVisible();
+});
