@@ -79,3 +79,7 @@ export function hasError(diagnostics: readonly Diagnostic[]): boolean {
 export function sortDiagnostics(diagnostics: Diagnostic[]): Diagnostic[] {
   return diagnostics.sort((first, second) => first.from - second.from);
 }
+
+export function isUnclosedString(diagnostic: Diagnostic): boolean {
+  return diagnostic.code === 'unbalancedBrace' && diagnostic.opening === '"';
+}

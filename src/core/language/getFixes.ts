@@ -18,14 +18,23 @@ export function getFixes(text: string, diagnostic: Diagnostic, context: LineCont
     if (fix.kind !== 'replaceLine') return true;
     if (seenTexts.has(fix.text)) return false;
     seenTexts.add(fix.text);
-    return removesDiagnostic(fix, diagnostic, context);
+    return removesDiagnostic(text, fix, diagnostic, context);
   });
   return fixes.slice(0, MAX_FIX_COUNT);
 }
 
-function removesDiagnostic(fix: LineFix, { code, from }: Diagnostic, context: LineContext): boolean {
+function removesDiagnostic(
+  text: string,
+  fix: LineFix,
+  { code, from }: Diagnostic,
+  context: LineContext,
+): boolean {
+  // An edit before the diagnostic moves it by the change in length.
+  const movedFrom = from + fix.text.length - text.length;
   return !fix.text
     .split('\n')
     .flatMap((lineText) => validateLine(lineText, context))
-    .some((remaining) => remaining.code === code && remaining.from === from);
+    .some(
+      (remaining) => remaining.code === code && (remaining.from === from || remaining.from === movedFrom),
+    );
 }

@@ -105,7 +105,9 @@ function getArgumentTokens({ parameter, value }: Argument): Token[] {
   }
 }
 
-function getSelectorTokens({ from, variable, filters }: SelectorNode): Token[] {
+function getSelectorTokens({ from, to, variable, filters }: SelectorNode): Token[] {
+  // The `@s` that the old execute implies has no text.
+  if (from === to) return [];
   return [{ kind: 'selector', from, to: from + 1 + variable.length }, ...filters.flatMap(getFilterTokens)];
 }
 

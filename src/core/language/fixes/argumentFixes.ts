@@ -11,7 +11,7 @@ import {
   markAsManual,
   resolvesAllErrors,
 } from './lineFixes';
-import { proposeSimilarNames } from './nameFixes';
+import { listAllowedCommandNames, proposeSimilarNames } from './nameFixes';
 import { proposeRearrangements } from './proposeRearrangements';
 import { proposeRanges } from './rangeFixes';
 
@@ -72,7 +72,10 @@ function proposeKeywords(target: FixTarget, range: TextRange, keywords: readonly
   const word = normalizeIdentifier(getRangeText(target.text, range));
   const synonym = KEYWORD_SYNONYMS.get(word);
   if (synonym && keywords.includes(synonym)) return [createReplacement(target, range, synonym)];
-  return /^\w/.test(word) ? proposeSimilarNames(target, range, word, keywords) : [];
+  if (!/^\w/.test(word)) return [];
+  const fixes = proposeSimilarNames(target, range, word, keywords);
+  if (fixes.length > 0 || !keywords.includes('run')) return fixes;
+  return proposeSimilarNames(target, range, word, listAllowedCommandNames(), (name) => `run ${name}`);
 }
 
 function proposeMissingKeywords(target: FixTarget, offset: number, keywords: readonly string[]): LineFix[] {

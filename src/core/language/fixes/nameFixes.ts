@@ -1,6 +1,5 @@
 import {
-  findCommand,
-  listCommandNames,
+  listCommands,
   listIdentifiers,
   MAX_FUNCTION_PERMISSION_LEVEL,
   normalizeIdentifier,
@@ -56,13 +55,16 @@ export function proposeCommandNames(target: FixTarget, diagnostic: TextRange & {
   const { from, name } = diagnostic;
   if (name.startsWith('//')) return [createReplacement(target, { from, to: from + 2 }, '#')];
   if (name === 'run' && target.line.clauses.length > 0) return [createRemoval(target, diagnostic)];
-  const allowedNames = listCommandNames().filter(
-    (commandName) => (findCommand(commandName)?.permissionLevel ?? Infinity) <= MAX_FUNCTION_PERMISSION_LEVEL,
-  );
-  const fixes = proposeSimilarNames(target, diagnostic, name, allowedNames);
+  const fixes = proposeSimilarNames(target, diagnostic, name, listAllowedCommandNames());
   // The arguments tell equally similar commands apart.
   const [confirmedFix] = fixes.filter((fix) => resolvesAllErrors(target, fix));
   return [...proposeJoinedWords(target, from), ...(confirmedFix ? [confirmedFix] : []), ...fixes];
+}
+
+export function listAllowedCommandNames(): string[] {
+  return listCommands()
+    .filter(({ permissionLevel }) => permissionLevel <= MAX_FUNCTION_PERMISSION_LEVEL)
+    .flatMap(({ name, aliases }) => [name, ...aliases]);
 }
 
 export function proposeIdentifiers(

@@ -4,7 +4,6 @@ import type { Fix, LineFix } from '../fix';
 import { convertJavaCommand } from '../java/javaCommands';
 import type { JsonNode } from '../syntaxTree';
 import { getRangeText } from '../textRange';
-import { replaceSmartPunctuation } from '../validation/smartPunctuation';
 import { proposeArgumentFixes, proposeExtraArgumentFixes } from './argumentFixes';
 import { proposeBedrockStates, proposeStateNames, proposeStateValues } from './blockStateFixes';
 import { proposeJsonQuotes, proposeRawtext, proposeRawTitle } from './jsonFixes';
@@ -12,6 +11,7 @@ import {
   createEntryRemoval,
   createInsertion,
   createLineReplacement,
+  createQuotation,
   createRemoval,
   createReplacement,
   type FixTarget,
@@ -25,6 +25,7 @@ import {
   proposeClosingSymbols,
   proposeCommentMove,
   proposeEqualsForColon,
+  proposePlainPunctuation,
   proposeSeparators,
 } from './punctuationFixes';
 import { proposeSwappedBounds } from './rangeFixes';
@@ -33,7 +34,7 @@ import { upgradeLine } from './upgradeLine';
 
 /** Lists the candidate fixes for a diagnostic, best first. `getFixes` drops those that do not remove it. */
 export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
-  const { text, line } = target;
+  const { text } = target;
   const { engineVersion } = target.context;
   switch (diagnostic.code) {
     case 'unknownCommand':
@@ -93,16 +94,13 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
     case 'trailingComment':
       return proposeCommentMove(target, diagnostic);
     case 'smartPunctuation':
-      return [
-        createLineReplacement(replaceSmartPunctuation(text, engineVersion, line), {
-          action: 'usePlainPunctuation',
-        }),
-      ];
+      return proposePlainPunctuation(target, diagnostic);
     case 'unbalancedBrace':
       return proposeClosingSymbols(target, diagnostic);
     case 'missingSymbol':
       return proposeSeparators(target, diagnostic);
     case 'missingQuotes': {
+      if (diagnostic.severity === 'warning') return [createQuotation(target, diagnostic)];
       const json = findJson(target, diagnostic);
       return json ? proposeJsonQuotes(target, json) : proposeBedrockStates(target, diagnostic.from);
     }

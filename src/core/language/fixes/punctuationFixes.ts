@@ -2,6 +2,7 @@ import type { DiagnosticOf } from '../diagnostic';
 import type { LineFix } from '../fix';
 import { getRangeText, replaceRange, type TextRange } from '../textRange';
 import { validateLine } from '../validateLine';
+import { replaceSmartPunctuation } from '../validation/smartPunctuation';
 import {
   createInsertion,
   createLineReplacement,
@@ -32,6 +33,9 @@ export function proposeClosingSymbols(
     symbols += next.closing;
   }
   const fix = createInsertion(target, insertionOffset, symbols);
+  // The game runs a message with an unclosed symbol, and closing it changes what players see.
+  const lastValue = target.line.command?.arguments.at(-1)?.value;
+  if (lastValue?.kind === 'message' && diagnostic.from >= lastValue.from) return [markAsManual(fix)];
   if (diagnostic.closing !== '"') return [fix];
 
   // An unclosed string takes the rest of the line. It most likely ends before a bracket or a separator.
@@ -81,6 +85,16 @@ export function proposeEqualsForColon(target: FixTarget, key: TextRange): LineFi
   return [createReplacement(target, key, keyText.replace(':', '='))].filter((fix) =>
     resolvesAllErrors(target, fix),
   );
+}
+
+export function proposePlainPunctuation(
+  { text, context }: FixTarget,
+  { severity }: DiagnosticOf<'smartPunctuation'>,
+): LineFix[] {
+  const fix = createLineReplacement(replaceSmartPunctuation(text, context.engineVersion), {
+    action: 'usePlainPunctuation',
+  });
+  return [severity === 'error' ? fix : markAsManual(fix)];
 }
 
 export function proposeCommentMove({ text }: FixTarget, comment: TextRange): LineFix[] {

@@ -1,5 +1,11 @@
 import type { GameVersion } from '../../catalog';
-import { createError, type Diagnostic, type ExpectedValue, type Problem } from '../diagnostic';
+import {
+  createError,
+  type Diagnostic,
+  type ExpectedValue,
+  isUnclosedString,
+  type Problem,
+} from '../diagnostic';
 import type { ActiveParameter, Expectation } from '../expectation';
 import type { TextRange } from '../textRange';
 
@@ -11,7 +17,7 @@ const UNEXPECTED_TOKEN_PATTERN = /"[^"]*"?|[^\s,\]}]+/y;
 const SPACE_CODE = 32;
 
 /** Recovery from an error scans the rest of the line, so this limit keeps parsing linear. */
-const MAX_DIAGNOSTIC_COUNT = 20;
+export const MAX_DIAGNOSTIC_COUNT = 20;
 
 export interface CaretContext {
   readonly expectations: Expectation[];
@@ -78,7 +84,8 @@ export class LineReader {
   }
 
   reportError(range: TextRange, problem: Problem): void {
-    this.diagnostics.push(createError(range, problem));
+    // An unclosed string takes the rest of the line, so whatever seems missing after it is inside it.
+    if (!this.diagnostics.some(isUnclosedString)) this.diagnostics.push(createError(range, problem));
   }
 
   /** Reports that the next token is absent or is not `expected`, and moves past it. */

@@ -28,12 +28,14 @@ export class OverloadMatcher {
     }
 
     // A keyword is never read as a name: `clear` in `effect @s clear` is not an effect.
-    const word = node.edgesByKeyword.size > 0 ? reader.peekWord().toLowerCase() : '';
+    const word = node.valueEdges.length < node.edges.length ? reader.readWord().toLowerCase() : '';
     const keywordEdges = word === '' ? undefined : node.edgesByKeyword.get(word);
-    const diagnosticCount = reader.diagnostics.length;
-    for (const edge of keywordEdges ?? node.valueEdges) {
+    const edges = keywordEdges ?? node.valueEdges;
+    // Without a JIT, for…of allocates an iterator, and this loop runs once per argument.
+    for (let index = 0, edge = edges[0]; edge; edge = edges[++index]) {
       const { parameter } = edge;
-      if (keywordEdges) reader.offset += word.length;
+      const diagnosticCount = reader.diagnostics.length;
+      reader.offset = keywordEdges ? from + word.length : from;
       const value = keywordEdges
         ? createKeywordNode(parameter, word, from)
         : readValue(reader, parameter, this.arguments);
@@ -48,9 +50,9 @@ export class OverloadMatcher {
       } else if (reader.offset > from) {
         this.recordFailure(node, from, [edge]);
       }
-      reader.offset = from;
     }
 
+    reader.offset = from;
     const isComplete = node.continuation ? !keywordEdges : node.canEnd && reader.text[from] === '#';
     return isComplete ? node : this.recordFailure(node, from, node.edges);
   }

@@ -66,12 +66,14 @@ function convertJsonError(
   const from = jsonOffset + offset;
   const range = { from, to: from + length };
   const previousEnd = text.slice(0, from).trimEnd().length;
-  if (text[previousEnd - 1] === ',' && /[\]}]/.test(text.charAt(from))) {
+  const isAtClosingBracket = /[\]}]/.test(text.charAt(from));
+  if (text[previousEnd - 1] === ',' && isAtClosingBracket) {
     return createError({ from: previousEnd - 1, to: previousEnd }, { code: 'trailingComma' });
   }
   const gap = { from: previousEnd, to: previousEnd };
   switch (printParseErrorCode(error)) {
     case 'CommaExpected':
+      if (isAtClosingBracket) return createError(range, { code: 'extraArgument' });
       return createError(gap, { code: 'missingSymbol', symbol: ',' });
     case 'ColonExpected':
       return createError(gap, { code: 'missingSymbol', symbol: ':' });

@@ -41,9 +41,10 @@ export function readRange(reader: LineReader): RangeNode | undefined {
   const token = reader.readPattern(RANGE_PATTERN);
   if (token === '') return undefined;
   const isNegated = token[0] === '!';
-  const bounds = (isNegated ? token.slice(1).trimStart() : token).split('..');
-  const min = Number(bounds[0] || -Infinity);
-  const max = Number(bounds.at(-1) || Infinity);
+  const bounds = isNegated ? token.slice(1).trimStart() : token;
+  const dotsIndex = bounds.indexOf('.');
+  const min = dotsIndex === 0 ? -Infinity : parseInt(bounds, 10);
+  const max = dotsIndex === -1 ? min : Number(bounds.slice(dotsIndex + 2) || Infinity);
   return { kind: 'range', from, to: reader.offset, min, max, isNegated };
 }
 

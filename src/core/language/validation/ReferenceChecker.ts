@@ -18,11 +18,9 @@ export class ReferenceChecker {
 
   /** Returns the diagnostics of `analysis`, with those of its references, in text order. */
   getDiagnostics({ diagnostics, references }: LineAnalysis): readonly Diagnostic[] {
-    if (references.length === 0) return diagnostics;
-    const unresolved = references
-      .map((reference) => this.checkReference(reference))
-      .filter((entry) => entry !== undefined);
-    return unresolved.length === 0 ? diagnostics : sortDiagnostics([...diagnostics, ...unresolved]);
+    if (!references.some((reference) => this.checkReference(reference))) return diagnostics;
+    const unresolved = references.flatMap((reference) => this.checkReference(reference) ?? []);
+    return sortDiagnostics([...diagnostics, ...unresolved]);
   }
 
   checkReference(reference: NameReference): Diagnostic | undefined {

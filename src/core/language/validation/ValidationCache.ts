@@ -10,7 +10,7 @@ const WORK_PER_CACHED_LINE = 2;
 export interface AnalyzedFile {
   readonly source: SourceFile;
   readonly lines: readonly LineAnalysis[];
-  readonly analysisByText: ReadonlyMap<string, LineAnalysis>;
+  readonly lineTexts: readonly string[];
 }
 
 /** Remembers the analysis of each line of one pack between calls to `validatePack`. */
@@ -49,13 +49,11 @@ function* analyzeFile(
 ): Task<AnalyzedFile> {
   const lineTexts = source.text.split('\n');
   const lines: LineAnalysis[] = [];
-  const analysisByText = new Map<string, LineAnalysis>();
+  const lineShift = (previousFile?.lines.length ?? 0) - lineTexts.length;
   let work = 0;
   for (const text of lineTexts) {
-    const cachedAnalysis = analysisByText.get(text) ?? previousFile?.analysisByText.get(text);
-    const analysis = cachedAnalysis ?? analyzeLine(text, engineVersion);
-    analysisByText.set(text, analysis);
-    lines.push(analysis);
+    const cachedAnalysis = previousFile && findAnalysis(previousFile, text, lines.length, lineShift);
+    lines.push(cachedAnalysis ?? analyzeLine(text, engineVersion));
     work += cachedAnalysis ? WORK_PER_CACHED_LINE : text.length;
     if (work >= WORK_PER_STEP) {
       work = 0;
@@ -63,5 +61,16 @@ function* analyzeFile(
     }
   }
   yield 1;
-  return { source, lines, analysisByText };
+  return { source, lines, lineTexts };
+}
+
+/** A line before the edit keeps its index, and a line after it moves by `lineShift`. */
+function findAnalysis(
+  { lines, lineTexts }: AnalyzedFile,
+  text: string,
+  lineIndex: number,
+  lineShift: number,
+): LineAnalysis | undefined {
+  if (lineTexts[lineIndex] === text) return lines[lineIndex];
+  return lineTexts[lineIndex + lineShift] === text ? lines[lineIndex + lineShift] : undefined;
 }

@@ -20,12 +20,13 @@ const STRING_PATTERNS = [
 ];
 
 /** Reports the first character that a phone keyboard substituted for command syntax. */
-export function findSmartPunctuation(
-  { text, engineVersion, diagnostics }: LineCheck,
-  line: ParsedLine,
-): Diagnostic | undefined {
+export function findSmartPunctuation({
+  text,
+  engineVersion,
+  diagnostics,
+}: LineCheck): Diagnostic | undefined {
   if (!SMART_CHARACTER_PATTERN.test(text) || text.length > MAX_LINE_LENGTH) return undefined;
-  const plainText = replaceSmartPunctuation(text, engineVersion, line);
+  const plainText = replaceSmartPunctuation(text, engineVersion);
   if (plainText === text) return undefined;
 
   let from = 0;
@@ -40,16 +41,25 @@ export function findSmartPunctuation(
 }
 
 /** Replaces smart punctuation with its ASCII form, except in strings, messages and comments. */
-export function replaceSmartPunctuation(text: string, engineVersion: GameVersion, line: ParsedLine): string {
-  const lastValue = line.command?.arguments.at(-1)?.value;
-  const codeEnd = lastValue?.kind === 'message' ? lastValue.from : (line.comment?.from ?? text.length);
-  const [preferredText = text, alternativeText = text] = STRING_PATTERNS.map(
-    (stringPattern) => convertCode(text.slice(0, codeEnd), stringPattern) + text.slice(codeEnd),
-  );
-  const canParse = (candidate: string): boolean => !hasError(parseLine(candidate, engineVersion).diagnostics);
-  return alternativeText !== preferredText && !canParse(preferredText) && canParse(alternativeText)
-    ? alternativeText
-    : preferredText;
+export function replaceSmartPunctuation(text: string, engineVersion: GameVersion): string {
+  const candidates = STRING_PATTERNS.map((stringPattern) => {
+    const plainText = convertCode(text, stringPattern);
+    const line = parseLine(plainText, engineVersion);
+    return { text: restoreFreeText(text, plainText, line), canParse: !hasError(line.diagnostics) };
+  });
+  return (candidates.find(({ canParse }) => canParse) ?? candidates[0])?.text ?? text;
+}
+
+/** Gives the message or comment of `plainLine`, the parse of `plainText`, its original characters back. */
+function restoreFreeText(text: string, plainText: string, plainLine: ParsedLine): string {
+  const lastValue = plainLine.command?.arguments.at(-1)?.value;
+  const freeText = lastValue?.kind === 'message' ? lastValue : plainLine.comment;
+  if (!freeText) return plainText;
+  let offset = 0;
+  for (let plainOffset = 0; plainOffset < freeText.from; offset++) {
+    plainOffset += text[offset] === plainText[plainOffset] ? 1 : convertCharacter(text.charAt(offset)).length;
+  }
+  return plainText.slice(0, freeText.from) + text.slice(offset);
 }
 
 function convertCode(code: string, stringPattern: RegExp): string {
