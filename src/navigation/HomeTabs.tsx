@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IncomingFileListener } from '../features/import';
+import { LearnScreen, NextLabCard } from '../features/learn';
 import { ProjectsScreen } from '../features/projects';
 import { SettingsScreen } from '../features/settings';
 import { useIsWide } from '../ui';
@@ -21,6 +22,7 @@ export function HomeTabs(): ReactNode {
         tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
       >
         <Tab.Screen name="Projects" component={ProjectsTab} />
+        <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
       <IncomingFileListener />
@@ -29,7 +31,7 @@ export function HomeTabs(): ReactNode {
 }
 
 function ProjectsTab(): ReactNode {
-  return <ProjectsScreen />;
+  return <ProjectsScreen footer={<NextLabCard />} />;
 }
 
 /** Removes the inset that the sidebar or the tab bar already covers. */

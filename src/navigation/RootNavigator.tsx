@@ -5,6 +5,7 @@ import { FailureBoundary } from '../app/FailureBoundary';
 import { ExportScreen } from '../features/export';
 import { ImportScreen } from '../features/import';
 import { EditorScreen } from '../features/editor';
+import { LabScreen } from '../features/learn';
 import { EveryTickScreen, ManifestScreen } from '../features/manifest';
 import { PreviewScreen } from '../features/preview';
 import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="EveryTick" getComponent={() => EveryTickScreen} />
         <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Lab" getComponent={() => LabScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -20,6 +20,7 @@ export type RootStackRoutes = {
   EveryTick: { projectId: string };
   Preview: { projectId: string; entryFunction: string; tickCount?: number };
   Import: { document: DocumentReference };
+  Lab: { labId: string };
   Export: { projectId: string };
 };
 

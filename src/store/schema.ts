@@ -35,8 +35,10 @@ export const TABLES_SCHEMA = {
   labProgress: {
     state: { enum: ['notStarted', 'inProgress', 'completed'], default: 'notStarted' },
     stepIndex: { type: 'number', default: 0 },
+    passedStepCount: { type: 'number', default: 0 },
     hintsUsed: { type: 'number', default: 0 },
     fixed: { type: 'boolean', default: false },
+    fixedStepIndexes: { type: 'array', default: [] },
     updatedAt: { type: 'number', default: 0 },
   },
   /** Keyed by a random id. */

@@ -7,6 +7,7 @@ import { createReferenceSource } from './createReferenceSource';
 import type { Difference } from './Difference';
 import { isCommentLine, listCommandLines } from './sections';
 import { findStepSection, readFunctionText, readStepCode, type StepContext } from './stepCode';
+import { getStep } from './StepDefinition';
 
 /**
  * Runs the learner's pack and compares the outcome with the goal. Returns undefined when the step passes.
@@ -14,9 +15,8 @@ import { findStepSection, readFunctionText, readStepCode, type StepContext } fro
  * when it runs and the step's own lines are right.
  */
 export function* checkStep(context: StepContext): Task<Difference | undefined> {
-  const errors = (yield* validatePack(context.source)).filter(({ severity }) => severity === 'error');
-  const diagnostic = errors.find((error) => isInSection(error, context)) ?? errors[0];
-  if (diagnostic) return explainDiagnostic(diagnostic, context);
+  const errorDifference = yield* findError(context);
+  if (errorDifference) return errorDifference;
 
   const code = readStepCode(context);
   const hasCommands = listCommandLines(code ?? '').length > 0;
@@ -50,17 +50,25 @@ function* findBrokenStep(context: StepContext, packDifference: Difference): Task
   return undefined;
 }
 
-function explainDiagnostic(diagnostic: PackDiagnostic, context: StepContext): Difference {
-  const stepIndex = context.steps
-    .slice(0, context.stepIndex)
-    .findIndex((_, earlierIndex) => isInSection(diagnostic, { ...context, stepIndex: earlierIndex }));
-  return stepIndex === -1 ? { kind: 'invalidLine', diagnostic } : { kind: 'earlierStep', stepIndex };
+/** Prefers an error in the step's own lines, and ignores the unfinished lines of later steps. */
+function* findError(context: StepContext): Task<Difference | undefined> {
+  const errors = (yield* validatePack(context.source)).filter(({ severity }) => severity === 'error');
+  const ownError = errors.find(createSectionPredicate(context));
+  if (ownError) return { kind: 'invalidLine', diagnostic: ownError };
+
+  const predicates = context.steps.map((_, stepIndex) => createSectionPredicate({ ...context, stepIndex }));
+  for (const diagnostic of errors) {
+    const stepIndex = predicates.findIndex((isInSection) => isInSection(diagnostic));
+    if (stepIndex === -1) return { kind: 'invalidLine', diagnostic };
+    if (stepIndex < context.stepIndex) return { kind: 'earlierStep', stepIndex };
+  }
+  return undefined;
 }
 
-function isInSection({ path, line }: PackDiagnostic, context: StepContext): boolean {
-  const functionName = context.steps[context.stepIndex]?.functionName ?? '';
-  const section = path === getFunctionPath(functionName) ? findStepSection(context) : undefined;
-  return section !== undefined && line > section.start && line <= section.end;
+function createSectionPredicate(context: StepContext): (diagnostic: PackDiagnostic) => boolean {
+  const stepPath = getFunctionPath(getStep(context.steps, context.stepIndex).functionName);
+  const { start = 0, end = 0 } = findStepSection(context) ?? {};
+  return ({ path, line }) => path === stepPath && line > start && line <= end;
 }
 
 function isCommentedCommand(lineText: string): boolean {

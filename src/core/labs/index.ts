@@ -3,6 +3,7 @@ export { checkStep } from './checkStep';
 export { createReferenceSource } from './createReferenceSource';
 export type * from './Difference';
 export { getSolutionPrefix } from './getSolutionPrefix';
-export { listCommandLines } from './sections';
+export { listStateChanges, type StateChange } from './listStateChanges';
+export { listCommandLines, type Section } from './sections';
 export * from './stepCode';
 export * from './StepDefinition';

@@ -49,8 +49,10 @@ function* compareRuns(attempt: Attempt): Task<Difference | undefined> {
   for (const options of runOptions) {
     if (yield* compareRun(attempt, { ...options, scene: translateScene(options.scene) }))
       return { kind: 'dependsOnPosition' };
-    if (yield* compareRun(attempt, { ...options, scene: rotatePlayer(options.scene) }))
-      return { kind: 'dependsOnRotation' };
+    const difference = yield* compareRun(attempt, { ...options, scene: rotatePlayer(options.scene) });
+    // `tp Mia @s` also copies the player's rotation. `tp Mia ~ ~ ~` does not, and is as correct.
+    const isCopiedRotation = difference?.kind === 'property' && difference.property === 'rotation';
+    if (difference && !isCopiedRotation) return { kind: 'dependsOnRotation' };
   }
   return undefined;
 }

@@ -3,7 +3,7 @@ import type { Axis, PropertyValue, StateDifference } from '../Difference';
 import { listProperties, type Property } from './listProperties';
 import { mapOutcomes, type Outcomes } from './Outcomes';
 
-interface Mismatch extends Omit<Property, 'value'> {
+export interface Mismatch extends Omit<Property, 'value'> {
   readonly expected: PropertyValue | undefined;
   readonly actual: PropertyValue | undefined;
 }
@@ -46,7 +46,7 @@ function compareTargets({ baseline, expected, actual }: Outcomes<Property[]>): S
   };
 }
 
-function listMismatches(expectedProperties: Property[], actualProperties: Property[]): Mismatch[] {
+export function listMismatches(expectedProperties: Property[], actualProperties: Property[]): Mismatch[] {
   const expectedByKey = indexProperties(expectedProperties);
   const actualByKey = indexProperties(actualProperties);
   return [...new Map([...expectedByKey, ...actualByKey])]

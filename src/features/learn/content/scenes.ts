@@ -1,3 +1,4 @@
+import type { CheckRun } from '../../../core/labs';
 import type { SceneBlocks, SceneEntity, StartingScene } from '../../../core/simulator';
 
 type Coordinates = readonly [x: number, y: number, z: number];
@@ -7,6 +8,10 @@ type EntityDetails = Omit<SceneEntity, 'type' | 'position'>;
 export const FRIENDS_SCENE: StartingScene = {
   entities: [createPlayer('Mia', [3, 0, 1]), createPlayer('Leo', [-4, 0, 3]), createMob('pig', [1, 0, 4])],
 };
+
+export function createRun(...entities: SceneEntity[]): CheckRun {
+  return { scene: { entities } };
+}
 
 export function createPlayer(name: string, coordinates: Coordinates, details?: EntityDetails): SceneEntity {
   return createMob('player', coordinates, { name, ...details });

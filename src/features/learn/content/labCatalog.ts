@@ -1,0 +1,13 @@
+import { DRILLS } from './drills';
+import type { Lab } from './Lab';
+import { LABS } from './labs';
+
+export function listLabs(kind: Lab['kind']): readonly Lab[] {
+  return kind === 'lab' ? LABS : DRILLS;
+}
+
+export function getLab(labId: string): Lab {
+  const lab = [...LABS, ...DRILLS].find(({ id }) => id === labId);
+  if (lab === undefined) throw new RangeError(`labId must name a Lab or a drill, got "${labId}"`);
+  return lab;
+}

@@ -1,0 +1,67 @@
+import { msg } from '@lingui/core/macro';
+import type { Lab } from '../Lab';
+
+const functionName = 'hello';
+
+export const FIRST_FUNCTION_LAB: Lab = {
+  id: 'first-function',
+  kind: 'lab',
+  title: msg`Your first function`,
+  topic: msg`Commands`,
+  blockId: 'crafting_table',
+  entryFunction: functionName,
+  outcome: msg`You made a starter kit for any new world.`,
+  steps: [
+    {
+      title: msg`Say hello`,
+      instruction: msg`A function is a list of commands, one on each line. Tap the tinted line, type any greeting after <code>say</code>, then tap Check.`,
+      functionName,
+      starter: 'say ',
+      solution: 'say Hello, world!',
+      explanation: msg`<code>say</code> sends the rest of its line to the chat.`,
+      mistakes: [{ pattern: /^say\S*$/, hint: msg`Put a space after <code>say</code>, then your greeting.` }],
+    },
+    {
+      title: msg`Pack a snack`,
+      instruction: msg`<code>give</code> hands out items, and <code>@s</code> means you. Finish the line to give yourself <code>bread</code>.`,
+      example: 'give @s apple',
+      functionName,
+      starter: 'give @s ',
+      solution: 'give @s bread',
+      explanation: msg`<code>give</code> needs to know who gets the item, then which item.`,
+    },
+    {
+      title: msg`Ask for more`,
+      instruction: msg`One torch won’t last the night. Add a number to get 16.`,
+      example: 'give @s apple 3',
+      functionName,
+      starter: 'give @s torch',
+      solution: 'give @s torch 16',
+      explanation: msg`The amount goes after the item, with a space between them.`,
+    },
+    {
+      title: msg`Wake up a line`,
+      instruction: msg`A line that starts with <code>#</code> is a comment: a note for people. Turn this one into a command, so that the sun comes out.`,
+      functionName,
+      starter: '# time set noon',
+      solution: 'time set noon',
+      explanation: msg`Without the <code>#</code>, the game runs the line.`,
+    },
+    {
+      title: msg`Make an entrance`,
+      instruction: msg`<code>title</code> puts big words on the screen. Show yourself a title with any words you like.`,
+      example: 'title @s title Good morning',
+      functionName,
+      starter: 'title ',
+      solution: 'title @s title Adventure time!',
+      explanation: msg`The second <code>title</code> picks the big text in the middle. Your words follow it.`,
+    },
+    {
+      title: msg`Finish your kit`,
+      instruction: msg`Now on your own: give yourself an <code>iron_sword</code> and 5 of <code>cookie</code>.`,
+      functionName,
+      solution: 'give @s iron_sword\ngive @s cookie 5',
+      explanation: msg`Each command needs a line of its own.`,
+    },
+  ],
+};

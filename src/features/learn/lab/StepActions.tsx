@@ -1,0 +1,61 @@
+import { Trans, useLingui } from '@lingui/react/macro';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button, spacing } from '../../../ui';
+import type { StepAction } from './useStepFeedback';
+
+interface StepActionsProps {
+  readonly isPassed: boolean;
+  readonly isLastStep: boolean;
+  readonly onAction: (action: StepAction) => void;
+  readonly onNext: () => void;
+}
+
+interface PrimaryStepButtonProps extends StepActionsProps {
+  readonly style: StyleProp<ViewStyle>;
+}
+
+export function StepActions(props: StepActionsProps): ReactNode {
+  const { isPassed, onAction } = props;
+  return (
+    <View style={styles.row}>
+      {!isPassed && (
+        <>
+          <Button onPress={() => onAction('hint')}>
+            <Trans>Hint</Trans>
+          </Button>
+          <Button onPress={() => onAction('fix')}>
+            <Trans>Fix for me</Trans>
+          </Button>
+        </>
+      )}
+      <PrimaryStepButton {...props} style={styles.primaryButton} />
+    </View>
+  );
+}
+
+export function PrimaryStepButton({
+  isPassed,
+  isLastStep,
+  onAction,
+  onNext,
+  style,
+}: PrimaryStepButtonProps): ReactNode {
+  const { t } = useLingui();
+  return isPassed ? (
+    <Button variant="primary" icon={ArrowRight} onPress={onNext} style={style}>
+      {isLastStep ? t`Finish` : t`Next`}
+    </Button>
+  ) : (
+    <Button variant="primary" icon={Check} onPress={() => onAction('check')} style={style}>
+      <Trans>Check</Trans>
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primaryButton: { flexGrow: 1 },
+});

@@ -1,0 +1,26 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Text } from '../../../ui';
+import { listLabs } from '../content/labCatalog';
+import { findNextLab } from '../progress/labProgress';
+import { useProgressTable } from '../progress/useProgress';
+import { LabCard } from './LabCard';
+
+/** Offers the next Lab outside the Learn tab. It renders nothing once all are finished. */
+export function NextLabCard(): ReactNode {
+  const { t } = useLingui();
+  const table = useProgressTable();
+  const lab = findNextLab(table, listLabs('lab'));
+  if (lab === undefined) return null;
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="heading">
+        {Object.keys(table).length === 0 ? t`New to commands?` : t`Keep learning`}
+      </Text>
+      <LabCard lab={lab} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });
