@@ -14,6 +14,8 @@ import type { DocumentLanguage, PageCommand, PageConfiguration, PageEvent } from
 import { setTargetLines } from './targetLines';
 import { editorTheme, setThemeVariables } from './theme';
 
+const CARET_MARGIN = 8;
+
 /** Runs the app's commands on one CodeMirror view, and reports back. */
 export class EditorPage {
   readonly view: EditorView;
@@ -30,7 +32,10 @@ export class EditorPage {
     this.view = new EditorView({ parent, extensions: [editorTheme, EditorState.readOnly.of(true)] });
     const extensions = [
       createExtensions(postEvent),
-      EditorView.scrollMargins.of(() => ({ bottom: this.configuration.bottomInset })),
+      EditorView.scrollMargins.of(() => ({
+        top: CARET_MARGIN,
+        bottom: CARET_MARGIN + (this.configuration.bottomInset ?? 0),
+      })),
       EditorView.updateListener.of(({ transactions, focusChanged }) => {
         if (transactions.length > 0 || focusChanged) this.requestStatus();
       }),

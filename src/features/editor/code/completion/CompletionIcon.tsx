@@ -10,7 +10,7 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import SquareSlash from 'lucide-react-native/icons/square-slash';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Tag from 'lucide-react-native/icons/tag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode } from 'react';
@@ -23,7 +23,7 @@ import { BlockThumbnail } from '../../../../ui/BlockThumbnail';
 const THUMBNAIL_SIZE = size.iconLarge + spacing.xs;
 
 const ICONS: Readonly<Record<CompletionKind, { icon: LucideIcon; color: ColorName }>> = {
-  command: { icon: SquareSlash, color: 'command' },
+  command: { icon: SquareTerminal, color: 'command' },
   keyword: { icon: CaseLower, color: 'command' },
   selector: { icon: AtSign, color: 'selector' },
   selectorKey: { icon: Brackets, color: 'selector' },

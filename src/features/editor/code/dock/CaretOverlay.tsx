@@ -45,6 +45,8 @@ export function CaretOverlay({ connection, status, canApplyFix, onApplyFix }: Ca
         </View>
       );
     }
+    // The find bar needs the room for its matches.
+    if (status.find && !status.isFocused) return null;
     if (problem) {
       return (
         <ProblemCard

@@ -17,7 +17,12 @@ export function ProblemCard({ diagnostic, fixes, onApplyFix }: ProblemCardProps)
   const { colors } = useTheme();
   const actions = fixes.map((fix) => ({ label: t(describeFix(fix)), onPress: () => onApplyFix(fix) }));
   return (
-    <View style={[styles.card, { backgroundColor: colors[TONE_COLORS[diagnostic.severity].background] }]}>
+    <View
+      role="group"
+      aria-label={t`Problem`}
+      aria-live="polite"
+      style={[styles.card, { backgroundColor: colors[TONE_COLORS[diagnostic.severity].background] }]}
+    >
       <Notice tone={diagnostic.severity} action={actions.length === 1 ? actions[0] : undefined}>
         {t(describeDiagnostic(diagnostic))}
       </Notice>

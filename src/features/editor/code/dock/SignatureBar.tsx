@@ -9,14 +9,15 @@ interface SignatureBarProps {
   readonly onPress: () => void;
 }
 
-/** The width that stays visible before the active parameter. */
-const SCROLL_MARGIN = 96;
+/** The width that stays visible after the active parameter. */
+const SCROLL_MARGIN = spacing.xxxl;
 
 /** Shows the shape of the command at the caret, marks the current argument, and steps through overloads. */
 export function SignatureBar({ help: { commandName, signatures }, onPress }: SignatureBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [visibleWidth, setVisibleWidth] = useState(Infinity);
   // Stored by text, because typing narrows the list and shifts its indexes.
   const [chosenText, setChosenText] = useState<string>();
   const signatureIndex = Math.max(
@@ -26,11 +27,9 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
   const { parameterLabels = [], activeParameterIndex } = signatures[signatureIndex] ?? {};
   const nextSignature = signatures[(signatureIndex + 1) % signatures.length];
 
-  function scrollToParameter({ nativeEvent }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - SCROLL_MARGIN),
-      animated: false,
-    });
+  function scrollToParameter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflowWidth = layout.x + layout.width + SCROLL_MARGIN - visibleWidth;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, Math.min(overflowWidth, layout.x)), animated: false });
   }
 
   return (
@@ -38,6 +37,7 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
       <ScrollView
         key={commandName}
         ref={scrollViewRef}
+        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
@@ -47,7 +47,8 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
           {parameterLabels.map((label, index) =>
             index === activeParameterIndex ? (
               <View
-                key={`${index}/${signatureIndex}`}
+                // A new key makes the view report its layout again.
+                key={`${index}/${signatureIndex}/${visibleWidth}`}
                 onLayout={scrollToParameter}
                 style={styles.activeParameter}
               >

@@ -96,6 +96,12 @@ export class PageConnection {
     this.sendCommand({ kind: 'focus' });
   }
 
+  /** Call this when the page's process has ended. The next page to report `ready` takes over. */
+  detachPage(): void {
+    this.documents = undefined;
+    this.isFocusPending = this.status?.isFocused ?? false;
+  }
+
   runAction(action: EditorAction): void {
     this.sendCommand({ kind: 'runAction', action });
   }

@@ -35,6 +35,11 @@ export const PageHost = memo(function PageHost({ connection, project, path }: Pa
     connection.configurePage({ isReadOnly, labels });
   }, [connection, isReadOnly, path, emptyFunctionLabel]);
 
+  function restartPage(): void {
+    connection.detachPage();
+    setRestartCount(restartCount + 1);
+  }
+
   return (
     <PageView
       key={`${project.id}/${restartCount}`}
@@ -42,7 +47,7 @@ export const PageHost = memo(function PageHost({ connection, project, path }: Pa
       html={EDITOR_PAGE_HTML}
       accessibilityLabel={t`Code`}
       onMessage={receiveMessage}
-      onTerminate={() => setRestartCount(restartCount + 1)}
+      onTerminate={restartPage}
     />
   );
 });

@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { listCommands, MAX_FUNCTION_PERMISSION_LEVEL } from '../../../../core/catalog';
+import { type CommandSpec, listCommands, MAX_FUNCTION_PERMISSION_LEVEL } from '../../../../core/catalog';
 import { ListRow, SearchInput, spacing } from '../../../../ui';
 import { findCommandHelp } from '../../../commands';
 import { NoResults } from './NoResults';
@@ -16,12 +16,12 @@ export function CommandList({ onSelect }: { readonly onSelect: (commandName: str
   const searchText = query.trim().toLowerCase();
   const matches = listCommands()
     .filter(({ permissionLevel }) => permissionLevel <= MAX_FUNCTION_PERMISSION_LEVEL)
+    .sort(compareCommands)
     .map(({ name }) => {
       const help = findCommandHelp(name);
       return { name, description: help ? t(help.description) : '' };
     })
-    .filter(({ name, description }) => `${name} ${description}`.toLowerCase().includes(searchText))
-    .sort((first, second) => (first.name < second.name ? -1 : 1));
+    .filter(({ name, description }) => `${name} ${description}`.toLowerCase().includes(searchText));
 
   return (
     <>
@@ -40,6 +40,13 @@ export function CommandList({ onSelect }: { readonly onSelect: (commandName: str
         style={styles.list}
       />
     </>
+  );
+}
+
+/** Alphabetical, with Education's commands last. */
+function compareCommands(first: CommandSpec, second: CommandSpec): number {
+  return (
+    Number(first.isEducationOnly) - Number(second.isEducationOnly) || (first.name < second.name ? -1 : 1)
   );
 }
 
