@@ -1,5 +1,5 @@
 import { ChangeSet } from '@codemirror/state';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ChangeChannel } from '../../src/editor-page/ChangeChannel';
 import { applyTextChanges } from '../../src/editor-page/textChanges';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { applyTextChanges, getTextChanges } from '../../src/editor-page/textChanges';
 
 it('turns any text into any other', () => {
