@@ -14,7 +14,7 @@ export function IconTile({ source, style }: IconTileProps): ReactNode {
   return (
     <View style={[styles.tile, style]}>
       {source && (
-        <Image key={source.cacheKey} source={source} cachePolicy="memory" alt="" style={styles.image} />
+        <Image key={source.cacheKey} source={source} cachePolicy="none" alt="" style={styles.image} />
       )}
       {source === null && <Image source={ARTWORK.logo} alt="" contentFit="contain" style={styles.logo} />}
     </View>

@@ -29,7 +29,7 @@ export function ProjectCover({ project, hasIconOverlay }: ProjectCoverProps): Re
         <Image
           key={thumbnail.cacheKey}
           source={thumbnail}
-          cachePolicy="memory"
+          cachePolicy="none"
           alt=""
           style={StyleSheet.absoluteFill}
         />

@@ -8,7 +8,7 @@ export function useProjectImage(
   kind: 'icon' | 'thumbnail',
 ): ImageSource | null | undefined {
   const repository = useProjectRepository();
-  // The file's URI stays the same when its content changes, so the image cache needs another key.
+  // The URI outlives a change of content, so views turn off expo-image's cache and remount on this key.
   const cacheKey = `${project.id}/${kind}/${kind === 'icon' ? project.modifiedAt : project.thumbnailSavedAt}`;
   const { data, isError } = useQuery({
     queryKey: ['projectImage', cacheKey],

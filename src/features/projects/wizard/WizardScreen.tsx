@@ -19,6 +19,7 @@ import {
 } from '../../../ui';
 import { DEFAULT_ICON_CHOICE, renderPackIcon } from '../../icons';
 import { suggestNamespace, useProjectRepository, type Project, type ProjectRepository } from '../../storage';
+import { useRecordEvent } from '../../telemetry';
 import { DISK_FAILURE_MESSAGE } from '../failureMessages';
 import { PackPreviewCard } from './PackPreviewCard';
 import { WizardFields } from './WizardFields';
@@ -29,6 +30,7 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
   const isWide = useIsWide();
   const repository = useProjectRepository();
   const showToast = useToast();
+  const recordEvent = useRecordEvent();
   const { control, formState, handleSubmit } = useForm<WizardValues>({
     defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon: DEFAULT_ICON_CHOICE },
     resolver: zodResolver(createWizardSchema(i18n)),
@@ -40,6 +42,7 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
     mutate,
   } = useMutation({
     mutationFn: (values: WizardValues) => createProject(repository, values),
+    onSuccess: () => recordEvent({ name: 'project_created' }),
     onError: () => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) }),
   });
 
