@@ -3,6 +3,7 @@ import { defaultKeymap, historyKeymap } from '@codemirror/commands';
 import type { Extension } from '@codemirror/state';
 import { type Command, type KeyBinding, keymap } from '@codemirror/view';
 import { acceptSelectedCompletion } from './acceptCompletion';
+import { insertLineAfterBrackets } from './brackets';
 import { closeCompletion, completionField, moveCompletionSelection } from './completion';
 import { EDITOR_ACTIONS } from './editorActions';
 import {
@@ -41,6 +42,7 @@ export function createKeymap(onShortcut: (shortcutId: AppShortcutId) => void): E
       ...pageBindings,
       ...COMPLETION_BINDINGS,
       { key: 'Escape', run: clearSnippet },
+      { key: 'Enter', run: insertLineAfterBrackets },
       ...closeBracketsKeymap,
       ...defaultKeymap,
       ...historyKeymap,

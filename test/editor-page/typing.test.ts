@@ -57,6 +57,22 @@ describe('brackets', () => {
     expect(typeThenPress(typedText).getTextWithCaret()).toBe(expectedText);
   });
 
+  it('types over the brackets that a completion inserted', () => {
+    const editor = typeThenPress('tellraw @a ', 'Tab');
+    editor.typeText('Hi"}]}');
+    expect(editor.getTextWithCaret()).toBe('tellraw @a {"rawtext":[{"text":"Hi"}]}|');
+  });
+
+  it('inserts an escaped quote before the closing one', () => {
+    const editor = createEditor('tag @s add "a\\|"');
+    editor.typeText('"');
+    expect(editor.getText()).toMatch(/^tag @s add "a\\""/);
+  });
+
+  it('keeps closing brackets on their line when Enter is pressed', () => {
+    expect(typeThenPress('kill @e[r=5', 'Enter').getTextWithCaret()).toBe('kill @e[r=5]\n|');
+  });
+
   it('steps over a closing bracket with Tab', () => {
     const editor = createEditor('kill @e[r=5|]');
     editor.pressKey('Tab');
