@@ -61,11 +61,17 @@ const useStyles = createStyles(({ colors }) => ({
   target: { flexGrow: 1, height: size.touchTarget, maxHeight: size.touchTarget, justifyContent: 'center' },
   track: {
     pointerEvents: 'none',
+    height: TRACK_HEIGHT,
     marginHorizontal: THUMB_SIZE / 2,
     borderRadius: radius.full,
-    backgroundColor: colors.border,
+    backgroundColor: colors.track,
   },
-  fill: { height: TRACK_HEIGHT, borderRadius: radius.full, backgroundColor: colors.accent },
+  fill: {
+    position: 'absolute',
+    height: TRACK_HEIGHT,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
   thumb: {
     pointerEvents: 'none',
     position: 'absolute',

@@ -39,7 +39,7 @@ export function Overlay({
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View onAccessibilityEscape={onClose} style={[styles.fill, layoutStyle]}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
             {children}
           </View>
         </KeyboardAvoidingView>
@@ -48,4 +48,7 @@ export function Overlay({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dismissArea: { position: 'absolute', inset: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -21,6 +21,8 @@ const LIGHT_COLORS = {
   string: '#34701A',
   identifier: '#1D5BC2',
   number: '#806000',
+  /** The unfilled part of a slider. */
+  track: '#C3CBC0',
   /** Behind sheets and dialogs. */
   scrim: '#0F131873',
   /** Controls that float over a 3D scene or artwork. */
@@ -52,6 +54,7 @@ const DARK_COLORS: Colors = {
   string: '#A5DB8A',
   identifier: '#8AB8FF',
   number: '#F5D573',
+  track: '#566173',
   scrim: '#000000A6',
   overlay: LIGHT_COLORS.overlay,
   onOverlay: LIGHT_COLORS.onOverlay,
