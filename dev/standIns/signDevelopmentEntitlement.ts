@@ -3,8 +3,8 @@ import { base64urlnopad } from '@scure/base';
 import type { EntitlementClaims } from '../../src/core/entitlement/entitlementClaims';
 import { encodeJson } from '../../src/services/files/jsonFiles';
 
-/** Not a secret: only FakeBilling hands out the matching public key. */
-const DEVELOPMENT_PRIVATE_KEY = new Uint8Array(32).fill(1);
+/** Not a secret: a release build trusts only the public key in its build settings. */
+export const DEVELOPMENT_PRIVATE_KEY = new Uint8Array(32).fill(1);
 export const DEVELOPMENT_PUBLIC_KEY = 'iojj3XQJ8ZX9UtstPLpdcspnCb8dlBIb83SIAbQPb1w';
 
 export function signDevelopmentEntitlement(

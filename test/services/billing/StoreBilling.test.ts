@@ -1,0 +1,89 @@
+import { StoreBilling } from '../../../src/services/billing/StoreBilling';
+
+const FREE_PHASE = { billingPeriod: 'P1W', formattedPrice: 'Free', priceAmountMicros: '0' };
+const PAID_PHASE = { billingPeriod: 'P1Y', formattedPrice: '24,99 €', priceAmountMicros: '24990000' };
+const YEARLY_PRODUCT = { id: 'pro.yearly', type: 'subs', currency: 'EUR' };
+const PRODUCTS_BY_STORE = {
+  apple: {
+    ...YEARLY_PRODUCT,
+    platform: 'ios',
+    displayPrice: '24,99 €',
+    price: 24.99,
+    subscriptionGroupIdIOS: 'pro',
+    subscriptionOffers: [
+      { type: 'introductory', paymentMode: 'free-trial', period: { unit: 'week', value: 1 } },
+    ],
+  },
+  google: {
+    ...YEARLY_PRODUCT,
+    platform: 'android',
+    displayPrice: 'Free',
+    price: 0,
+    subscriptionOffers: [
+      { offerTokenAndroid: 'base', pricingPhasesAndroid: { pricingPhaseList: [PAID_PHASE] } },
+      { offerTokenAndroid: 'trial', pricingPhasesAndroid: { pricingPhaseList: [FREE_PHASE, PAID_PHASE] } },
+    ],
+  },
+};
+
+function createBilling(store, iapOverrides = {}) {
+  const iap = {
+    initConnection: async () => true,
+    fetchProducts: async () => [PRODUCTS_BY_STORE[store]],
+    isEligibleForIntroOfferIOS: async () => true,
+    getAvailablePurchases: async () => [],
+    purchaseUpdatedListener: () => ({ remove() {} }),
+    purchaseErrorListener: () => ({ remove() {} }),
+    ...iapOverrides,
+  };
+  return new StoreBilling({ iap, store });
+}
+
+async function capturePlayRequest(ownedPurchases) {
+  const requestPurchase = jest.fn().mockRejectedValue({ code: 'user-cancelled' });
+  await createBilling('google', {
+    requestPurchase,
+    getAvailablePurchases: async () => ownedPurchases,
+  }).purchaseProduct('pro.yearly');
+  return requestPurchase.mock.calls[0][0].request.google;
+}
+
+it.each(['apple', 'google'])('offers the billed price with its trial on %s', async (store) => {
+  expect(await createBilling(store).loadOffers(['pro.yearly'])).toEqual([
+    { productId: 'pro.yearly', displayPrice: '24,99 €', price: 24.99, currency: 'EUR', trialDayCount: 7 },
+  ]);
+});
+
+it('offers no trial to an App Store user who has had one', async () => {
+  const [offer] = await createBilling('apple', { isEligibleForIntroOfferIOS: async () => false }).loadOffers([
+    'pro.yearly',
+  ]);
+  expect(offer.trialDayCount).toBeUndefined();
+});
+
+it('buys the Play offer that has the trial', async () => {
+  expect((await capturePlayRequest([])).subscriptionOffers).toEqual([
+    { sku: 'pro.yearly', offerToken: 'trial' },
+  ]);
+});
+
+it('replaces the current Play plan instead of adding a second one', async () => {
+  expect(await capturePlayRequest([{ productId: 'pro.monthly', purchaseToken: 'current' }])).toMatchObject({
+    purchaseToken: 'current',
+    subscriptionProductReplacementParams: { oldProductId: 'pro.monthly' },
+  });
+});
+
+it('connects again after a failed connection', async () => {
+  const initConnection = jest.fn().mockRejectedValueOnce({ code: 'init-connection' }).mockResolvedValue(true);
+  const billing = createBilling('google', { initConnection });
+  await billing.refreshEntitlement();
+  expect(await billing.refreshEntitlement()).toEqual({ kind: 'noPurchases' });
+});
+
+it('reports a dismissed sign-in during restore as cancelled', async () => {
+  const restorePurchases = jest.fn().mockRejectedValue({ code: 'user-cancelled' });
+  expect(await createBilling('apple', { restorePurchases }).restorePurchases()).toEqual({
+    kind: 'cancelled',
+  });
+});
