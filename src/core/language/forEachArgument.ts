@@ -1,5 +1,5 @@
 import { SCORE_OBJECTIVE_PARAMETER, SCORE_RANGE_PARAMETER } from './parser/selectorParameters';
-import type { Argument, CommandNode, ParsedLine } from './syntaxTree';
+import type { Argument, CommandNode, Filter, ParsedLine } from './syntaxTree';
 
 type ArgumentVisitor = (argument: Argument, command: CommandNode) => void;
 
@@ -8,7 +8,8 @@ type ArgumentVisitor = (argument: Argument, command: CommandNode) => void;
  * visited as an argument of type `objective`.
  */
 export function forEachArgument(line: ParsedLine, visit: ArgumentVisitor): void {
-  listCommandNodes(line).forEach((command) => visitArguments(command.arguments, command, visit));
+  line.clauses.forEach((clause) => visitArguments(clause.arguments, clause, visit));
+  if (line.command) visitArguments(line.command.arguments, line.command, visit);
 }
 
 /** Lists the clauses of a line, and then its command. */
@@ -16,24 +17,28 @@ export function listCommandNodes({ clauses, command }: ParsedLine): readonly Com
   return command ? [...clauses, command] : clauses;
 }
 
-function visitArguments(list: readonly Argument[], command: CommandNode, visit: ArgumentVisitor): void {
-  list.forEach((argument) => {
+function visitArguments(
+  list: readonly (Argument | Filter)[],
+  command: CommandNode,
+  visit: ArgumentVisitor,
+): void {
+  // An index loop: without a JIT, `forEach` here took 4% of a validation profile.
+  for (let index = 0, argument = list[0]; argument; argument = list[++index]) {
+    if (argument.parameter === SCORE_RANGE_PARAMETER && 'key' in argument) {
+      visit({ parameter: SCORE_OBJECTIVE_PARAMETER, value: argument.key }, command);
+    }
     visit(argument, command);
     const { value } = argument;
     switch (value.kind) {
       case 'selector':
-        return visitArguments(value.filters, command, visit);
-      case 'message':
-        return value.selectors.forEach(({ filters }) => visitArguments(filters, command, visit));
-      case 'filterList':
-        return value.groups.forEach(({ filters }) => visitArguments(filters, command, visit));
       case 'filterGroup':
-        return value.filters.forEach((filter) => {
-          if (filter.parameter === SCORE_RANGE_PARAMETER) {
-            visit({ parameter: SCORE_OBJECTIVE_PARAMETER, value: filter.key }, command);
-          }
-          visit(filter, command);
-        });
+        visitArguments(value.filters, command, visit);
+        break;
+      case 'filterList':
+        for (const group of value.groups) visitArguments(group.filters, command, visit);
+        break;
+      case 'message':
+        for (const selector of value.selectors) visitArguments(selector.filters, command, visit);
     }
-  });
+  }
 }

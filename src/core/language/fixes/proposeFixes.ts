@@ -97,12 +97,16 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
       return proposePlainPunctuation(target, diagnostic);
     case 'unbalancedBrace':
       return proposeClosingSymbols(target, diagnostic);
-    case 'missingSymbol':
-      return proposeSeparators(target, diagnostic);
+    case 'missingSymbol': {
+      const fixes = proposeSeparators(target, diagnostic);
+      return findJson(target, diagnostic) ? confirmJsonFixes(target, fixes) : fixes;
+    }
     case 'missingQuotes': {
       if (diagnostic.severity === 'warning') return [createQuotation(target, diagnostic)];
       const json = findJson(target, diagnostic);
-      return json ? proposeJsonQuotes(target, json) : proposeBedrockStates(target, diagnostic.from);
+      return json
+        ? confirmJsonFixes(target, proposeJsonQuotes(target, json))
+        : proposeBedrockStates(target, diagnostic.from);
     }
 
     case 'javaIdentifier':
@@ -150,6 +154,11 @@ function proposeRawtextRepair(target: FixTarget, diagnostic: Diagnostic): LineFi
   const json = findJson(target, diagnostic);
   const isRawtext = target.line.command?.arguments.at(-1)?.parameter.type === 'rawtext';
   return json && isRawtext ? proposeRawtext(target, json.from) : [];
+}
+
+/** After a stray quote, strings and syntax swap places, and repeated fixes would scramble the text. */
+function confirmJsonFixes(target: FixTarget, fixes: readonly LineFix[]): LineFix[] {
+  return fixes.map((fix) => (resolvesAllErrors(target, fix) ? fix : markAsManual(fix)));
 }
 
 /** Finds the JSON argument that contains the diagnostic. It is always a command's last. */

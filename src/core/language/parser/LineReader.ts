@@ -40,26 +40,30 @@ export class LineReader {
   skipSpaces(): number {
     const { text } = this;
     let { offset } = this;
-    while (offset < text.length && text.charCodeAt(offset) <= SPACE_CODE) offset++;
+    while (text.charCodeAt(offset) <= SPACE_CODE) offset++;
     this.offset = offset;
     return offset;
   }
 
   /** Moves past `symbol` and the spaces before it. Does not move when another character is next. */
   consumeSymbol(symbol: string): boolean {
-    const startOffset = this.offset;
-    const isNext = this.text[startOffset] === symbol || this.text[this.skipSpaces()] === symbol;
-    this.offset = isNext ? this.offset + 1 : startOffset;
-    return isNext;
+    const { text } = this;
+    let { offset } = this;
+    let character = text[offset];
+    while (character === ' ' || character === '\t') character = text[++offset];
+    if (character !== symbol) return false;
+    this.offset = offset + 1;
+    return true;
   }
 
   /** Moves past a match of the sticky `pattern` and returns it. Returns an empty string without a match. */
   readPattern(pattern: RegExp): string {
-    const from = this.offset;
+    const { text, offset: from } = this;
     pattern.lastIndex = from;
-    if (!pattern.test(this.text)) return '';
-    this.offset = pattern.lastIndex;
-    return this.text.slice(from, this.offset);
+    if (!pattern.test(text)) return '';
+    const to = pattern.lastIndex;
+    this.offset = to;
+    return text.slice(from, to);
   }
 
   readWord(): string {

@@ -20,40 +20,40 @@ export class OverloadMatcher {
 
   /** Returns the node at which the command or clause ends, or undefined when no overload matches. */
   matchNode(node: GrammarNode): GrammarNode | undefined {
-    const { reader } = this;
+    const { reader, arguments: matchedArguments } = this;
+    const { text, caret, diagnostics } = reader;
     const from = reader.skipSpaces();
-    const isCaretRecorded = reader.caret !== undefined && this.recordExpectations(node);
-    if (from === reader.text.length) {
+    const isCaretRecorded = caret !== undefined && this.recordExpectations(node);
+    if (from === text.length) {
       return node.canEnd || node.continuation ? node : this.recordFailure(node, from, node.edges);
     }
 
     // A keyword is never read as a name: `clear` in `effect @s clear` is not an effect.
-    const word = node.valueEdges.length < node.edges.length ? reader.readWord().toLowerCase() : '';
+    const word = node.hasKeywords ? reader.readWord().toLowerCase() : '';
     const keywordEdges = word === '' ? undefined : node.edgesByKeyword.get(word);
     const edges = keywordEdges ?? node.valueEdges;
     // Without a JIT, for…of allocates an iterator, and this loop runs once per argument.
     for (let index = 0, edge = edges[0]; edge; edge = edges[++index]) {
       const { parameter } = edge;
-      const diagnosticCount = reader.diagnostics.length;
+      const diagnosticCount = diagnostics.length;
       reader.offset = keywordEdges ? from + word.length : from;
       const value = keywordEdges
         ? createKeywordNode(parameter, word, from)
-        : readValue(reader, parameter, this.arguments);
-      if (reader.caret && !isCaretRecorded && reader.offset === reader.text.length)
-        this.recordActiveEdge(edge);
+        : readValue(reader, parameter, matchedArguments);
+      if (caret && !isCaretRecorded && reader.offset === text.length) this.recordActiveEdge(edge);
       if (value) {
-        this.arguments.push({ parameter, value });
+        matchedArguments.push({ parameter, value });
         const endNode = this.matchNode(edge.next);
         if (endNode) return endNode;
-        this.arguments.pop();
-        reader.diagnostics.length = diagnosticCount;
+        matchedArguments.pop();
+        diagnostics.length = diagnosticCount;
       } else if (reader.offset > from) {
         this.recordFailure(node, from, [edge]);
       }
     }
 
     reader.offset = from;
-    const isComplete = node.continuation ? !keywordEdges : node.canEnd && reader.text[from] === '#';
+    const isComplete = node.continuation ? !keywordEdges : node.canEnd && text[from] === '#';
     return isComplete ? node : this.recordFailure(node, from, node.edges);
   }
 

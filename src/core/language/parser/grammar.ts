@@ -9,6 +9,9 @@ export interface GrammarNode {
   readonly edgesByKeyword: Map<string, GrammarEdge[]>;
   /** The remaining edges. */
   readonly valueEdges: GrammarEdge[];
+  hasKeywords: boolean;
+  /** True when a block is among the arguments so far. */
+  readonly isAfterBlock: boolean;
   /** True when the line may end here. */
   canEnd: boolean;
   /** What follows an `execute` clause that is complete here. */
@@ -46,7 +49,7 @@ function isOldExecute({ parameters }: Overload): boolean {
 }
 
 function createPrefixTree(overloads: readonly Overload[]): GrammarNode {
-  const root = createNode();
+  const root = createNode(false);
   for (const overload of overloads) addOverload(root, overload, 0);
   return root;
 }
@@ -65,9 +68,10 @@ function addOverload(node: GrammarNode, overload: Overload, parameterIndex: numb
 }
 
 function addEdge(node: GrammarNode, parameter: Parameter): GrammarEdge {
-  const edge = { parameter, next: createNode() };
+  const edge = { parameter, next: createNode(node.isAfterBlock || parameter.registry === 'block') };
   node.edges.push(edge);
   if (parameter.type === 'keyword' || parameter.type === 'boolean') {
+    node.hasKeywords = true;
     for (const word of listKeywords(parameter)) {
       node.edgesByKeyword.set(word, [...(node.edgesByKeyword.get(word) ?? []), edge]);
     }
@@ -77,12 +81,14 @@ function addEdge(node: GrammarNode, parameter: Parameter): GrammarEdge {
   return edge;
 }
 
-function createNode(): GrammarNode {
+function createNode(isAfterBlock: boolean): GrammarNode {
   return {
     overloads: [],
     edges: [],
     edgesByKeyword: new Map(),
     valueEdges: [],
+    hasKeywords: false,
+    isAfterBlock,
     canEnd: false,
     continuation: undefined,
   };

@@ -24,14 +24,15 @@ export function readCommand(
   const failure = endNode ? undefined : matcher.failure;
   if (failure) reportMatchFailure(reader, failure);
 
-  const commandArguments = (failure ?? matcher).arguments.map(attachBlockDetails);
+  const commandArguments = (failure ?? matcher).arguments;
+  const lastNode = endNode ?? failure?.node ?? root;
   const command = {
     spec,
     from: nameRange.from,
     nameEnd: nameRange.to,
-    to: commandArguments.at(-1)?.value.to ?? nameRange.to,
-    arguments: commandArguments,
-    overloads: (endNode ?? failure?.node ?? root).overloads,
+    to: commandArguments[commandArguments.length - 1]?.value.to ?? nameRange.to,
+    arguments: lastNode.isAfterBlock ? commandArguments.map(attachBlockDetails) : commandArguments,
+    overloads: lastNode.overloads,
   };
   return { command, endNode };
 }

@@ -79,7 +79,9 @@ export function createKeywordNode(
 /** Reads quoted text, or a word that is not a number. */
 export function readName(reader: LineReader): StringNode | undefined {
   const name = readString(reader);
-  if (!name || name.isQuoted || !NON_NAME_PATTERN.test(name.value)) return name;
+  // Digits, signs and `#` sort before the letters, so most names skip the pattern.
+  if (!name || name.isQuoted || name.value.charAt(0) >= 'A' || !NON_NAME_PATTERN.test(name.value))
+    return name;
   reader.offset = name.from;
   return undefined;
 }

@@ -4,9 +4,8 @@ import type { LineReader } from './LineReader';
 import { readFilters } from './readFilters';
 import { SELECTOR_SCHEMA, SELECTOR_VARIABLES } from './selectorParameters';
 
-const VARIABLE_PATTERN = /[A-Za-z]+/y;
-/** After a space, a bracket opens filters only before `key=`. In `tell @a [Server] Hi` it opens the message. */
-const SPACES_BEFORE_FILTERS_PATTERN = /[ \t]+(?=\[[ \t]*(?:\w+[ \t]*)?(?:=|$))/y;
+/** Includes the spaces before `[key=`, but not those in `tell @a [Server] Hi`, whose bracket is text. */
+const VARIABLE_PATTERN = /[A-Za-z]*(?:[ \t]+(?=\[[ \t]*(?:\w+[ \t]*)?(?:=|$)))?/y;
 const NO_FILTERS: readonly Filter[] = [];
 
 /** Reads a selector when `@` is next. */
@@ -14,8 +13,8 @@ export function readSelector(reader: LineReader): SelectorNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '@') return undefined;
   reader.offset++;
-  const variable = reader.readPattern(VARIABLE_PATTERN);
-  const variableEnd = reader.offset;
+  const variable = reader.readPattern(VARIABLE_PATTERN).trimEnd();
+  const variableEnd = from + 1 + variable.length;
   if (!SELECTOR_VARIABLES.has(variable)) {
     reader.reportError(
       { from, to: variableEnd },
@@ -23,7 +22,6 @@ export function readSelector(reader: LineReader): SelectorNode | undefined {
     );
   }
 
-  reader.readPattern(SPACES_BEFORE_FILTERS_PATTERN);
   const bracketOffset = reader.offset;
   if (reader.text[bracketOffset] !== '[') {
     return { kind: 'selector', from, to: variableEnd, variable, filters: NO_FILTERS };

@@ -19,17 +19,19 @@ export function readValue(
   previousArguments: readonly Argument[],
 ): ValueNode | undefined {
   switch (parameter.type) {
-    case 'blockPosition':
-    case 'position':
-      return readPosition(reader, parameter);
-    case 'identifier':
-      return parameter.registry === 'block' ? readBlock(reader) : readName(reader);
     case 'target':
     case 'playerTarget':
       return readSelector(reader) ?? readName(reader);
     case 'scoreHolder':
     case 'wildcardTarget':
       return readSelector(reader) ?? readWildcard(reader) ?? readName(reader);
+    case 'objective':
+      return readName(reader);
+    case 'blockPosition':
+    case 'position':
+      return readPosition(reader, parameter);
+    case 'identifier':
+      return parameter.registry === 'block' ? readBlock(reader) : readName(reader);
     case 'blockStates': {
       const block = previousArguments.at(-1)?.value;
       return readBlockStates(reader, block?.kind === 'block' ? block.name : '');

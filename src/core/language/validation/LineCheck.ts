@@ -2,11 +2,18 @@ import { compareVersions, type GameVersion } from '../../catalog';
 import { createWarning, type Diagnostic } from '../diagnostic';
 import type { TextRange } from '../textRange';
 
-/** The line that is being checked. Rules append to `diagnostics`. */
+/** The line that is being checked. Rules append to its lists. */
 export interface LineCheck {
   readonly text: string;
   readonly engineVersion: GameVersion;
   readonly diagnostics: Diagnostic[];
+  /** The names that only the whole pack can confirm. */
+  readonly references: NameReference[];
+}
+
+export interface NameReference extends TextRange {
+  readonly kind: 'function' | 'objective';
+  readonly name: string;
 }
 
 /** Warns when the text in `range` first appeared in a release later than the pack's engine version. */

@@ -1,7 +1,8 @@
 import { createWarning, type Diagnostic, sortDiagnostics } from '../diagnostic';
 import { findSimilarNames } from '../findSimilarNames';
 import type { LineContext } from '../lineContext';
-import type { LineAnalysis, NameReference } from './analyzeLine';
+import type { LineAnalysis } from './analyzeLine';
+import type { NameReference } from './LineCheck';
 
 const MIN_MISSPELLED_OBJECTIVE_LENGTH = 4;
 

@@ -4,7 +4,7 @@ import { scaleProgress, type Task } from '../../scheduler';
 import { analyzeLine, type LineAnalysis } from './analyzeLine';
 
 /** A step ends once its work equals parsing this many characters. */
-const WORK_PER_STEP = 4000;
+const WORK_PER_STEP = 2500;
 const WORK_PER_CACHED_LINE = 2;
 
 export interface AnalyzedFile {

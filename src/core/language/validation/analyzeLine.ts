@@ -5,11 +5,10 @@ import { getArgument } from '../getArgument';
 import { parseLine } from '../parseLine';
 import { MAX_DIAGNOSTIC_COUNT } from '../parser/LineReader';
 import type { CommandNode, ParsedLine } from '../syntaxTree';
-import type { TextRange } from '../textRange';
 import { checkArgument } from './checkArgument';
 import { checkCommand } from './checkCommand';
 import { explainJavaSyntax } from './explainJavaSyntax';
-import type { LineCheck } from './LineCheck';
+import type { LineCheck, NameReference } from './LineCheck';
 import { findSmartPunctuation } from './smartPunctuation';
 
 /** Everything that follows from a line's text and the engine version alone, and so can be cached. */
@@ -19,11 +18,6 @@ export interface LineAnalysis {
   readonly isCommand: boolean;
   /** The function that the line calls whenever it runs. */
   readonly calledFunction: string | undefined;
-}
-
-export interface NameReference extends TextRange {
-  readonly kind: 'function' | 'objective';
-  readonly name: string;
 }
 
 /** Most lines of a large build share this result, which keeps the cache small. */
@@ -42,17 +36,10 @@ export function analyzeLine(
   const isCommand = line.command !== undefined || line.clauses.length > 0;
   const diagnostics = line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line));
   const references: NameReference[] = [];
-  const check: LineCheck = { text, engineVersion, diagnostics };
+  const check: LineCheck = { text, engineVersion, diagnostics, references };
 
   if (!diagnostics.some(invalidatesArguments)) {
-    forEachArgument(line, (argument) => {
-      checkArgument(check, argument);
-      const { parameter, value } = argument;
-      if (value.kind !== 'string' || (parameter.type !== 'objective' && parameter.type !== 'functionPath'))
-        return;
-      const kind = parameter.type === 'objective' ? 'objective' : 'function';
-      references.push({ kind, name: value.value, from: value.from, to: value.to });
-    });
+    forEachArgument(line, (argument) => checkArgument(check, argument));
     if (line.command) checkCommand(check, line.command);
   }
 

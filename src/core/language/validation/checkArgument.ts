@@ -1,7 +1,14 @@
 import { createError, createWarning } from '../diagnostic';
 import { findUnclosedSymbol } from '../parser/brackets';
 import { createUnclosedError } from '../parser/createUnclosedError';
-import type { Argument, MessageNode, PositionNode, RangeNode, StringNode } from '../syntaxTree';
+import type {
+  Argument,
+  MessageNode,
+  PositionNode,
+  RangeNode,
+  StringNode,
+  ValueParameter,
+} from '../syntaxTree';
 import { checkBlockStates } from './checkBlockStates';
 import { checkIdentifier } from './checkIdentifier';
 import { checkJson } from './checkJson';
@@ -17,10 +24,7 @@ export function checkArgument(check: LineCheck, { parameter, value }: Argument):
     case 'keyword':
       return checkAvailability(check, value, parameter.keywords?.get(value.value)?.since);
     case 'string':
-      if (parameter.type === 'axes') checkAxes(check, value);
-      if (parameter.type === 'tag') checkTag(check, value);
-      if (parameter.registry) checkIdentifier(check, value, value.value, parameter.registry);
-      return;
+      return checkString(check, value, parameter);
     case 'selector':
       return checkSelector(check, value, parameter);
     case 'position':
@@ -42,6 +46,19 @@ export function checkArgument(check: LineCheck, { parameter, value }: Argument):
       return checkJson(check, value, parameter);
     case 'message':
       return checkMessage(check, value);
+  }
+}
+
+function checkString(check: LineCheck, node: StringNode, { type, registry }: ValueParameter): void {
+  if (registry) {
+    checkIdentifier(check, node, node.value, registry);
+  } else if (type === 'objective' || type === 'functionPath') {
+    const kind = type === 'objective' ? 'objective' : 'function';
+    check.references.push({ kind, name: node.value, from: node.from, to: node.to });
+  } else if (type === 'tag') {
+    checkTag(check, node);
+  } else if (type === 'axes') {
+    checkAxes(check, node);
   }
 }
 

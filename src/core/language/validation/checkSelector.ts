@@ -16,6 +16,8 @@ const UNCERTAIN_REPEAT_KEYS = ['l', 'lm'];
 
 export function checkSelector(check: LineCheck, selector: SelectorNode, parameter: ValueParameter): void {
   const { from, variable, filters } = selector;
+  // No rule concerns a bare `@s`, the most frequent selector.
+  if (variable === 's' && filters.length === 0) return;
   const definition = SELECTOR_VARIABLES.get(variable);
   if (definition?.since) checkAvailability(check, { from, to: from + 1 + variable.length }, definition.since);
   if (parameter.type === 'playerTarget' && !definition?.isAlwaysPlayer && selectsNonPlayers(selector)) {
