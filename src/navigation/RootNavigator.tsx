@@ -33,7 +33,11 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
         <Stack.Screen name="Manifest" getComponent={() => ManifestScreen} />
         <Stack.Screen name="EveryTick" getComponent={() => EveryTickScreen} />
-        <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
+        <Stack.Screen
+          name="Preview"
+          getComponent={() => PreviewScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Lab" getComponent={() => LabScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
