@@ -112,9 +112,9 @@ export function describeDiagnostic(problem: Problem): MessageDescriptor {
       return msg`This extra data works only in Java Edition.`;
 
     case 'oldExecute':
-      return msg`This is the old way to write it, and now it looks like ${{ example: 'execute as @a run say hi' }}`;
+      return msg`This is the old way. The new way is: ${{ example: 'execute as @a run say hi' }}`;
     case 'oldStateSeparator':
-      return msg`This is the old way to write it, and now it looks like ${{ example: '["open_bit"=true]' }}`;
+      return msg`This is the old way. The new way is: ${{ example: '["open_bit"=true]' }}`;
     case 'oldBlockData':
       return msg`Blocks no longer take a number after their name.`;
     case 'oldOverload':

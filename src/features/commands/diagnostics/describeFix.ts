@@ -34,7 +34,7 @@ function describeTitle(title: FixTitle): MessageDescriptor {
     case 'useBedrockSyntax':
       return msg`Rewrite for Bedrock`;
     case 'useCurrentSyntax':
-      return msg`Rewrite the new way`;
+      return msg`Update line`;
     case 'usePlainPunctuation':
       return msg`Use plain symbols`;
     case 'convertToRawtext':
