@@ -3,7 +3,10 @@ import type { PackDiagnostic } from '../language';
 import type { SimulationWarning, TitleLocation } from '../simulator';
 
 /** The first reason why an attempt does not pass. */
-export type Difference = CodeDifference | BlockDifference | StateDifference | MessageDifference;
+export type Difference = (CodeDifference | BlockDifference | StateDifference | MessageDifference) & {
+  /** The index in the step's `runs` of the run that failed, unless it was the first. */
+  readonly runIndex?: number;
+};
 
 export type Axis = keyof Vector3;
 

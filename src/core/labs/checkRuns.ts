@@ -11,8 +11,11 @@ export function listRunOptions({ functionName, runs = [{}] }: StepDefinition): S
 }
 
 /** The run that the learner sees in 3D. */
-export function getDisplayedRunOptions({ functionName, runs }: StepDefinition): SimulationOptions {
-  return { entryFunction: functionName, ...runs?.[0] };
+export function getDisplayedRunOptions(
+  { functionName, runs }: StepDefinition,
+  runIndex = 0,
+): SimulationOptions {
+  return { entryFunction: functionName, ...runs?.[runIndex] };
 }
 
 /** Moves everything away from the origin, where `1 2 3` and `~1 ~2 ~3` are the same position. */

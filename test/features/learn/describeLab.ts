@@ -1,4 +1,4 @@
-import { setupI18n } from '@lingui/core';
+import { setupI18n, type MessageDescriptor } from '@lingui/core';
 import { checkStep, planStepFix, planStepSetup } from '../../../src/core/labs';
 import { createLineContext, validateLine, validatePack } from '../../../src/core/language';
 import { applyFileChanges } from '../../../src/core/pack/applyFileChanges';
@@ -60,7 +60,7 @@ export function describeLab(lab: Lab, answers: readonly StepAnswers[] = []) {
         const difference = checkCode(mistake);
         expect(difference).toBeDefined();
         const { message } = getHint(step, { code: mistake, difference: difference! }, 0);
-        expect(i18n._(message).replace(/<\/?code>/g, '')).toContain(hint);
+        expect(formatPlainText(message)).toContain(hint);
       });
 
       it('shows no invalid example', () => {
@@ -70,6 +70,10 @@ export function describeLab(lab: Lab, answers: readonly StepAnswers[] = []) {
       });
     },
   );
+}
+
+export function formatPlainText(message: MessageDescriptor) {
+  return i18n._(message).replace(/<\/?code>/g, '');
 }
 
 /** Returns `files` after a learner solved the steps before `lastStepIndex` and answered that one with `code`. */

@@ -1,4 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { createPackFiles } from '../../../src/core/pack/createPackFiles';
+import { runExportChecks } from '../../../src/core/pack/export/runExportChecks';
+import { encodeText } from '../../../src/core/pack/packText';
+import { readPackSource } from '../../../src/core/pack/readPackSource';
+import { runTaskSync } from '../../../src/core/scheduler';
+import { simulate } from '../../../src/core/simulator';
+import type { Lab } from '../../../src/features/learn/content/Lab';
 import { LABS } from '../../../src/features/learn/content/labs';
-import { describeLab } from './describeLab';
+import { describeLab, writeAnswers } from './describeLab';
 
 for (const lab of LABS) describeLab(lab, jest.requireActual(`./answers/labs/${lab.id}`).ANSWERS);
+
+describe.each(LABS)('the finished Lab $id', (lab) => {
+  it('passes every export check', () => {
+    const checks = runTaskSync(runExportChecks(createFinishedFiles(lab)));
+    expect(checks.filter(({ status }) => status !== 'pass')).toEqual([]);
+  });
+
+  it('keeps running in an ordinary world', () => {
+    expect(listFailures(lab, [lab.entryFunction], 250)).toEqual([]);
+  });
+
+  it('has no function that needs the scene of a check', () => {
+    const functionNames = new Set([lab.entryFunction, ...lab.steps.map((step) => step.functionName)]);
+    expect(listFailures(lab, [...functionNames], 0)).toEqual([]);
+  });
+});
+
+function createFinishedFiles(lab: Lab) {
+  const files = createPackFiles({ name: lab.id, createUuid: randomUUID });
+  return writeAnswers(lab, lab.steps.length - 1, lab.steps.at(-1)!.solution, files);
+}
+
+/** Calls the functions as a lone player far from the origin. A selector that finds nobody is no failure. */
+function listFailures(lab: Lab, functionNames: string[], tickCount: number) {
+  const calls = functionNames.map((name) => `function ${name}`).join('\n');
+  const files = new Map(createFinishedFiles(lab)).set('functions/main.mcfunction', encodeText(calls));
+  const scene = { player: { position: { x: 500, y: 70, z: -900 } } };
+  const { warnings } = runTaskSync(
+    simulate(readPackSource(files), { entryFunction: 'main', scene, tickCount }),
+  );
+  return warnings.filter(({ code }) => code !== 'noTarget');
+}

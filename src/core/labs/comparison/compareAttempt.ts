@@ -42,9 +42,9 @@ export function* compareAttempt(context: StepContext, code: string): Task<Differ
 
 function* compareRuns(attempt: Attempt): Task<Difference | undefined> {
   const runOptions = listRunOptions(attempt.step);
-  for (const options of runOptions) {
+  for (const [runIndex, options] of runOptions.entries()) {
     const difference = yield* compareRun(attempt, options);
-    if (difference) return difference;
+    if (difference) return runIndex === 0 ? difference : { ...difference, runIndex };
   }
   for (const options of runOptions) {
     if (yield* compareRun(attempt, { ...options, scene: translateScene(options.scene) }))

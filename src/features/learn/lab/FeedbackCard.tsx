@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -32,7 +34,8 @@ export function FeedbackCard(props: FeedbackCardProps): ReactNode {
   const { colors } = useTheme();
   const { tone, icon } = APPEARANCES[feedback.kind];
   const { background, foreground } = TONE_COLORS[tone];
-  const heading = feedback.kind === 'passed' ? t`That works!` : '';
+  const headingMessage = findHeading(feedback);
+  const heading = headingMessage ? t(headingMessage) : '';
   const { message, code } = feedback.kind === 'hint' ? feedback.hint : { message: step.explanation };
 
   const announcement = `${heading} ${t(message).replace(CODE_TAG_PATTERN, '')} ${code ?? ''}`.trim();
@@ -58,6 +61,12 @@ export function FeedbackCard(props: FeedbackCardProps): ReactNode {
       {feedback.kind === 'fixed' && <FixChanges fix={feedback.fix} />}
     </View>
   );
+}
+
+function findHeading(feedback: Feedback): MessageDescriptor | undefined {
+  if (feedback.kind === 'passed') return msg`That works!`;
+  const isLaterRun = feedback.kind === 'hint' && feedback.difference.runIndex !== undefined;
+  return isLaterRun ? msg`One test passed. Here is another.` : undefined;
 }
 
 function FeedbackButton({ feedback, onUndoFix, onShowStep, onShowLine }: FeedbackCardProps): ReactNode {

@@ -15,7 +15,7 @@ interface LabCodeProps extends OpenStep {
   readonly paneRef: Ref<CodePaneHandle>;
 }
 
-const MIN_PANE_HEIGHT = 120;
+const MIN_PANE_HEIGHT = 136;
 
 /** The editor, with a row of the pack's files when it has several. The step's own file comes first. */
 export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodeProps): ReactNode {

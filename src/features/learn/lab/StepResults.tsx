@@ -27,13 +27,14 @@ interface ResultViewProps {
 export function StepResults({ lab, project, stepIndex, feedback }: StepResultsProps): ReactNode {
   const { t } = useLingui();
   const { hasColumns, isShort } = useLabLayout();
+  const runIndex = feedback?.kind === 'hint' ? feedback.difference.runIndex : undefined;
   const { options, goalSource, baselineSource } = useMemo(
     () => ({
-      options: getDisplayedRunOptions(getStep(lab.steps, stepIndex)),
+      options: getDisplayedRunOptions(getStep(lab.steps, stepIndex), runIndex),
       goalSource: createReferenceSource(lab.steps, stepIndex),
       baselineSource: createReferenceSource(lab.steps, stepIndex, ''),
     }),
-    [lab, stepIndex],
+    [lab, stepIndex, runIndex],
   );
   const ownSource = useDebouncedSource(project);
   const viewProps = { options, baseline: useSimulation(baselineSource, options).result };

@@ -14,7 +14,7 @@ export const COORDINATES_LAB: Lab = {
   steps: [
     {
       title: msg`Go east`,
-      instruction: msg`A position has three parts: x, y and z. <code>~ ~ ~</code> is where you stand, and x counts east. Move the gold 3 blocks east.`,
+      instruction: msg`<code>setblock</code> puts a block at a position: x, y and z. <code>~ ~ ~</code> is where you stand, and x counts east. Move the gold 3 blocks east.`,
       example: 'setblock ~1 ~ ~ stone',
       functionName,
       starter: 'setblock ~ ~ ~ gold_block',

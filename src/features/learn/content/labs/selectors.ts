@@ -72,7 +72,7 @@ export const SELECTORS_LAB: Lab = {
     },
     {
       title: msg`Everyone but us`,
-      instruction: msg`<code>!</code> means “not”. Give <code>jump_boost</code> for 30 seconds to every entity that is not a <code>player</code>.`,
+      instruction: msg`<code>!</code> means “not”. Give the <code>jump_boost</code> effect for 30 seconds to every entity that is not a <code>player</code>.`,
       example: 'effect @e[type=!cow] speed 5',
       functionName,
       solution: 'effect @e[type=!player] jump_boost 30',
@@ -81,7 +81,7 @@ export const SELECTORS_LAB: Lab = {
     },
     {
       title: msg`The guest of honour`,
-      instruction: msg`The filter <code>c</code> is a count, nearest first. Use <code>tp</code> to bring only the nearest <code>sheep</code> to you.`,
+      instruction: msg`The filter <code>c</code> is a count, nearest first. <code>tp</code> teleports one target to another. Bring only the nearest <code>sheep</code> to you.`,
       example: 'tp @e[type=cow,c=3] @s',
       functionName,
       solution: 'tp @e[type=sheep,c=1] @s',

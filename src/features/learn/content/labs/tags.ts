@@ -56,11 +56,19 @@ export const TAGS_LAB: Lab = {
     },
     {
       title: msg`Freeze!`,
-      instruction: msg`Give <code>caught</code> players <code>slowness</code> for 5 seconds at strength 9. On a second line, <code>remove</code> that tag so they can thaw.`,
-      example: 'effect @a speed 30 2\ntag @a remove guest',
+      instruction: msg`A second number makes an effect stronger. Give <code>caught</code> players <code>slowness</code> for 5 seconds at strength 9.`,
+      example: 'effect @a speed 30 2',
       functionName: 'chase/catch',
-      solution: 'effect @a[tag=caught] slowness 5 9\ntag @a remove caught',
-      explanation: msg`Lines run from top to bottom, so use the tag before you remove it.`,
+      solution: 'effect @a[tag=caught] slowness 5 9',
+      explanation: msg`The tag remembers who the line above found.`,
+      runs: [CHASE_RUN],
+    },
+    {
+      title: msg`Let them thaw`,
+      instruction: msg`While they keep the tag, they freeze again and again. Use <code>remove</code> to take <code>caught</code> off every player.`,
+      functionName: 'chase/catch',
+      solution: 'tag @a remove caught',
+      explanation: msg`<code>remove</code> goes where <code>add</code> went.`,
       runs: [CHASE_RUN],
     },
     {

@@ -18,9 +18,14 @@ export const ANSWERS: StepAnswers[] = [
     hint: 'reaches Mia',
   },
   {
-    alternative: 'effect @a[tag=caught] slowness 5 9 true\ntag @a[tag=caught] remove caught',
-    mistake: 'tag @a remove caught\neffect @a[tag=caught] slowness 5 9',
-    hint: 'Leo should have slowness',
+    alternative: 'effect @a[tag=caught] slowness 5 9 true',
+    mistake: 'effect @a[tag=caught] slowness 9 5',
+    hint: 'Check the seconds of slowness',
+  },
+  {
+    alternative: 'tag @a[tag=caught] remove caught',
+    mistake: 'tag @s remove caught',
+    hint: 'should reach Leo',
   },
   {
     alternative: 'say Done\ntag @a[tag=chaser] remove chaser',
