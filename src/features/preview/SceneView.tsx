@@ -4,6 +4,7 @@ import type { Box } from '../../core/geometry/box';
 import type { SimulationResult } from '../../core/simulator';
 import { spacing, Text } from '../../ui';
 import { BuildProgress } from './controls/BuildProgress';
+import { Compass } from './controls/Compass';
 import { LayerSlider } from './controls/LayerSlider';
 import { OverlayPanel } from './controls/OverlayPanel';
 import { overlayStyles } from './controls/overlayStyles';
@@ -25,6 +26,7 @@ export interface SceneViewProps {
   /** Outlined regions. Compared by identity. */
   readonly highlightedBoxes?: readonly Box[];
   readonly hasLayerSlider?: boolean;
+  readonly hasCompass?: boolean;
   /** The view has rounded corners and grows to fill its parent. */
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -36,6 +38,7 @@ export function SceneView({
   label,
   highlightedBoxes,
   hasLayerSlider = false,
+  hasCompass = false,
   style,
 }: SceneViewProps): ReactNode {
   const scene = useScene(result, { framesEveryChange: true });
@@ -55,6 +58,7 @@ export function SceneView({
             <BuildProgress simulationProgress={progress} meshingProgress={scene.meshingProgress} />
           </View>
           <SceneToolbar scene={scene} direction="row" hasLayerButton={hasLayerSlider} />
+          {hasCompass && <Compass scene={scene} />}
         </View>
         <View style={overlayStyles.middle}>
           {result && <SidebarScores result={result} maxRowCount={4} />}

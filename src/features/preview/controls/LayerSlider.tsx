@@ -4,7 +4,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton, Slider, Text } from '../../../ui';
-import { clampValue } from '../camera/vectorMath';
 import type { Scene } from '../scene/useScene';
 import { OverlayPanel } from './OverlayPanel';
 import { overlayStyles } from './overlayStyles';
@@ -17,30 +16,29 @@ export function LayerSlider({ scene: { maxY, setMaxY, buildBounds } }: { readonl
   const { t } = useLingui();
   if (maxY === undefined || buildBounds === undefined) return null;
   const { min, max } = buildBounds;
-  const y = clampValue(maxY, min.y, max.y);
   return (
     <OverlayPanel style={overlayStyles.controlRow}>
       <IconButton
         icon={Minus}
         label={t`One layer down`}
-        isDisabled={y === min.y}
-        onPress={() => setMaxY(y - 1)}
+        isDisabled={maxY === min.y}
+        onPress={() => setMaxY(maxY - 1)}
       />
       <IconButton
         icon={Plus}
         label={t`One layer up`}
-        isDisabled={y === max.y}
-        onPress={() => setMaxY(y + 1)}
+        isDisabled={maxY === max.y}
+        onPress={() => setMaxY(maxY + 1)}
       />
       <View style={overlayStyles.slider}>
-        <Slider label={t`Top layer`} value={y} minimum={min.y} maximum={max.y} onChange={setMaxY} />
+        <Slider label={t`Top layer`} value={maxY} minimum={min.y} maximum={max.y} onChange={setMaxY} />
       </View>
       <Text
         variant="captionStrong"
         align="right"
         style={[overlayStyles.counter, { minWidth: MIN_LABEL_WIDTH }]}
       >
-        Y {y}
+        Y {maxY}
       </Text>
     </OverlayPanel>
   );

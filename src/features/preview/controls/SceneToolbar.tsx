@@ -25,7 +25,7 @@ export function SceneToolbar({ scene, direction, hasLayerButton, children }: Sce
           icon={Layers}
           label={t`Layers`}
           isChecked={isCut}
-          isDisabled={!isCut && scene.buildBounds === undefined}
+          isDisabled={scene.buildBounds === undefined}
           onPress={() => scene.setMaxY(isCut ? undefined : scene.buildBounds?.max.y)}
         />
       )}

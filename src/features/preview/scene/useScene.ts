@@ -4,6 +4,7 @@ import type { Box } from '../../../core/geometry/box';
 import type { SimulationResult } from '../../../core/simulator';
 import { useAppearance } from '../appearance/useAppearance';
 import { useSceneCamera, type CameraOptions, type SceneCamera } from '../camera/useSceneCamera';
+import { clampValue } from '../camera/vectorMath';
 import { useTaskWithProgress } from '../simulation/useTaskWithProgress';
 import { buildSceneContent, type SceneContent } from './buildSceneContent';
 
@@ -30,7 +31,12 @@ export function useScene(
   { finalResult, ...cameraOptions }: SceneOptions,
 ): Scene {
   const { backdrop } = useAppearance();
-  const [maxY, setMaxY] = useState<number>();
+  const [requestedMaxY, setMaxY] = useState<number>();
+  const buildBounds = (finalResult ?? result)?.bounds;
+  const maxY =
+    buildBounds && requestedMaxY !== undefined
+      ? clampValue(requestedMaxY, buildBounds.min.y, buildBounds.max.y)
+      : undefined;
   const createTask = useMemo(
     () => result && (() => buildSceneContent({ result, finalResult: finalResult ?? result, backdrop, maxY })),
     [result, finalResult, backdrop, maxY],
@@ -41,7 +47,7 @@ export function useScene(
     ...camera,
     content: meshing.result,
     backdrop,
-    buildBounds: (finalResult ?? result)?.bounds,
+    buildBounds,
     isMeshing: meshing.isRunning,
     meshingProgress: meshing.progress,
     maxY,
