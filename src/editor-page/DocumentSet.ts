@@ -17,6 +17,7 @@ interface PageDocument {
   readonly channel: ChangeChannel;
   /** Out of date while the document is shown: the view then holds its state. */
   state: EditorState;
+  /** Applied when the document is next shown. Undefined while it is shown. */
   scrollEffect?: StateEffect<unknown>;
 }
 
@@ -50,7 +51,9 @@ export class DocumentSet {
       shownDocument.state = this.view.state;
       shownDocument.scrollEffect = this.view.scrollSnapshot();
     }
-    const { state, scrollEffect } = this.getDocument(documentId);
+    const pageDocument = this.getDocument(documentId);
+    const { state, scrollEffect } = pageDocument;
+    pageDocument.scrollEffect = undefined;
     this.shownDocumentId = documentId;
     // Setting the selection again closes a completion list that was left open.
     this.view.setState(state.update({ selection: state.selection, effects: configurationEffect }).state);
@@ -69,7 +72,7 @@ export class DocumentSet {
     const from = Math.min(line.from + location.from, line.to);
     const to = Math.min(line.from + location.to, line.to);
     const scrollEffect = EditorView.scrollIntoView(from, { y: 'center' });
-    this.getDocument(documentId).scrollEffect = scrollEffect;
+    if (documentId !== this.shownDocumentId) this.getDocument(documentId).scrollEffect = scrollEffect;
     this.updateState(documentId, { selection: EditorSelection.single(from, to), effects: scrollEffect });
   }
 

@@ -66,6 +66,14 @@ describe('an edit from elsewhere', () => {
     expect(editor.project.readText(MAIN_PATH)).toBe('say hi');
   });
 
+  it('arrives after the user has shortened a revealed line', () => {
+    const editor = createEditor('|say hi\nsay bye');
+    editor.connection.revealLocation(MAIN_PATH, { line: 2, from: 7, to: 7 });
+    editor.pressKey('Backspace');
+    editor.project.applyChanges([{ kind: 'writeText', path: MAIN_PATH, text: 'say new' }]);
+    expect(editor.getText()).toBe('say new');
+  });
+
   it('reaches a tab that is not shown', () => {
     const editor = createEditor();
     editor.connection.showFile(OTHER_PATH);

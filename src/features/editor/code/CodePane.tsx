@@ -59,7 +59,12 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
         />
       )}
       <View style={styles.textArea}>
-        <PageHost connection={connection} project={project} path={path} />
+        <PageHost
+          connection={connection}
+          project={project}
+          path={path}
+          errorColorName={isCompact ? 'warning' : 'error'}
+        />
         {!status && (
           <View style={[StyleSheet.absoluteFill, styles.pane]}>
             <LoadingState label={t`Opening your pack…`} />
@@ -69,6 +74,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
           <CaretOverlay
             connection={connection}
             status={status}
+            hasProblemCard={!isCompact}
             canApplyFix={(fix) => !isReadOnly && (fix.kind === 'replaceLine' || onPackFix !== undefined)}
             onApplyFix={tools.applyFix}
           />

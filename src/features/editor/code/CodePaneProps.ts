@@ -12,7 +12,7 @@ export interface CodePaneProps {
   readonly openPaths?: readonly string[];
   /** False hides everything but the text, as in the other pane of a split view. */
   readonly isActive?: boolean;
-  /** True shows the bars below the text only while the user types. */
+  /** For Labs, which explain mistakes themselves: amber underlines, no problem card, and bars only while typing. */
   readonly isCompact?: boolean;
   /** The lines to tint. The range then follows edits. */
   readonly targetLines?: LineRange;

@@ -12,6 +12,7 @@ import { ProblemCard } from './ProblemCard';
 interface CaretOverlayProps {
   readonly connection: PageConnection;
   readonly status: EditorStatus;
+  readonly hasProblemCard: boolean;
   readonly canApplyFix: (fix: Fix) => boolean;
   readonly onApplyFix: (problem: CaretProblem, fix: Fix) => void;
 }
@@ -20,7 +21,13 @@ interface CaretOverlayProps {
  * The completion list, the problem card and the message preview. They come and go with each keystroke, so
  * they lie over the page instead of resizing it, and the page keeps the caret above them.
  */
-export function CaretOverlay({ connection, status, canApplyFix, onApplyFix }: CaretOverlayProps): ReactNode {
+export function CaretOverlay({
+  connection,
+  status,
+  hasProblemCard,
+  canApplyFix,
+  onApplyFix,
+}: CaretOverlayProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const [area, setArea] = useState({ width: 0, height: 0 });
@@ -47,7 +54,7 @@ export function CaretOverlay({ connection, status, canApplyFix, onApplyFix }: Ca
     }
     // The find bar needs the room for its matches.
     if (status.find && !status.isFocused) return null;
-    if (problem) {
+    if (problem && hasProblemCard) {
       return (
         <ProblemCard
           diagnostic={problem.diagnostic}

@@ -5,7 +5,7 @@ import { getFunctionName } from '../../../../core/pack/packPaths';
 import { EDITOR_PAGE_HTML } from '../../../../generated/editorPage';
 import { useServices } from '../../../../services/Services';
 import { usePreference } from '../../../../store';
-import { typography, useTheme } from '../../../../ui';
+import { type ColorName, typography, useTheme } from '../../../../ui';
 import { MAX_FONT_SCALE } from '../../../../ui/Text';
 import { type OpenProject, useProjectValue } from '../../../storage';
 import type { PageConnection } from './PageConnection';
@@ -15,12 +15,18 @@ interface PageHostProps {
   readonly connection: PageConnection;
   readonly project: OpenProject;
   readonly path: string;
+  readonly errorColorName: ColorName;
 }
 
 const LINE_HEIGHT_RATIO = typography.code.lineHeight / typography.code.fontSize;
 
 /** Mounts the page, keeps its configuration current, and mounts it again when its process ends. */
-export const PageHost = memo(function PageHost({ connection, project, path }: PageHostProps): ReactNode {
+export const PageHost = memo(function PageHost({
+  connection,
+  project,
+  path,
+  errorColorName,
+}: PageHostProps): ReactNode {
   const { t } = useLingui();
   const { PageView } = useServices();
   const { setPageView, receiveMessage } = connection;
@@ -28,7 +34,7 @@ export const PageHost = memo(function PageHost({ connection, project, path }: Pa
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const emptyFunctionLabel = t`Type a command, like fill`;
 
-  useAppearance(connection);
+  useAppearance(connection, errorColorName);
   useLanguageContext(connection, project);
   useEffect(() => {
     const labels = { textArea: getFunctionName(path) ?? path, emptyFunction: emptyFunctionLabel };
@@ -52,7 +58,7 @@ export const PageHost = memo(function PageHost({ connection, project, path }: Pa
   );
 });
 
-function useAppearance(connection: PageConnection): void {
+function useAppearance(connection: PageConnection, errorColorName: ColorName): void {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [preferredFontSize] = usePreference('editorFontSize');
@@ -61,6 +67,7 @@ function useAppearance(connection: PageConnection): void {
 
   useEffect(() => {
     const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
-    connection.configurePage({ appearance: { colors, fontSize, lineHeight, hasSoftWrap } });
-  }, [connection, colors, fontSize, hasSoftWrap]);
+    const pageColors = { ...colors, error: colors[errorColorName] };
+    connection.configurePage({ appearance: { colors: pageColors, fontSize, lineHeight, hasSoftWrap } });
+  }, [connection, colors, errorColorName, fontSize, hasSoftWrap]);
 }
