@@ -79,6 +79,7 @@ export type PropertyKind =
   | 'displayName'
   | 'score'
   | 'sidebar'
+  | 'sidebarOrder'
   | 'setting';
 
 export type MessageLocation = 'chat' | TitleLocation;

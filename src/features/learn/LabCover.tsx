@@ -7,20 +7,19 @@ import type { Lab } from './content/Lab';
 
 interface LabCoverProps {
   readonly lab: Lab;
-  /** The size of the block that a drill shows in place of a picture. */
-  readonly blockSize?: number;
   readonly style: StyleProp<ViewStyle>;
 }
 
-const DEFAULT_BLOCK_SIZE = 96;
+const BLOCK_SIZE = 40;
 
-export function LabCover({ lab, blockSize = DEFAULT_BLOCK_SIZE, style }: LabCoverProps): ReactNode {
+/** A Lab's picture, or a drill's block. */
+export function LabCover({ lab, style }: LabCoverProps): ReactNode {
   const styles = useStyles();
   const cover = COVERS[lab.id];
   return (
     <View aria-hidden style={[styles.cover, style]}>
       {cover === undefined ? (
-        <BlockThumbnail id={lab.blockId} size={blockSize} />
+        <BlockThumbnail id={lab.blockId} size={BLOCK_SIZE} />
       ) : (
         <Image source={cover} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
       )}

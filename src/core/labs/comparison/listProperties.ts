@@ -100,7 +100,7 @@ function listEntityEntries(entity: Entity, { objectives }: SimulationResult): En
     ['setting', 'gamemode', entity.gameMode],
     ['setting', 'level', entity.level],
     ['setting', 'xp', entity.experiencePoints],
-    ['setting', 'dimension', entity.dimension],
+    ['setting', 'dimension', entity.dimension === 'overworld' ? undefined : entity.dimension],
     ['setting', 'kill', entity.deathCount],
   ];
 }
@@ -118,7 +118,7 @@ function listFakePlayerScores({ objectives }: SimulationResult): Property[] {
 function listWorldEntries(result: SimulationResult): Entry[] {
   return [
     ['sidebar', '', result.sidebar?.name],
-    ['setting', 'sidebar', result.sidebar?.scores.map(({ value }) => value).join(', ')],
+    ['sidebarOrder', '', result.sidebar?.scores.map(({ value }) => value).join(', ')],
     ...result.containers.flatMap(({ slots }) =>
       [...slots].map(([slotIndex, { id, count }]): Entry => [
         'slot',

@@ -9,7 +9,7 @@ export interface Lab {
   readonly title: MessageDescriptor;
   /** What it teaches. For a drill, the name of its command. */
   readonly topic: MessageDescriptor | string;
-  /** The block that stands for it where there is no cover. */
+  /** Shown on the pack's icon, and on a drill's card. */
   readonly blockId: string;
   /** The function to run in the game. */
   readonly entryFunction: string;

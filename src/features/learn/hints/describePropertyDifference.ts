@@ -39,6 +39,8 @@ export function describePropertyDifference(difference: PropertyDifference): Mess
       return msg`<code>${name}</code> still needs a display name.`;
     case 'sidebar':
       return msg`The sidebar should show <code>${expected}</code>.`;
+    case 'sidebarOrder':
+      return msg`The sidebar lists the scores in the wrong order.`;
     case 'setting':
       return isAbsent
         ? msg`Your code doesn’t set <code>${name}</code> yet.`

@@ -15,7 +15,7 @@ interface LabCodeProps extends OpenStep {
   readonly paneRef: Ref<CodePaneHandle>;
 }
 
-const MIN_PANE_HEIGHT = 136;
+const BASE_PANE_HEIGHT = 136;
 
 /** The editor, with a row of the pack's files when it has several. The step's own file comes first. */
 export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodeProps): ReactNode {
@@ -55,9 +55,9 @@ export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodePro
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, flexShrink: 1 },
   insetCard: { marginHorizontal: spacing.md },
   fullWidthCard: { borderRadius: 0 },
   files: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  pane: { flexGrow: 1, height: MIN_PANE_HEIGHT },
+  pane: { flexGrow: 1, flexShrink: 1, height: BASE_PANE_HEIGHT },
 });

@@ -1,30 +1,34 @@
 import { Trans, useLingui } from '@lingui/react/macro';
+import { Image } from 'expo-image';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
 import {
+  ARTWORK,
   Button,
   Card,
+  ListRow,
   radius,
   Screen,
   ScreenFooter,
   ScreenHeader,
   ScrollPage,
+  Section,
   spacing,
   Text,
 } from '../../../ui';
 import type { OpenProject } from '../../storage';
-import { COVER_ASPECT_RATIO } from '../content/covers';
+import { COVER_ASPECT_RATIO, COVERS } from '../content/covers';
 import type { Lab } from '../content/Lab';
 import { listLabs } from '../content/labCatalog';
-import { LabCover } from '../LabCover';
 import { findNextLab } from '../progress/labProgress';
 import { LabProgressBar } from '../progress/LabProgressBar';
 import { useProgressTable } from '../progress/useProgress';
 import { Confetti } from './Confetti';
 import { LabMenu } from './LabMenu';
 import { LabText } from './LabText';
+import { useStepRows } from './useStepRows';
 
 interface LabCompletionProps {
   readonly lab: Lab;
@@ -36,6 +40,7 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
   const { t } = useLingui();
   const navigation = useRootNavigation();
   const nextLab = findNextLab(useProgressTable(), listLabs(lab.kind));
+  const stepRows = useStepRows(lab, onShowSteps);
   const title = nextLab ? t(nextLab.title) : '';
   return (
     <Screen>
@@ -44,7 +49,7 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
       </ScreenHeader>
       <ScrollPage>
         <LabProgressBar lab={lab} />
-        <LabCover lab={lab} style={styles.cover} />
+        <Image source={COVERS[lab.id] ?? ARTWORK.success} alt="" contentFit="contain" style={styles.cover} />
         <View style={styles.texts}>
           <Text role="heading" variant="display">
             <Trans>You did it!</Trans>
@@ -57,9 +62,11 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
           </Text>
           <Text variant="code" color="command" selectable>{`/function ${lab.entryFunction}`}</Text>
         </Card>
-        <Button variant="link" onPress={onShowSteps}>
-          <Trans>Look at my code</Trans>
-        </Button>
+        <Section title={t`Steps`}>
+          {stepRows.map((row) => (
+            <ListRow key={row.title} {...row} hasChevron />
+          ))}
+        </Section>
       </ScrollPage>
       <ScreenFooter>
         <Button

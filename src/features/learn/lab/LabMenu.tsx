@@ -1,7 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import Box from 'lucide-react-native/icons/box';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Code from 'lucide-react-native/icons/code';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -11,11 +9,12 @@ import { useState, type ReactNode } from 'react';
 import { getDisplayedRunOptions, getStep } from '../../../core/labs';
 import { getFunctionPath } from '../../../core/pack/packPaths';
 import { useRootNavigation } from '../../../navigation/routes';
-import { ActionSheet, Icon, IconButton, type SheetAction } from '../../../ui';
+import { ActionSheet, IconButton, type SheetAction } from '../../../ui';
 import type { OpenProject } from '../../storage';
 import type { Lab } from '../content/Lab';
 import { RestartDialog } from '../progress/RestartDialog';
-import { useProgress, useRecordProgress } from '../progress/useProgress';
+import { useProgress } from '../progress/useProgress';
+import { useStepRows } from './useStepRows';
 
 interface LabMenuProps {
   readonly lab: Lab;
@@ -27,7 +26,7 @@ export function LabMenu({ lab, project, onStepOpened }: LabMenuProps): ReactNode
   const { t } = useLingui();
   const navigation = useRootNavigation();
   const progress = useProgress(lab);
-  const recordProgress = useRecordProgress(lab);
+  const stepActions = useStepRows(lab, onStepOpened);
   const [overlayName, setOverlayName] = useState<'menu' | 'steps' | 'restart'>();
   const closeOverlay = (): void => setOverlayName(undefined);
 
@@ -50,21 +49,6 @@ export function LabMenu({ lab, project, onStepOpened }: LabMenuProps): ReactNode
     { title: t`Send to the game`, icon: Send, onPress: () => navigation.navigate('Export', { projectId }) },
     { title: t`Start again`, icon: RotateCcw, isDestructive: true, onPress: () => setOverlayName('restart') },
   ];
-  const stepActions = lab.steps.map((step, stepIndex): SheetAction => ({
-    title: `${stepIndex + 1}. ${t(step.title)}`,
-    leading:
-      stepIndex < progress.passedStepCount ? (
-        <Icon icon={CircleCheck} color="accent" />
-      ) : (
-        <Icon icon={Circle} color="textMuted" />
-      ),
-    // A step builds on the lines of those before it.
-    isDisabled: stepIndex > progress.passedStepCount,
-    onPress: () => {
-      recordProgress({ kind: 'stepOpened', stepIndex });
-      onStepOpened?.();
-    },
-  }));
 
   return (
     <>

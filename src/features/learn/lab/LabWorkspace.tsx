@@ -40,6 +40,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
   const { feedback, runAction, undoFix } = useStepFeedback(openStep, editor.showStepLines);
 
   const step = getStep(lab.steps, stepIndex);
+  const isCompact = isShort || isKeyboardVisible;
   const isLastStep = stepIndex === lab.steps.length - 1;
   const showStep = (index: number): void => recordProgress({ kind: 'stepOpened', stepIndex: index });
   const actionProps = {
@@ -77,22 +78,26 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
           <LabMenu lab={lab} project={project} />
         )}
       </ScreenHeader>
-      {!isShort && (
+      {!isCompact && (
         <View style={styles.margins}>
           <LabProgressBar lab={lab} />
         </View>
       )}
       <SaveNotice project={project} style={styles.margins} />
       <View style={[styles.body, hasColumns && styles.columns]}>
-        <View style={hasColumns ? styles.sideGuide : [styles.topGuide, isShort && styles.shortGuide]}>
+        <View
+          style={hasColumns ? styles.sideGuide : [styles.topGuide, isKeyboardVisible && styles.shortGuide]}
+        >
           {!hasColumns && <StepResults {...openStep} feedback={feedback} />}
           <ScrollView key={stepIndex} style={styles.scrollArea} contentContainerStyle={styles.instruction}>
             {isKeyboardVisible && feedback?.kind === 'hint' && feedbackCard}
-            <StepInstruction step={step} isCompact={isShort && !hasColumns} />
+            <StepInstruction step={step} isCompact={isCompact && !hasColumns} />
           </ScrollView>
           {hasColumns && <StepResults {...openStep} feedback={feedback} />}
         </View>
-        <View style={hasColumns ? styles.sideWork : styles.bottomWork}>
+        <View
+          style={hasColumns ? styles.sideWork : [styles.bottomWork, isKeyboardVisible && styles.shrinking]}
+        >
           <LabCode {...openStep} editor={editor} paneRef={paneRef} />
           {!isKeyboardVisible && (
             <View style={[styles.footer, !hasColumns && styles.footerMargins]}>
@@ -118,6 +123,7 @@ const styles = StyleSheet.create({
   scrollArea: { flexGrow: 0 },
   instruction: { gap: spacing.sm },
   bottomWork: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
   sideWork: { flex: 5 },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
   footerMargins: { paddingHorizontal: spacing.md },

@@ -26,7 +26,7 @@ interface ResultViewProps {
 /** The goal and the learner's own result. A phone shows one at a time, and turns to the learner's after a check. */
 export function StepResults({ lab, project, stepIndex, feedback }: StepResultsProps): ReactNode {
   const { t } = useLingui();
-  const { hasColumns, isShort } = useLabLayout();
+  const { hasColumns, isShort, isKeyboardVisible } = useLabLayout();
   const runIndex = feedback?.kind === 'hint' ? feedback.difference.runIndex : undefined;
   const { options, goalSource, baselineSource } = useMemo(
     () => ({
@@ -43,16 +43,16 @@ export function StepResults({ lab, project, stepIndex, feedback }: StepResultsPr
   const isChoiceCurrent = choice.stepIndex === stepIndex && choice.feedback === feedback;
   const isGoal = isChoiceCurrent ? choice.isGoal : feedback === undefined;
 
-  if (hasColumns) {
+  if (hasColumns && !isShort) {
     return (
-      <View style={[styles.pair, isShort && styles.hidden]}>
+      <View style={[styles.pair, isKeyboardVisible && styles.hidden]}>
         <ResultView {...viewProps} source={goalSource} label={t`Goal`} />
         <ResultView {...viewProps} source={ownSource} label={t`Yours`} />
       </View>
     );
   }
   return (
-    <View style={[styles.single, isShort && styles.hidden]}>
+    <View style={[styles.single, isKeyboardVisible && styles.hidden]}>
       <ResultView {...viewProps} source={isGoal ? goalSource : ownSource} />
       <View role="radiogroup" aria-label={t`3D view`} style={styles.choices}>
         <ColorSchemeContext value="dark">

@@ -5,16 +5,16 @@ import { useIsWide } from '../../../ui';
 export interface LabLayout {
   /** The instruction and the 3D view stand beside the code. */
   readonly hasColumns: boolean;
-  /** There is no room for the 3D view. */
+  /** A small phone, or any phone in landscape. */
   readonly isShort: boolean;
   readonly isKeyboardVisible: boolean;
 }
 
-const MIN_HEIGHT_WITH_SCENE = 600;
+const SHORT_WINDOW_HEIGHT = 600;
 
 export function useLabLayout(): LabLayout {
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasColumns = useIsWide() || width > height;
-  return { hasColumns, isKeyboardVisible, isShort: isKeyboardVisible || height < MIN_HEIGHT_WITH_SCENE };
+  return { hasColumns, isKeyboardVisible, isShort: height < SHORT_WINDOW_HEIGHT };
 }

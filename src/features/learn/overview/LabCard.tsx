@@ -18,8 +18,6 @@ interface LabCardProps {
   readonly onRestart?: () => void;
 }
 
-const BLOCK_SIZE = 40;
-
 export function LabCard({ lab, onRestart }: LabCardProps): ReactNode {
   const { t, i18n } = useLingui();
   const navigation = useRootNavigation();
@@ -37,7 +35,7 @@ export function LabCard({ lab, onRestart }: LabCardProps): ReactNode {
       >
         <LabCover
           lab={lab}
-          blockSize={BLOCK_SIZE}
+
           style={lab.kind === 'lab' ? styles.labCover : styles.drillCover}
         />
         <View style={styles.texts}>

@@ -26,7 +26,7 @@ export const TAGS_LAB: Lab = {
     },
     {
       title: msg`A burst of speed`,
-      instruction: msg`The <code>tag</code> filter finds the sticker again. Give the speed only to players tagged <code>chaser</code>.`,
+      instruction: msg`The <code>tag</code> filter finds the sticker again. Give the speed only to players tagged <code>chaser</code>: here, you and Mia.`,
       example: 'give @a[tag=guest] cake',
       functionName: 'chase/start',
       starter: 'effect @a speed 30',
