@@ -5,17 +5,19 @@ import type { ReactNode } from 'react';
 import type { ExportReport } from '../../core/pack/export/exportReport';
 import { canExport } from '../../core/pack/export/runExportChecks';
 import { useServices } from '../../services/Services';
-import { Button, Notice, ScreenFooter, Text } from '../../ui';
+import { Button, Notice, ScreenFooter } from '../../ui';
 import type { ExportTarget } from './useSendFile';
 
 export interface ExportActionsProps {
   readonly report: ExportReport;
   readonly isChecking: boolean;
   readonly hasFailed: boolean;
+  /** Undefined while the project cannot be changed. */
+  readonly onFixAll?: () => void;
   readonly onExport: (target: ExportTarget) => void;
 }
 
-export function ExportActions({ report, isChecking, hasFailed, onExport }: ExportActionsProps): ReactNode {
+export function ExportActions({ report, isChecking, hasFailed, onFixAll, onExport }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
   const { sharing } = useServices();
   const isBlocked = !canExport(report.checks);
@@ -25,9 +27,7 @@ export function ExportActions({ report, isChecking, hasFailed, onExport }: Expor
   return (
     <ScreenFooter>
       {hasFailed && <Notice tone="error">{t`The export failed. Free up some space and try again.`}</Notice>}
-      {isBlocked && (
-        <Text variant="caption" color="textMuted" align="center">{t`Fix the failed checks first.`}</Text>
-      )}
+      {isBlocked && <Notice tone="error" action={onFixAll && { label: t`Fix all`, onPress: onFixAll }}>{t`Fix the failed checks first.`}</Notice>}
       {offersGame && (
         <Button variant="primary" icon={Gamepad2} isDisabled={isChecking} onPress={() => onExport('game')}>
           {t`Open in Minecraft`}

@@ -7,6 +7,8 @@ import type { ExportProblem } from '../../core/pack/export/exportCheck';
 import { getExportFix } from '../../core/pack/export/exportFixes';
 import type { ExportFormat } from '../../core/pack/export/exportPack';
 import type { ExportReport } from '../../core/pack/export/exportReport';
+import { fixFailingChecks } from '../../core/pack/export/fixFailingChecks';
+import { runTask } from '../../core/scheduler';
 import { useRootNavigation } from '../../navigation/routes';
 import { Card, Notice, playHaptic, ScrollPage, spacing, useIsWide } from '../../ui';
 import { SaveNotice, useProjectRepository, useProjectValue, type OpenProject } from '../storage';
@@ -40,6 +42,11 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   function fixProblem(problem: ExportProblem): void {
     project.applyChanges(getExportFix(problem, project.readFiles(), { name, createUuid }));
     playHaptic('selection');
+  }
+
+  async function fixAllProblems(): Promise<void> {
+    const outcome = await runTask(fixFailingChecks(project.readFiles(), { name, createUuid }));
+    if (outcome.kind === 'completed') project.applyChanges(outcome.result);
   }
 
   const summary = (
@@ -84,7 +91,7 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
           {formatPicker}
         </ScrollPage>
       )}
-      <ExportActions report={report} isChecking={isChecking} hasFailed={hasFailed} onExport={onExport} />
+      <ExportActions report={report} isChecking={isChecking} hasFailed={hasFailed} onFixAll={isReadOnly ? undefined : fixAllProblems} onExport={onExport} />
     </>
   );
 }

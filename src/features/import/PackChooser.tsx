@@ -22,7 +22,7 @@ export function PackChooser({ packs, selectedPack, onSelect }: PackChooserProps)
   }
   return (
     <View role="radiogroup" style={styles.options}>
-      <Text color="textMuted">{t`This file holds several packs. Choose one.`}</Text>
+      <Text role="heading" variant="title" style={styles.heading}>{t`Which pack do you want?`}</Text>
       {packs.map((pack, packIndex) => (
         <ChoiceCard key={packIndex} isSelected={pack === selectedPack} onPress={() => onSelect(pack)}>
           <PackSummary name={pack.name} files={pack.files} />
@@ -32,4 +32,4 @@ export function PackChooser({ packs, selectedPack, onSelect }: PackChooserProps)
   );
 }
 
-const styles = StyleSheet.create({ options: { gap: spacing.sm } });
+const styles = StyleSheet.create({ options: { gap: spacing.sm }, heading: { marginVertical: spacing.sm } });
