@@ -17,7 +17,13 @@ export interface ExportActionsProps {
   readonly onExport: (target: ExportTarget) => void;
 }
 
-export function ExportActions({ report, isChecking, hasFailed, onFixAll, onExport }: ExportActionsProps): ReactNode {
+export function ExportActions({
+  report,
+  isChecking,
+  hasFailed,
+  onFixAll,
+  onExport,
+}: ExportActionsProps): ReactNode {
   const { t } = useLingui();
   const { sharing } = useServices();
   const isBlocked = !canExport(report.checks);
@@ -27,7 +33,12 @@ export function ExportActions({ report, isChecking, hasFailed, onFixAll, onExpor
   return (
     <ScreenFooter>
       {hasFailed && <Notice tone="error">{t`The export failed. Free up some space and try again.`}</Notice>}
-      {isBlocked && <Notice tone="error" action={onFixAll && { label: t`Fix all`, onPress: onFixAll }}>{t`Fix the failed checks first.`}</Notice>}
+      {isBlocked && (
+        <Notice
+          tone="error"
+          action={onFixAll && { label: t`Fix all`, onPress: onFixAll }}
+        >{t`Fix the failed checks first.`}</Notice>
+      )}
       {offersGame && (
         <Button variant="primary" icon={Gamepad2} isDisabled={isChecking} onPress={() => onExport('game')}>
           {t`Open in Minecraft`}

@@ -91,7 +91,13 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
           {formatPicker}
         </ScrollPage>
       )}
-      <ExportActions report={report} isChecking={isChecking} hasFailed={hasFailed} onFixAll={isReadOnly ? undefined : fixAllProblems} onExport={onExport} />
+      <ExportActions
+        report={report}
+        isChecking={isChecking}
+        hasFailed={hasFailed}
+        onFixAll={isReadOnly ? undefined : fixAllProblems}
+        onExport={onExport}
+      />
     </>
   );
 }

@@ -1,0 +1,64 @@
+import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
+import { expectCode, setCode } from './support/code';
+import { createProject, runProjectAction } from './support/projects';
+import { expect, isTablet, tapButton, test } from './support/test';
+import { openFileTree, runFileAction } from './support/workspace';
+
+/** Leaves the editor, and opens Export from the project's card. */
+async function openExport(page) {
+  await tapButton(page, 'Back');
+  await runProjectAction(page, 'Castle', 'Export');
+}
+
+test('acceptance 8: without an icon the checklist fails and blocks the export', async ({ page }) => {
+  await createProject(page);
+  await (await openFileTree(page)).getByText('pack_icon.png').tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await runFileAction(page, 'pack_icon.png', 'Delete');
+  if (!isTablet(page)) await tapButton(page.getByRole('dialog', { name: 'Files' }), 'Close');
+  await openExport(page);
+
+  await expect(
+    page.getByRole('group', { name: 'Pack icon' }).getByRole('img', { name: 'Failed' }),
+  ).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Export', exact: true })).toBeDisabled();
+});
+
+test('acceptance 9: an exported .mcpack imports as an identical project', async ({ page }) => {
+  await createProject(page);
+  await setCode(page, 'say Héllo');
+  await openExport(page);
+  const archive = await exportArchive(page);
+  expect(archive.name).toBe('Castle.mcpack');
+  await tapButton(page, 'Done');
+
+  await pickArchive(page, archive);
+  await page.getByRole('radio', { name: 'Replace' }).tap();
+  await tapButton(page, 'Import');
+  await expectCode(page, 'say Héllo');
+  await openExport(page);
+  expect(await readArchive(await exportArchive(page))).toEqual(await readArchive(archive));
+});
+
+test('a command error on the checklist opens its file', async ({ page }) => {
+  const contents = {
+    'manifest.json': createManifest('Castle'),
+    'functions/main.mcfunction': 'function gate',
+    'functions/gate.mcfunction': 'say Open\ngive @p torche',
+  };
+  await pickArchive(page, await createArchive('castle.mcpack', contents));
+  await expectCode(page, 'function gate');
+  await openExport(page);
+  await page.getByRole('link', { name: 'gate, line 2' }).tap();
+  await expectCode(page, 'say Open\ngive @p torche');
+});
+
+test('another file can be chosen after a refusal', async ({ page }) => {
+  await pickArchive(
+    page,
+    await createArchive('art.mcpack', { 'manifest.json': createManifest('Art', 'resources') }),
+  );
+  await expect(page.getByRole('heading', { name: 'This is a resource pack' })).toBeVisible();
+  await pickArchive(page, { name: 'greet.mcfunction', buffer: Buffer.from('say hi') }, 'Choose another file');
+  await expectCode(page, 'say hi');
+});

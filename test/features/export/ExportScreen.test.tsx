@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import JSZip from 'jszip';
+import { openStorage } from '../../../src/features/storage';
+import { createTestPack } from '../../core/pack/packFixtures';
+import { createTestServices } from '../../support/createTestServices';
+import { renderApp } from '../../support/renderApp';
+
+const EARLIER_EXPORT = { lastExportVersion: '1.0.0', lastExportContentHash: 'other content' };
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+async function openExport(projectFields = {}, sharingFields = {}) {
+  const services = createTestServices();
+  Object.assign(services.sharing, sharingFields);
+  await (await openStorage(services)).repository.createProject({ files: createTestPack(), ...projectFields });
+  await renderApp(services);
+  await pressButton('More for Castle');
+  await pressButton('Export');
+  await screen.findByText('UUIDs');
+  return services;
+}
+
+async function exportFile({ sharing }) {
+  await pressButton('Export');
+  await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
+  return sharing.sharedFiles[0];
+}
+
+it('exports once the failed checks are fixed', async () => {
+  const services = await openExport({
+    files: createTestPack({ 'pack_icon.png': undefined, 'functions/main.mcfunction': undefined }),
+  });
+  await pressButton('Fix all');
+  expect((await exportFile(services)).name).toBe('Castle.mcpack');
+});
+
+it('announces the version increment of a changed pack', async () => {
+  await openExport(EARLIER_EXPORT);
+  expect(screen.getByText(/goes up to 1\.0\.1/)).toBeOnTheScreen();
+});
+
+it('writes the incremented version into the archive', async () => {
+  const { bytes } = await exportFile(await openExport(EARLIER_EXPORT));
+  const manifestText = await (await JSZip.loadAsync(bytes)).file('manifest.json').async('text');
+  expect(JSON.parse(manifestText).header.version).toEqual([1, 0, 1]);
+});
+
+it('keeps the version when nothing changed since the last export', async () => {
+  await exportFile(await openExport(EARLIER_EXPORT));
+  await pressButton('Done');
+  await pressButton('More for Castle');
+  await pressButton('Export');
+  await screen.findByText('Version 1.0.1');
+  expect(screen.queryByText(/goes up to/)).toBeNull();
+});
+
+it('ends with the command that starts the pack', async () => {
+  await exportFile(await openExport());
+  expect(await screen.findByRole('button', { name: 'Copy /function main' })).toBeOnTheScreen();
+});
+
+it('hands the pack to the game where the platform can', async () => {
+  const { sharing } = await openExport({}, { canOpenGame: true });
+  await pressButton('Open in Minecraft');
+  await waitFor(() => expect(sharing.filesOpenedInGame).toMatchObject([{ name: 'Castle.mcpack' }]));
+});
+
+it('says when the game is not installed', async () => {
+  await openExport({}, { canOpenGame: true, isGameInstalled: false });
+  await pressButton('Open in Minecraft');
+  expect(await screen.findByText(/Minecraft was not found/)).toBeOnTheScreen();
+});
+
+it('says when the share sheet fails', async () => {
+  await openExport({}, { shareFile: () => Promise.reject(new Error('No space left')) });
+  await pressButton('Export');
+  expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+});
