@@ -13,6 +13,10 @@ export class DownloadSharing implements Sharing {
     URL.revokeObjectURL(link.href);
   }
 
+  shareText(text: string): Promise<void> {
+    return this.shareFile({ name: 'message.txt', bytes: new TextEncoder().encode(text) });
+  }
+
   async openInGame(): Promise<'gameUnavailable'> {
     return 'gameUnavailable';
   }

@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { ExportFormat } from '../../core/pack/export/exportPack';
 import { LoadingState } from '../../ui';
 import { useProGate } from '../purchases';
 import type { OpenProject } from '../storage';
+import { useRecordEvent } from '../telemetry';
 import { ExportReview } from './ExportReview';
 import { NextSteps } from './NextSteps';
 import { useExportReport } from './useExportReport';
@@ -23,6 +24,12 @@ export function ExportFlow({ project, name }: ExportFlowProps): ReactNode {
   const { result: report, isRunning: isChecking } = useExportReport(project);
   const sendFile = useSendFile();
   const { state, startExport, cancelExport } = usePackExport(project, name);
+
+  const recordEvent = useRecordEvent();
+  const blockingCode = report?.checks.find(({ status }) => status === 'fail')?.problem?.code;
+  useEffect(() => {
+    if (blockingCode) recordEvent({ name: 'export_failed', reason: blockingCode });
+  }, [blockingCode, recordEvent]);
 
   async function exportTo(target: ExportTarget): Promise<void> {
     if (!report || (format === 'mcworld' && !(await requestPro('worldExport')))) return;

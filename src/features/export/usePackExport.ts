@@ -8,6 +8,7 @@ import type { NamedFile } from '../../core/pack/packFiles';
 import { runTask, type AsyncTask } from '../../core/scheduler';
 import { playHaptic, useTaskControl } from '../../ui';
 import { useProjectRepository, type OpenProject } from '../storage';
+import { useRecordEvent } from '../telemetry';
 
 type PackExportState =
   | { readonly status: 'idle' | 'failed' }
@@ -28,6 +29,7 @@ interface PackExport {
 /** Builds the archive. The project's version changes only once the archive is complete. */
 export function usePackExport(project: OpenProject, name: string): PackExport {
   const repository = useProjectRepository();
+  const recordEvent = useRecordEvent();
   const { progress, createTaskOptions, cancelTask } = useTaskControl();
 
   async function exportProject({ report, format }: ExportRequest): Promise<NamedFile | undefined> {
@@ -51,7 +53,15 @@ export function usePackExport(project: OpenProject, name: string): PackExport {
     return outcome.result.file;
   }
 
-  const { data: file, isPending, isError, mutate } = useMutation({ mutationFn: exportProject, gcTime: 0 });
+  const {
+    data: file,
+    isPending,
+    isError,
+    mutate,
+  } = useMutation({
+    mutationFn: exportProject,
+    onError: () => recordEvent({ name: 'export_failed', reason: 'packingFailed' }),
+  });
 
   function getState(): PackExportState {
     if (isPending) return { status: 'running', progress };
@@ -63,6 +73,7 @@ export function usePackExport(project: OpenProject, name: string): PackExport {
       onSuccess: (exportedFile) => {
         if (!exportedFile) return;
         playHaptic('success');
+        recordEvent({ name: 'export_succeeded' });
         onExported(exportedFile);
       },
     });

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import type { NamedFile } from '../../core/pack/packFiles';
 import { useServices } from '../../services/Services';
 import { size, spacing, useToast } from '../../ui';
+import { useRecordEvent } from '../telemetry';
 
 export type ExportTarget = 'shareSheet' | 'game';
 
@@ -13,6 +14,7 @@ export function useSendFile(): (file: NamedFile, target: ExportTarget) => Promis
   const { t } = useLingui();
   const { sharing } = useServices();
   const showToast = useToast();
+  const recordEvent = useRecordEvent();
   const { width, height } = useWindowDimensions();
 
   return async function sendFile(file, target) {
@@ -20,12 +22,14 @@ export function useSendFile(): (file: NamedFile, target: ExportTarget) => Promis
       if (target === 'shareSheet') {
         await sharing.shareFile(file, { x: 0, y: height - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT });
       } else if ((await sharing.openInGame(file)) === 'gameUnavailable') {
+        recordEvent({ name: 'export_failed', reason: 'gameUnavailable' });
         showToast({
           tone: 'error',
           message: t`Minecraft was not found on this device. Share the file instead.`,
         });
       }
     } catch {
+      recordEvent({ name: 'export_failed', reason: 'sharingFailed' });
       showToast({ tone: 'error', message: t`The file could not be shared. Try again.` });
     }
   };

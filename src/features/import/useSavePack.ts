@@ -10,6 +10,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useTaskControl, useToast } from '../../ui';
 import { useProjectGate } from '../purchases';
 import { useProjectRepository, type Project } from '../storage';
+import { useRecordEvent } from '../telemetry';
 
 export type DuplicateResolution = 'keepBoth' | 'newUuids' | 'replace';
 
@@ -32,6 +33,7 @@ export function useSavePack(): PackSaver {
   const navigation = useRootNavigation();
   const repository = useProjectRepository();
   const showToast = useToast();
+  const recordEvent = useRecordEvent();
   const { requestProjectSlot } = useProjectGate();
   const { progress, createTaskOptions } = useTaskControl();
 
@@ -58,6 +60,7 @@ export function useSavePack(): PackSaver {
       },
       taskOptions,
     );
+    recordEvent({ name: 'project_created' });
     if (replacedProject) {
       await repository
         .deleteProject(replacedProject.id)
@@ -68,7 +71,7 @@ export function useSavePack(): PackSaver {
     return project;
   }
 
-  const { data: project, status, mutate } = useMutation({ mutationFn: createProject, gcTime: 0 });
+  const { data: project, status, mutate } = useMutation({ mutationFn: createProject });
 
   useEffect(() => {
     if (project) navigation.replace('Editor', { projectId: project.id });

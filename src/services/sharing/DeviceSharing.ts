@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import type { NamedFile } from '../../core/pack/packFiles';
 import type { ShareAnchor, Sharing } from './Sharing';
 
@@ -21,6 +21,10 @@ export class DeviceSharing implements Sharing {
   async shareFile(file: NamedFile, anchor?: ShareAnchor): Promise<void> {
     const { uri } = await writeCacheFile(file);
     await shareAsync(uri, { anchor, mimeType: Platform.select({ android: MIME_TYPE }) });
+  }
+
+  async shareText(text: string): Promise<void> {
+    await Share.share({ message: text });
   }
 
   async openInGame(file: NamedFile): Promise<'opened' | 'gameUnavailable'> {

@@ -1,24 +1,31 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
-import { openStorage } from '../../../src/features/storage';
-import { createTestPack } from '../../core/pack/packFixtures';
+import { createPackContents } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
-import { renderApp } from '../../support/renderApp';
-
-const EARLIER_EXPORT = { lastExportVersion: '1.0.0', lastExportContentHash: 'other content' };
+import { launchWithFile } from '../import/launchWithFile';
 
 async function pressButton(name) {
   await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
-async function openExport(projectFields = {}, sharingFields = {}) {
-  const services = createTestServices();
-  Object.assign(services.sharing, sharingFields);
-  await (await openStorage(services)).repository.createProject({ files: createTestPack(), ...projectFields });
-  await renderApp(services);
-  await pressButton('More for Castle');
+async function openExportFromEditor() {
+  await pressButton('More');
   await pressButton('Export');
   await screen.findByText('UUIDs');
+}
+
+async function openExport(contentOverrides = {}, sharingOverrides = {}) {
+  const services = createTestServices();
+  Object.assign(services.sharing, sharingOverrides);
+  await launchWithFile(createPackContents(contentOverrides), services);
+  await openExportFromEditor();
+  return services;
+}
+
+/** Adding the missing icon makes the pack differ from the version that was imported. */
+async function openExportOfChangedPack() {
+  const services = await openExport({ 'pack_icon.png': undefined });
+  await pressButton('Fix');
   return services;
 }
 
@@ -29,29 +36,26 @@ async function exportFile({ sharing }) {
 }
 
 it('exports once the failed checks are fixed', async () => {
-  const services = await openExport({
-    files: createTestPack({ 'pack_icon.png': undefined, 'functions/main.mcfunction': undefined }),
-  });
+  const services = await openExport({ 'pack_icon.png': undefined, 'functions/main.mcfunction': undefined });
   await pressButton('Fix all');
   expect((await exportFile(services)).name).toBe('Castle.mcpack');
 });
 
 it('announces the version increment of a changed pack', async () => {
-  await openExport(EARLIER_EXPORT);
-  expect(screen.getByText(/goes up to 1\.0\.1/)).toBeOnTheScreen();
+  await openExportOfChangedPack();
+  expect(await screen.findByText(/goes up to 1\.0\.1/)).toBeOnTheScreen();
 });
 
 it('writes the incremented version into the archive', async () => {
-  const { bytes } = await exportFile(await openExport(EARLIER_EXPORT));
+  const { bytes } = await exportFile(await openExportOfChangedPack());
   const manifestText = await (await JSZip.loadAsync(bytes)).file('manifest.json').async('text');
   expect(JSON.parse(manifestText).header.version).toEqual([1, 0, 1]);
 });
 
 it('keeps the version when nothing changed since the last export', async () => {
-  await exportFile(await openExport(EARLIER_EXPORT));
+  await exportFile(await openExportOfChangedPack());
   await pressButton('Done');
-  await pressButton('More for Castle');
-  await pressButton('Export');
+  await openExportFromEditor();
   await screen.findByText('Version 1.0.1');
   expect(screen.queryByText(/goes up to/)).toBeNull();
 });

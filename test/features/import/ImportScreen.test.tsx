@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { openStorage } from '../../../src/features/storage';
 import {
   createManifest,
@@ -10,20 +9,13 @@ import {
 } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
 import { renderApp } from '../../support/renderApp';
+import { launchWithFile } from './launchWithFile';
 
 const ADD_ON = {
   'castle/manifest.json': createManifest(),
   'moat/manifest.json': createManifest({ header: { name: 'Moat' } }),
   'art/manifest.json': createManifest({ header: { name: 'Art' }, module: { type: 'resources' } }),
 };
-
-// At this width the editor opens without its 3D preview.
-beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } }));
-
-async function launchWithFile(contents, services = createTestServices()) {
-  services.documents.sendDocument({ name: 'download.zip', bytes: await createZip(contents) });
-  return renderApp(services);
-}
 
 async function listStoredProjects(services) {
   return (await openStorage(services)).repository.listProjects();
