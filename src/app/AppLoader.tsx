@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { EntitlementProvider, ProjectLockListener } from '../features/purchases';
 import { openStorage, StorageProvider, type AppStorage } from '../features/storage';
 import { TelemetryListener } from '../features/telemetry';
 import { useServices, type Services } from '../services/Services';
@@ -44,7 +45,10 @@ export function AppLoader({ children }: { readonly children: ReactNode }): React
     <StorageProvider storage={storage}>
       <TelemetryListener />
       <InterfaceProviders>
-        <FailureBoundary>{children}</FailureBoundary>
+        <EntitlementProvider>
+          <ProjectLockListener />
+          <FailureBoundary>{children}</FailureBoundary>
+        </EntitlementProvider>
       </InterfaceProviders>
     </StorageProvider>
   );

@@ -4,7 +4,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IncomingFileListener } from '../features/import';
 import { LearnScreen, NextLabCard } from '../features/learn';
 import { ProjectsScreen } from '../features/projects';
-import { SettingsScreen } from '../features/settings';
+import { ProjectMeter } from '../features/purchases';
+import { SettingsScreen, UsageConsentCard } from '../features/settings';
+import { useProjects } from '../features/storage';
 import { useIsWide } from '../ui';
 import type { HomeTabRoutes } from './routes';
 import { Sidebar } from './Sidebar';
@@ -31,7 +33,15 @@ export function HomeTabs(): ReactNode {
 }
 
 function ProjectsTab(): ReactNode {
-  return <ProjectsScreen footer={<NextLabCard />} />;
+  const hasSidebar = useIsWide();
+  const hasProjects = useProjects().length > 0;
+  const footer = (
+    <>
+      {hasProjects && !hasSidebar && <ProjectMeter backgroundColor="surface" />}
+      <NextLabCard />
+    </>
+  );
+  return <ProjectsScreen header={<UsageConsentCard />} footer={footer} />;
 }
 
 /** Removes the inset that the sidebar or the tab bar already covers. */

@@ -9,6 +9,8 @@ import { LabScreen } from '../features/learn';
 import { EveryTickScreen, ManifestScreen } from '../features/manifest';
 import { PreviewScreen } from '../features/preview';
 import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
+import { PaywallScreen } from '../features/purchases';
+import { LicensesScreen, SupportScreen } from '../features/settings';
 import { useTheme, type Theme } from '../ui';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackRoutes } from './routes';
@@ -41,6 +43,14 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Lab" getComponent={() => LabScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        {/* Not a modal: the resumed action may open a picker, which iOS refuses while a modal closes. */}
+        <Stack.Screen
+          name="Paywall"
+          getComponent={() => PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+        <Stack.Screen name="Support" getComponent={() => SupportScreen} />
+        <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ProjectMeter } from '../features/purchases';
 import { ARTWORK, createStyles, fontFamily, Icon, radius, size, spacing, Text, Touchable } from '../ui';
 import { getTabItems } from './tabItems';
 
@@ -45,6 +46,7 @@ export function Sidebar(props: BottomTabBarProps): ReactNode {
             );
           })}
         </View>
+        <ProjectMeter backgroundColor="background" />
       </ScrollView>
     </View>
   );

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ProReason } from '../core/entitlement/tierRules';
 import type { DocumentReference } from '../services/documents/Documents';
 
 export type HomeTabRoutes = {
@@ -22,6 +23,9 @@ export type RootStackRoutes = {
   Import: { document: DocumentReference };
   Lab: { labId: string };
   Export: { projectId: string };
+  Paywall: { reason: ProReason } | undefined;
+  Support: undefined;
+  Licenses: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackRoutes> = NativeStackScreenProps<RootStackRoutes, Name>;

@@ -6,7 +6,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
 import { ActionSheet, ConfirmDialog, type DialogState, type SheetAction } from '../../ui';
-import { DELETED_PROJECT_RETENTION_DAYS, useStorageStatus, type Project } from '../storage';
+import {
+  DELETED_PROJECT_RETENTION_DAYS,
+  useIsProjectLocked,
+  useStorageStatus,
+  type Project,
+} from '../storage';
 import { CLOUD_SIGN_IN_MESSAGE } from './failureMessages';
 import { RenameDialog } from './RenameDialog';
 import { STORAGE_LOCATIONS } from './storageLocations';
@@ -19,6 +24,7 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
   const { duplicateProject, moveProject, deleteProject } = useProjectActions();
   const { cloudStatus, isCloudOffline } = useStorageStatus();
   const isCloudUnavailable = cloudStatus === 'unavailable';
+  const isLocked = useIsProjectLocked(menu.value?.id);
   const [openDialog, setOpenDialog] = useState<'rename' | 'delete'>();
   const closeDialog = (): void => setOpenDialog(undefined);
 
@@ -26,7 +32,7 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
   if (project === undefined) return null;
   const { name } = project;
   const dayCount = DELETED_PROJECT_RETENTION_DAYS;
-  const isReadOnly = isCloudOffline && project.storage === 'cloud';
+  const isReadOnly = isLocked || (isCloudOffline && project.storage === 'cloud');
   const destination = project.storage === 'cloud' ? 'device' : 'cloud';
   const actions: SheetAction[] = [
     { icon: Pencil, title: t`Rename`, isDisabled: isReadOnly, onPress: () => setOpenDialog('rename') },

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useToast } from '../../ui';
 import { useProjectGate } from '../purchases';
 import { useStorage, type Project, type StorageLocation } from '../storage';
+import { useRecordEvent } from '../telemetry';
 import { CLOUD_FAILURE_MESSAGE, DISK_FAILURE_MESSAGE } from './failureMessages';
 import { getCopyName } from './projectName';
 
@@ -18,6 +19,7 @@ export function useProjectActions(): ProjectActions {
   const { t } = useLingui();
   const { repository, cloudSync } = useStorage();
   const { requestProjectSlot } = useProjectGate();
+  const recordEvent = useRecordEvent();
   const showToast = useToast();
   const showDiskFailure = (): void => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) });
   const showCloudFailure = (): void => showToast({ tone: 'error', message: t(CLOUD_FAILURE_MESSAGE) });
@@ -26,9 +28,13 @@ export function useProjectActions(): ProjectActions {
     if (!(await requestProjectSlot())) return;
     const existingNames = repository.listProjects().map((project) => project.name);
     showToast({ message: t`Copying “${name}”…` });
-    await repository
-      .duplicateProject(id, getCopyName(name, existingNames))
-      .then(() => showToast({ tone: 'accent', message: t`Copied “${name}”` }), showDiskFailure);
+    try {
+      await repository.duplicateProject(id, getCopyName(name, existingNames));
+      recordEvent({ name: 'project_created' });
+      showToast({ tone: 'accent', message: t`Copied “${name}”` });
+    } catch {
+      showDiskFailure();
+    }
   }
 
   async function moveProject({ id, name }: Project, storage: StorageLocation): Promise<void> {
@@ -50,8 +56,8 @@ export function useProjectActions(): ProjectActions {
       .then(() => showToast({ message: t`Deleted “${name}”`, action }), showDiskFailure);
   }
 
+  /** Needs no project slot: the free limit never withholds existing work. */
   async function restoreProject({ id, name }: Project): Promise<void> {
-    if (!(await requestProjectSlot())) return;
     await repository
       .restoreProject(id)
       .then(() => showToast({ tone: 'accent', message: t`Restored “${name}”` }), showDiskFailure);

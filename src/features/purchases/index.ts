@@ -1,14 +1,14 @@
-export type ProReason = 'projectLimit' | 'builders' | 'worldExport';
-
-/** No tier rule applies until billing exists. */
-export function useProjectGate(): { requestProjectSlot: () => Promise<boolean> } {
-  return { requestProjectSlot: grantRequest };
-}
-
-export function useProGate(): { isPro: boolean; requestPro: (reason: ProReason) => Promise<boolean> } {
-  return { isPro: true, requestPro: grantRequest };
-}
-
-async function grantRequest(): Promise<boolean> {
-  return true;
-}
+export type { ProReason } from '../../core/entitlement/tierRules';
+export { LegalLinks } from './checkout/LegalLinks';
+export { PurchaseNotice } from './checkout/PurchaseNotice';
+export { RestoreButton } from './checkout/RestoreButton';
+export { useOffers } from './checkout/useOffers';
+export { usePurchase, type Purchase } from './checkout/usePurchase';
+export { describeSubscription, PLAN_NAMES } from './entitlement/describeSubscription';
+export { EntitlementProvider, useEntitlementManager } from './entitlement/EntitlementProvider';
+export { useEntitlement } from './entitlement/useEntitlement';
+export { ProjectLockListener } from './limits/ProjectLockListener';
+export { ProjectMeter } from './limits/ProjectMeter';
+export { useProGate, useProjectGate } from './limits/useGates';
+export { BUILDER_SHOWCASE } from './paywall/builderShowcase';
+export { PaywallScreen } from './paywall/PaywallScreen';

@@ -14,14 +14,16 @@ const MAX_AUTO_SAVE_DELAY_MS = 5000;
 /** `saving` lasts from an edit until that edit is on disk. */
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
-/** `changes` is empty when only `saveStatus` or `isReadOnly` changed. */
+/** `cloudOffline`: a cloud project while the drive is unavailable. `projectLimit`: beyond the free limit. */
+export type ReadOnlyReason = 'cloudOffline' | 'projectLimit';
+
+/** `changes` is empty when only `saveStatus` or `readOnlyReason` changed. */
 export type ProjectListener = (changes: readonly FileChange[], origin?: unknown) => void;
 
 /** A project's files in memory, shared by every screen. Reads always include unsaved edits. */
 export class OpenProject {
   saveStatus: SaveStatus = 'saved';
-  /** True for a cloud project while the drive is unavailable. Screens must then offer no edits. */
-  isReadOnly = false;
+  readOnlyReason: ReadOnlyReason | undefined;
 
   private files: ProjectFiles;
   private savedFiles: ProjectFiles;
@@ -39,6 +41,11 @@ export class OpenProject {
   ) {
     this.files = new Map([...packFiles].map(([path, bytes]) => [path, createFileFromBytes(path, bytes)]));
     this.savedFiles = this.files;
+  }
+
+  /** While true, screens must offer no edits. */
+  get isReadOnly(): boolean {
+    return this.readOnlyReason !== undefined;
   }
 
   /** Sorted. The array keeps its identity until a file is added, moved or deleted. */
@@ -100,9 +107,9 @@ export class OpenProject {
     });
   }
 
-  setReadOnly(isReadOnly: boolean): void {
-    if (isReadOnly === this.isReadOnly) return;
-    this.isReadOnly = isReadOnly;
+  setReadOnlyReason(reason: ReadOnlyReason | undefined): void {
+    if (reason === this.readOnlyReason) return;
+    this.readOnlyReason = reason;
     this.notifyListeners([]);
   }
 

@@ -1,8 +1,8 @@
+import { ObservableValue } from '../../core/observable/ObservableValue';
 import type { PackFiles } from '../../core/pack/packFiles';
 import type { FileTransaction } from '../../services/files/FileJournal';
 import { deriveMetadata } from './deriveMetadata';
-import { ObservableValue } from './ObservableValue';
-import { OpenProject } from './OpenProject';
+import { OpenProject, type ReadOnlyReason } from './OpenProject';
 import { PACK_DIRECTORY, prefixPaths } from './ProjectDirectory';
 import type { ProjectIndex } from './ProjectIndex';
 
@@ -10,6 +10,8 @@ import type { ProjectIndex } from './ProjectIndex';
 export class OpenProjectCache {
   /** Whether any project holds edits that could not be written. */
   readonly hasFailedSave = new ObservableValue(false);
+  /** The projects that are read-only because they exceed the free limit. */
+  readonly lockedProjectIds = new ObservableValue<ReadonlySet<string>>(new Set());
   private readonly references = new Map<string, WeakRef<OpenProject>>();
   private readonly unsavedProjects = new Set<OpenProject>();
   private isCloudAvailable = true;
@@ -42,8 +44,17 @@ export class OpenProjectCache {
 
   setCloudAvailable(isCloudAvailable: boolean): void {
     this.isCloudAvailable = isCloudAvailable;
+    this.updateReadOnlyReasons();
+  }
+
+  setLockedProjectIds(projectIds: readonly string[]): void {
+    this.lockedProjectIds.setValue(new Set(projectIds));
+    this.updateReadOnlyReasons();
+  }
+
+  private updateReadOnlyReasons(): void {
     for (const projectId of this.references.keys()) {
-      this.findOpenProject(projectId)?.setReadOnly(this.isReadOnly(projectId));
+      this.findOpenProject(projectId)?.setReadOnlyReason(this.getReadOnlyReason(projectId));
     }
   }
 
@@ -51,7 +62,7 @@ export class OpenProjectCache {
     const project = new OpenProject(projectId, files, (changedFiles, allFiles) =>
       this.saveFiles(projectId, changedFiles, allFiles),
     );
-    project.setReadOnly(this.isReadOnly(projectId));
+    project.setReadOnlyReason(this.getReadOnlyReason(projectId));
     project.subscribe(() => this.trackSaveStatus(project));
     this.references.set(projectId, new WeakRef(project));
     return project;
@@ -71,7 +82,9 @@ export class OpenProjectCache {
     this.hasFailedSave.setValue([...this.unsavedProjects].some(({ saveStatus }) => saveStatus === 'failed'));
   }
 
-  private isReadOnly(projectId: string): boolean {
-    return !this.isCloudAvailable && this.index.findProject(projectId)?.storage === 'cloud';
+  private getReadOnlyReason(projectId: string): ReadOnlyReason | undefined {
+    const isInCloud = this.index.findProject(projectId)?.storage === 'cloud';
+    if (isInCloud && !this.isCloudAvailable) return 'cloudOffline';
+    return this.lockedProjectIds.getValue().has(projectId) ? 'projectLimit' : undefined;
   }
 }

@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import { FREE_PROJECT_LIMIT } from '../../core/entitlement/tierRules';
+import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
 import type { OpenProject } from './OpenProject';
 import { useProjectValue } from './useOpenProject';
@@ -13,8 +16,9 @@ interface SaveNoticeProps {
 /** Explains a failed save or a read-only project. Otherwise it renders nothing. */
 export function SaveNotice({ project, style }: SaveNoticeProps): ReactNode {
   const { t } = useLingui();
+  const navigation = useRootNavigation();
   const hasFailed = useProjectValue(project, 'saveStatus') === 'failed';
-  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const readOnlyReason = useProjectValue(project, 'readOnlyReason');
   const failureMessage = t`Your latest changes aren’t saved yet. Free up some space, then try again.`;
 
   useEffect(() => {
@@ -28,12 +32,20 @@ export function SaveNotice({ project, style }: SaveNoticeProps): ReactNode {
       </Notice>
     );
   }
+  if (readOnlyReason === 'projectLimit') {
+    const projectLimit = FREE_PROJECT_LIMIT;
+    const openPaywall = (): void => navigation.navigate('Paywall', { reason: 'projectLimit' });
+    return (
+      <Notice icon={Lock} action={{ label: t`See Pro`, onPress: openPaywall }} style={style}>
+        {t`You can read and export this pack. Without Pro, you can edit only your ${projectLimit} latest projects.`}
+      </Notice>
+    );
+  }
   return (
-    isReadOnly && (
-      <Notice
-        tone="warning"
-        style={style}
-      >{t`Your cloud drive is offline, so you can read this pack but not change it.`}</Notice>
+    readOnlyReason === 'cloudOffline' && (
+      <Notice tone="warning" style={style}>
+        {t`Your cloud drive is offline, so you can read this pack but not change it.`}
+      </Notice>
     )
   );
 }

@@ -1,6 +1,5 @@
 export type { CloudStatus } from './cloud/CloudSync';
 export { MAX_NAMESPACE_LENGTH, suggestNamespace } from './deriveMetadata';
-export { ObservableValue } from './ObservableValue';
 export { OpenProject, type ProjectListener, type SaveStatus } from './OpenProject';
 export { openStorage, type AppStorage, type StorageDependencies } from './openStorage';
 export {
@@ -16,5 +15,5 @@ export { SaveStatusText } from './SaveStatusText';
 export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';
-export { useStorageStatus } from './useStorageStatus';
+export { useIsProjectLocked, useStorageStatus } from './useStorageStatus';
 export { useUndoableChanges } from './useUndoableChanges';

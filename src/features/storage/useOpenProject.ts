@@ -7,7 +7,7 @@ export type OpenProjectState =
   | { readonly status: 'failed'; readonly retry: () => void }
   | { readonly status: 'ready'; readonly project: OpenProject };
 
-type ObservedProperty = 'paths' | 'source' | 'saveStatus' | 'isReadOnly';
+type ObservedProperty = 'paths' | 'source' | 'saveStatus' | 'isReadOnly' | 'readOnlyReason';
 
 /** Loads a project. Edits do not re-render the caller: observe them with `useProjectValue`. */
 export function useOpenProject(projectId: string): OpenProjectState {

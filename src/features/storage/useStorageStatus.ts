@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import type { CloudStatus } from './cloud/CloudSync';
-import type { ObservableValue } from './ObservableValue';
+import type { ObservableValue } from '../../core/observable/ObservableValue';
 import { useStorage } from './StorageProvider';
 
 export interface StorageStatus {
@@ -20,6 +20,12 @@ export function useStorageStatus(): StorageStatus {
     hasFailedSync: useObservableValue(cloudSync.hasFailedSync),
     hasFailedSave: useObservableValue(openProjects.hasFailedSave),
   };
+}
+
+/** Whether the project is read-only because it exceeds the free limit. */
+export function useIsProjectLocked(projectId: string | undefined): boolean {
+  const { subscribe, getValue } = useStorage().openProjects.lockedProjectIds;
+  return useSyncExternalStore(subscribe, () => projectId !== undefined && getValue().has(projectId));
 }
 
 function useObservableValue<Value>({ subscribe, getValue }: ObservableValue<Value>): Value {

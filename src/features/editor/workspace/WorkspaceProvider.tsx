@@ -7,7 +7,8 @@ import { isUtf8Text } from '../../../core/pack/packText';
 import type { RootStackRoutes } from '../../../navigation/routes';
 import { useDialog, useTaskResult, useToast } from '../../../ui';
 import { useDebouncedSource } from '../../preview';
-import { ObservableValue, type OpenProject } from '../../storage';
+import { ObservableValue } from '../../../core/observable/ObservableValue';
+import type { OpenProject } from '../../storage';
 import type { CaretPosition, CodePaneHandle } from '../code';
 import { useEditorSession } from './useEditorSession';
 import {

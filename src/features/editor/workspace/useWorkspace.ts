@@ -3,7 +3,8 @@ import type { PaneId } from '../../../core/editing/editorSession';
 import type { PackEntry } from '../../../core/editing/packEntry';
 import type { PackDiagnostic } from '../../../core/language';
 import type { DialogState } from '../../../ui';
-import type { ObservableValue, OpenProject } from '../../storage';
+import type { ObservableValue } from '../../../core/observable/ObservableValue';
+import type { OpenProject } from '../../storage';
 import type { CaretPosition, CodePaneHandle } from '../code';
 import type { EditorSession } from './useEditorSession';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
 import { Card, Icon, IconButton, size, spacing, Text, Touchable, typography } from '../../../ui';
-import { useStorageStatus, type Project } from '../../storage';
+import { useIsProjectLocked, useStorageStatus, type Project } from '../../storage';
 import { STORAGE_LOCATIONS } from '../storageLocations';
 import { useCurrentTime } from '../useCurrentTime';
 import { formatModifiedTime } from './formatModifiedTime';
@@ -26,12 +26,13 @@ export function ProjectCard({ project, isWide, onOpenMenu }: ProjectCardProps): 
   const location = STORAGE_LOCATIONS[isOffline ? 'offline' : project.storage];
   const locationColor = isOffline ? 'warning' : 'textMuted';
   const modifiedTime = formatModifiedTime(i18n, project.modifiedAt, useCurrentTime());
+  const lockLabels = useIsProjectLocked(project.id) ? [t`Read only`] : [];
   const { name } = project;
 
   return (
     <Card style={styles.fill}>
       <Touchable
-        aria-label={[name, t(location.label), modifiedTime].join(', ')}
+        aria-label={[name, t(location.label), modifiedTime, ...lockLabels].join(', ')}
         onPress={() => navigation.navigate('Editor', { projectId: project.id })}
         onLongPress={() => onOpenMenu(project)}
         style={styles.grow}

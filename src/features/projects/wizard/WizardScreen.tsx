@@ -18,6 +18,7 @@ import {
   useToast,
 } from '../../../ui';
 import { DEFAULT_ICON_CHOICE, renderPackIcon } from '../../icons';
+import { useProjectGate } from '../../purchases';
 import { suggestNamespace, useProjectRepository, type Project, type ProjectRepository } from '../../storage';
 import { useRecordEvent } from '../../telemetry';
 import { DISK_FAILURE_MESSAGE } from '../failureMessages';
@@ -29,6 +30,7 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
   const { t, i18n } = useLingui();
   const isWide = useIsWide();
   const repository = useProjectRepository();
+  const { requestProjectSlot } = useProjectGate();
   const showToast = useToast();
   const recordEvent = useRecordEvent();
   const { control, formState, handleSubmit } = useForm<WizardValues>({
@@ -46,6 +48,11 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
     onError: () => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) }),
   });
 
+  /** Pro can lapse, or a cloud project arrive, while the form is open. */
+  async function submitForm(values: WizardValues): Promise<void> {
+    if (await requestProjectSlot()) mutate(values);
+  }
+
   // Navigating from an effect lets DiscardGuard release the screen first.
   useEffect(() => {
     if (project) navigation.replace('Editor', { projectId: project.id });
@@ -57,7 +64,7 @@ export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
         <Button
           variant="primary"
           isBusy={isPending || project !== undefined}
-          onPress={handleSubmit((values) => mutate(values))}
+          onPress={handleSubmit(submitForm)}
           style={styles.createButton}
         >
           <Trans>Create</Trans>

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { isUuid } from '../../../core/pack/uuid';
 import type { CloudAvailability } from '../../../services/cloud/CloudDrive';
-import { ObservableValue } from '../ObservableValue';
+import { ObservableValue } from '../../../core/observable/ObservableValue';
 import { isExpired, type StorageLocation } from '../Project';
 import { CloudMirror } from './CloudMirror';
 import { downloadProject } from './downloadProject';

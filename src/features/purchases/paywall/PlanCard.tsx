@@ -1,0 +1,50 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, ChoiceCard, spacing, Text } from '../../../ui';
+import { PLAN_NAMES } from '../entitlement/describeSubscription';
+import type { PlanOffer } from './planOffers';
+
+interface PlanCardProps {
+  readonly offer: PlanOffer;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+}
+
+/** The billed amount is the card's largest text, as the stores require. */
+export function PlanCard({ offer, isSelected, onPress }: PlanCardProps): ReactNode {
+  const { t } = useLingui();
+  const { plan, displayPrice, trialDayCount, savingPercent } = offer;
+  return (
+    <ChoiceCard isSelected={isSelected} onPress={onPress}>
+      <View style={[styles.row, styles.spread]}>
+        <View style={styles.details}>
+          <View style={styles.row}>
+            <Text variant="heading">{t(PLAN_NAMES[plan])}</Text>
+            {savingPercent !== undefined && <Badge tone="accent">{t`Save ${savingPercent}%`}</Badge>}
+          </View>
+          {trialDayCount !== undefined && (
+            <Text variant="caption" color="textMuted">
+              {t`Try it free for ${plural(trialDayCount, { one: '# day', other: '# days' })}`}
+            </Text>
+          )}
+        </View>
+        <View>
+          <Text variant="title" align="right">
+            {displayPrice}
+          </Text>
+          <Text variant="caption" color="textMuted" align="right">
+            {plan === 'yearly' ? t`per year` : t`per month`}
+          </Text>
+        </View>
+      </View>
+    </ChoiceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  spread: { justifyContent: 'space-between' },
+  details: { flexShrink: 1, gap: spacing.xxs },
+});
