@@ -1,5 +1,6 @@
 // Runs the app's core on a pack, without a device, and prints one JSON object. See docs/development.md.
 import { parseArgs } from 'node:util';
+import { inspectBuild } from './inspect/build';
 import { inspectExport } from './inspect/export';
 import { InspectError } from './inspect/InspectError';
 import { loadPack } from './inspect/loadPack';
@@ -10,6 +11,7 @@ const USAGE = [
   'validate <pack> [--runs N]',
   'simulate <pack> <function> [--ticks N] [--runs N]',
   'export <pack> <output.mcpack or .mcworld> [--fix]',
+  'build <kind> <parameters as JSON> <outputDirectory>',
 ];
 
 async function runSubcommand(): Promise<unknown> {
@@ -39,6 +41,12 @@ async function runSubcommand(): Promise<unknown> {
       return inspectExport(await loadPack(getArgument(1)), {
         outputPath: getArgument(2),
         shouldFix: values.fix,
+      });
+    case 'build':
+      return inspectBuild({
+        kind: getArgument(1),
+        parametersJson: getArgument(2),
+        outputDirectory: getArgument(3),
       });
     default:
       throw new InspectError({ kind: 'unknownSubcommand', usage: USAGE });

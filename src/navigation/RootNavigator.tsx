@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { FailureBoundary } from '../app/FailureBoundary';
+import { BuilderScreen, BuildersScreen } from '../features/builders';
 import { ExportScreen } from '../features/export';
 import { ImportScreen } from '../features/import';
 import { EditorScreen } from '../features/editor';
@@ -40,6 +41,8 @@ export function RootNavigator(): ReactNode {
           getComponent={() => PreviewScreen}
           options={{ fullScreenGestureEnabled: false }}
         />
+        <Stack.Screen name="Builders" getComponent={() => BuildersScreen} />
+        <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Lab" getComponent={() => LabScreen} />
         <Stack.Screen name="Export" getComponent={() => ExportScreen} />

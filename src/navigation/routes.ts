@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ProReason } from '../core/entitlement/tierRules';
+import type { BuilderKind } from '../core/builders';
 import type { DocumentReference } from '../services/documents/Documents';
 
 export type HomeTabRoutes = {
@@ -26,6 +27,9 @@ export type RootStackRoutes = {
   Paywall: { reason: ProReason } | undefined;
   Support: undefined;
   Licenses: undefined;
+  Builders: { projectId: string };
+  /** `runId` reopens a saved run. */
+  Builder: { projectId: string; kind: BuilderKind; runId?: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackRoutes> = NativeStackScreenProps<RootStackRoutes, Name>;

@@ -46,7 +46,9 @@ export const TABLES_SCHEMA = {
     projectId: { type: 'string', default: '' },
     kind: { enum: ['house', 'chest', 'demolition', 'image'], default: 'house' },
     parameters: { type: 'object', default: {} },
+    buildName: { type: 'string', default: '' },
     outputPath: { type: 'string', default: '' },
+    checksums: { type: 'object', default: {} },
     createdAt: { type: 'number', default: 0 },
   },
 } as const satisfies TablesSchema;

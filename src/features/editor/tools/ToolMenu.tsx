@@ -10,7 +10,7 @@ import {
 } from '../workspace/useWorkspaceActions';
 
 const ACTION_GROUPS: readonly (readonly WorkspaceActionName[])[] = [
-  ['export', 'manifest', 'updatePack'],
+  ['export', 'builders', 'manifest', 'updatePack'],
   ['undo', 'redo', 'openSnippets', 'openHelp', 'problems', 'fixAll'],
   ['openFind', 'search', 'quickOpen', 'symbols'],
   ['split', 'pinPreview', 'theme', 'textSettings', 'shortcuts'],

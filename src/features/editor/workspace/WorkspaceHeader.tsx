@@ -24,6 +24,7 @@ export function WorkspaceHeader(): ReactNode {
         {!hasSidebar && <IconButton {...actions.files} />}
         {isWide && <IconButton {...actions.openFind} />}
         {isWide && <IconButton {...actions.split} />}
+        {isWide && !hasSidebar && <IconButton {...actions.builders} />}
         {hasSidebar && <IconButton {...actions.theme} />}
         {actions.preview.isChecked && <IconButton {...actions.pinPreview} />}
         {!isWide && <IconButton {...actions.preview} variant="link" />}
@@ -31,6 +32,7 @@ export function WorkspaceHeader(): ReactNode {
       </View>
       {isWide && (
         <View style={styles.buttons}>
+          {hasSidebar && <ActionButton action={actions.builders} variant="secondary" />}
           <ActionButton
             action={actions.preview}
             variant={actions.preview.isChecked === false ? 'secondary' : 'tonal'}

@@ -10,6 +10,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCog from 'lucide-react-native/icons/file-cog';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import Files from 'lucide-react-native/icons/files';
+import Hammer from 'lucide-react-native/icons/hammer';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Moon from 'lucide-react-native/icons/moon';
 import Pin from 'lucide-react-native/icons/pin';
@@ -41,7 +42,8 @@ export interface WorkspaceAction {
 }
 
 type PaneCommand = 'undo' | 'redo' | 'openFind' | 'openSnippets' | 'openHelp' | 'fixAll';
-type OtherActionName = 'newTab' | 'split' | 'theme' | 'preview' | 'pinPreview' | 'manifest' | 'export';
+type OtherActionName =
+  'newTab' | 'split' | 'theme' | 'preview' | 'pinPreview' | 'builders' | 'manifest' | 'export';
 export type WorkspaceActionName = ToolName | PaneCommand | OtherActionName;
 
 /** Every action of the header, the menu and the shortcuts, declared once. */
@@ -127,6 +129,7 @@ export function useWorkspaceActions(): Readonly<Record<WorkspaceActionName, Work
       icon: isDark ? Sun : Moon,
       onPress: () => setTheme(isDark ? 'light' : 'dark'),
     },
+    builders: createLeavingAction(t`Builders`, Hammer, () => navigation.navigate('Builders', { projectId })),
     manifest: createLeavingAction(t`Manifest`, FileCog, () => navigation.navigate('Manifest', { projectId })),
     export: createLeavingAction(t`Export`, Share, () => navigation.navigate('Export', { projectId })),
   };

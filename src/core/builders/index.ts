@@ -1,0 +1,13 @@
+export * from './Blueprint';
+export type * from './BuildComment';
+export type * from './Builder';
+export { emitBlueprint } from './emitter/emitBlueprint';
+export { formatPosition } from './emitter/formatOperation';
+export * from './emitter/mergeVoxels';
+export * from './IntegerRange';
+export * from './output/buildNames';
+export { findSectionFunctions } from './output/buildSections';
+export * from './output/countExistingCommands';
+export * from './output/createProgramSource';
+export * from './output/getStagingTickCount';
+export * from './output/planBuildChanges';

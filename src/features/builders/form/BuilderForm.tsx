@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import type { Builder } from '../../../core/builders';
+import { useRootNavigation } from '../../../navigation/routes';
+import { Button, DiscardGuard, Screen, ScreenHeader, useToast } from '../../../ui';
+import { SaveNotice, useProjectValue } from '../../storage';
+import type { BuilderProps } from '../BuilderProps';
+import { OutputFields } from '../output/OutputFields';
+import { OverwriteDialog } from '../output/OverwriteDialog';
+import { useBuildOutput } from '../output/useBuildOutput';
+import { useSaveBuild } from '../output/useSaveBuild';
+import { BuildPreview, type PreviewAdditions } from '../preview/BuildPreview';
+import { BuilderLayout } from './BuilderLayout';
+import { CurrentSyntaxGate } from './CurrentSyntaxGate';
+import { useParametersForm } from './useParametersForm';
+
+interface BuilderFormProps<Parameters extends FieldValues> extends BuilderProps {
+  readonly builder: Builder<Parameters>;
+  /** Must keep its identity between renders. */
+  readonly getPreviewAdditions?: (parameters: Parameters) => PreviewAdditions;
+  /** The fields. They reach the form through `useFormContext`. */
+  readonly children: ReactNode;
+}
+
+/** The screen that all builders share: live preview, fields, choice of output, and saving. */
+export function BuilderForm<Parameters extends FieldValues>({
+  title,
+  project,
+  run,
+  builder,
+  getPreviewAdditions,
+  children,
+}: BuilderFormProps<Parameters>): ReactNode {
+  const { t } = useLingui();
+  const navigation = useRootNavigation();
+  const showToast = useToast();
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const { form, validParameters } = useParametersForm(builder, run);
+  const output = useBuildOutput(project, builder.kind, run);
+  const { saveBuild, isSaving, savedFunction, overwriteDialog } = useSaveBuild(project, builder);
+
+  // Navigating from an effect lets DiscardGuard release the screen first.
+  useEffect(() => {
+    if (savedFunction) navigation.replace('Preview', { projectId: project.id, ...savedFunction });
+  }, [navigation, project.id, savedFunction]);
+
+  const reportInvalidFields = (): void =>
+    showToast({ tone: 'warning', message: t`Fix the fields marked in red first.` });
+  const submitForms = form.handleSubmit(
+    (parameters) =>
+      output.submitOutput((destination) => saveBuild(parameters, destination), reportInvalidFields),
+    reportInvalidFields,
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={navigation.goBack} />
+      <CurrentSyntaxGate project={project}>
+        <BuilderLayout
+          preview={
+            <BuildPreview builder={builder} parameters={validParameters} getAdditions={getPreviewAdditions} />
+          }
+          action={
+            <Button
+              variant="primary"
+              icon={output.isUpdate ? undefined : Plus}
+              isBusy={isSaving}
+              isDisabled={isReadOnly}
+              onPress={submitForms}
+            >
+              {output.isUpdate ? t`Save changes` : t`Add to pack`}
+            </Button>
+          }
+        >
+          <SaveNotice project={project} />
+          <FormProvider {...form}>{children}</FormProvider>
+          <OutputFields project={project} output={output} />
+        </BuilderLayout>
+      </CurrentSyntaxGate>
+      <OverwriteDialog {...overwriteDialog} />
+      <DiscardGuard isActive={form.formState.isDirty && !savedFunction} />
+    </Screen>
+  );
+}

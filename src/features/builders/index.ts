@@ -1,0 +1,2 @@
+export { BuilderScreen } from './BuilderScreen';
+export { BuildersScreen } from './gallery/BuildersScreen';

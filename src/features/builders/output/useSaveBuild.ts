@@ -1,0 +1,91 @@
+import { useLingui } from '@lingui/react/macro';
+import { useMutation } from '@tanstack/react-query';
+import type { FieldValues } from 'react-hook-form';
+import {
+  countExistingCommands,
+  planBuildChanges,
+  type Builder,
+  type BuildProgram,
+} from '../../../core/builders';
+import { runTask, type Task } from '../../../core/scheduler';
+import { useDialog, useTaskControl, useToast } from '../../../ui';
+import { useProGate } from '../../purchases';
+import type { OpenProject } from '../../storage';
+import { describeComment } from './describeComment';
+import type { OverwriteDialogProps } from './OverwriteDialog';
+import type { BuildDestination } from './useBuildOutput';
+import { useCommitBuild, type PlannedBuild, type SavedFunction } from './useCommitBuild';
+
+interface BuildSaver<Parameters> {
+  readonly saveBuild: (parameters: Parameters, destination: BuildDestination) => void;
+  readonly isSaving: boolean;
+  /** What to preview, once the build is in the pack. */
+  readonly savedFunction: SavedFunction | undefined;
+  readonly overwriteDialog: OverwriteDialogProps;
+}
+
+/** Generates the build for its destination and writes it, after asking if that would discard the user's edits. */
+export function useSaveBuild<Parameters extends FieldValues>(
+  project: OpenProject,
+  builder: Builder<Parameters>,
+): BuildSaver<Parameters> {
+  const { t, i18n } = useLingui();
+  const showToast = useToast();
+  const { requestPro } = useProGate();
+  const { createTaskOptions } = useTaskControl();
+  const dialog = useDialog<PlannedBuild>();
+  const commit = useMutation({ mutationFn: useCommitBuild(project), throwOnError: true });
+  const planning = useMutation({ mutationFn: planBuild, throwOnError: true });
+
+  function* generateProgram(parameters: Parameters, destination: BuildDestination): Task<BuildProgram> {
+    return yield* builder.generateProgram(parameters, {
+      buildName: destination.buildName,
+      namespace: destination.namespace,
+      existingCommandCount: yield* countExistingCommands(project.source, destination),
+      describeComment: (comment) => i18n._(describeComment(comment)),
+    });
+  }
+
+  async function planBuild({
+    parameters,
+    destination,
+  }: {
+    parameters: Parameters;
+    destination: BuildDestination;
+  }): Promise<void> {
+    if (!(await requestPro('builders'))) return;
+    const outcome = await runTask(generateProgram(parameters, destination), {
+      signal: createTaskOptions().signal,
+    });
+    if (outcome.kind === 'cancelled') return;
+
+    const plan = planBuildChanges(project, outcome.result, destination);
+    if (plan.kind === 'invalidTickJson') {
+      showToast({
+        tone: 'error',
+        message: t`This build needs tick.json, but that file has a mistake. Fix it first.`,
+      });
+      return;
+    }
+    const build = { kind: builder.kind, parameters, destination, plan, tickCount: outcome.result.tickCount };
+    if (plan.editedPaths.length > 0) dialog.openDialog(build);
+    else commit.mutate(build);
+  }
+
+  function confirmOverwrite(): void {
+    dialog.closeDialog();
+    if (dialog.value) commit.mutate(dialog.value);
+  }
+
+  return {
+    saveBuild: (parameters, destination) => planning.mutate({ parameters, destination }),
+    isSaving: planning.isPending || !commit.isIdle,
+    savedFunction: commit.data,
+    overwriteDialog: {
+      isOpen: dialog.isOpen,
+      editedPaths: dialog.value?.plan.editedPaths ?? [],
+      onConfirm: confirmOverwrite,
+      onClose: dialog.closeDialog,
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { BuilderKind, Checksums } from '../../../core/builders';
+
+/** One use of a builder, saved so that it can be reopened and changed. */
+export interface BuilderRun {
+  readonly id: string;
+  readonly projectId: string;
+  readonly kind: BuilderKind;
+  /** Unvalidated: another version of the app may have saved them. */
+  readonly parameters: object;
+  readonly buildName: string;
+  /** The file that received the entry commands. */
+  readonly outputPath: string;
+  readonly checksums: Checksums;
+  readonly createdAt: number;
+}
