@@ -1,9 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
 import type { ComponentType } from 'react';
-import demolitionCover from '../../../assets/artwork/builders/demolition.webp';
-import houseCover from '../../../assets/artwork/builders/house.webp';
 import type { BuilderKind } from '../../core/builders';
+import { BUILDER_SHOWCASE } from '../purchases';
 import type { BuilderProps } from './BuilderProps';
 import { DemolitionBuilder } from './demolition/DemolitionBuilder';
 import { HouseBuilder } from './house/HouseBuilder';
@@ -18,20 +16,8 @@ export interface BuilderEntry {
 
 /** In the order of the gallery. */
 export const BUILDER_ENTRIES: readonly BuilderEntry[] = [
-  {
-    kind: 'house',
-    title: msg`House`,
-    description: msg`Houses, towers and rooms, up to 32 floors high.`,
-    cover: houseCover,
-    Component: HouseBuilder,
-  },
-  {
-    kind: 'demolition',
-    title: msg`Demolition`,
-    description: msg`Hide TNT behind the walls and set the fuse.`,
-    cover: demolitionCover,
-    Component: DemolitionBuilder,
-  },
+  { kind: 'house', ...BUILDER_SHOWCASE.house, Component: HouseBuilder },
+  { kind: 'demolition', ...BUILDER_SHOWCASE.demolition, Component: DemolitionBuilder },
 ];
 
 export function getBuilderEntry(kind: BuilderKind): BuilderEntry {
