@@ -1,8 +1,8 @@
 import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
 import { expectCode, setCode } from './support/code';
 import { createProject, runProjectAction } from './support/projects';
-import { expect, isTablet, tapButton, test } from './support/test';
-import { openFileTree, runFileAction } from './support/workspace';
+import { expect, tapButton, test } from './support/test';
+import { runMenuAction } from './support/workspace';
 
 /** Leaves the editor, and opens Export from the project's card. */
 async function openExport(page) {
@@ -12,10 +12,9 @@ async function openExport(page) {
 
 test('acceptance 8: without an icon the checklist fails and blocks the export', async ({ page }) => {
   await createProject(page);
-  await (await openFileTree(page)).getByText('pack_icon.png').tap();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await runFileAction(page, 'pack_icon.png', 'Delete');
-  if (!isTablet(page)) await tapButton(page.getByRole('dialog', { name: 'Files' }), 'Close');
+  await runMenuAction(page, 'Manifest');
+  await tapButton(page, 'Delete icon');
+  await tapButton(page, 'Back');
   await openExport(page);
 
   await expect(
