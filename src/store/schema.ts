@@ -45,7 +45,6 @@ export const TABLES_SCHEMA = {
   builderRuns: {
     projectId: { type: 'string', default: '' },
     kind: { enum: ['house', 'chest', 'demolition', 'image'], default: 'house' },
-    parameters: { type: 'object', default: {} },
     buildName: { type: 'string', default: '' },
     outputPath: { type: 'string', default: '' },
     checksums: { type: 'object', default: {} },

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { GameVersion } from '../catalog/gameVersion';
 import type { Task } from '../scheduler';
 import type { BuildComment } from './BuildComment';
 
@@ -35,4 +36,6 @@ export interface BuildProgram {
   readonly tickCount: number;
   /** The command lines of all functions. */
   readonly commandCount: number;
+  /** Set when the commands need a later release than DEFAULT_ENGINE_VERSION. */
+  readonly minEngineVersion?: GameVersion;
 }

@@ -10,4 +10,5 @@ export { findSectionFunctions } from './output/buildSections';
 export * from './output/countExistingCommands';
 export * from './output/createProgramSource';
 export * from './output/getStagingTickCount';
+export { getRaisedEngineVersion } from './output/packSettings';
 export * from './output/planBuildChanges';

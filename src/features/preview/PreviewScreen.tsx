@@ -35,7 +35,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
             title={t`Choose a function`}
             names={[...project.source.functions.keys()]}
             getRowProps={(name) => ({ icon: FileCode, isSelected: name === entryFunction })}
-            onSelect={(name) => navigation.setParams({ entryFunction: name, tickCount: 0 })}
+            onSelect={(name) => navigation.setParams({ entryFunction: name, tickCount: undefined })}
             onClose={() => setIsPickerOpen(false)}
           />
         </Screen>

@@ -4,5 +4,5 @@ export { PreviewScreen } from './PreviewScreen';
 export { SceneView, type SceneViewProps } from './SceneView';
 export { useDebouncedSource } from './simulation/useDebouncedSource';
 export { useSimulation } from './simulation/useSimulation';
-export { useTaskWithProgress } from './simulation/useTaskWithProgress';
+export { useTaskWithProgress, type TaskState } from './simulation/useTaskWithProgress';
 export { describeWarning } from './warnings/describeWarning';

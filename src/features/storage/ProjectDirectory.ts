@@ -12,6 +12,7 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 
 // Paths inside a project's directory.
 export const PACK_DIRECTORY = 'pack';
+export const ATTACHMENTS_DIRECTORY = 'attachments';
 export const METADATA_PATH = 'project.json';
 export const THUMBNAIL_PATH = 'thumbnail.png';
 

@@ -9,7 +9,7 @@ import { createMetadata } from './deriveMetadata';
 import type { OpenProject } from './OpenProject';
 import type { OpenProjectCache } from './OpenProjectCache';
 import type { Project, ProjectMetadata } from './Project';
-import { PACK_DIRECTORY, THUMBNAIL_PATH } from './ProjectDirectory';
+import { ATTACHMENTS_DIRECTORY, PACK_DIRECTORY, THUMBNAIL_PATH } from './ProjectDirectory';
 import type { ProjectIndex } from './ProjectIndex';
 
 type NewProjectField =
@@ -121,6 +121,16 @@ export class ProjectRepository {
   saveThumbnail(projectId: string, pngBytes: Uint8Array): Promise<void> {
     const transaction = new Map([[THUMBNAIL_PATH, pngBytes]]);
     return this.index.updateProject(projectId, { thumbnailSavedAt: Date.now() }, transaction);
+  }
+
+  /** Reads a file that belongs to the project but not to its pack, and so is neither exported nor synchronized. */
+  readAttachment(projectId: string, name: string): Promise<Uint8Array | undefined> {
+    return this.index.getDirectory(projectId).readFile(`${ATTACHMENTS_DIRECTORY}/${name}`);
+  }
+
+  /** Deletes the attachment when `bytes` is undefined. */
+  saveAttachment(projectId: string, name: string, bytes: Uint8Array | undefined): Promise<void> {
+    return this.index.updateProject(projectId, {}, new Map([[`${ATTACHMENTS_DIRECTORY}/${name}`, bytes]]));
   }
 
   getThumbnailUri(projectId: string): Promise<string | undefined> {

@@ -1,12 +1,10 @@
 import { str as computeChecksum } from 'crc-32';
 import { createTextChanges, type PackReader } from '../../editing/PackReader';
 import type { FileChange } from '../../pack/packFiles';
-import { getFunctionPath, TICK_JSON_PATH } from '../../pack/packPaths';
-import { addTickFunction, removeTickFunction } from '../../pack/tickJson';
+import { getFunctionPath, MANIFEST_PATH, TICK_JSON_PATH } from '../../pack/packPaths';
 import type { BuildProgram } from '../Builder';
-import { TICK_HELPER } from '../emitter/createAnchoredProgram';
-import { getHelperFunction } from '../emitter/createProgram';
 import { readSection, writeSection } from './buildSections';
+import { planManifestChanges, planTickJsonChanges } from './packSettings';
 
 /** The CRC-32 of each text that a run wrote, by file path. For the entry function it covers the section only. */
 export type Checksums = Readonly<Record<string, number>>;
@@ -27,7 +25,7 @@ export interface BuildChanges {
   readonly checksums: Checksums;
 }
 
-export type BuildChangesResult = BuildChanges | { readonly kind: 'invalidTickJson' };
+export type BuildChangesResult = BuildChanges | { readonly kind: 'invalidFile'; readonly path: string };
 
 /** Works out how to write `program` into the pack. Changes nothing. */
 export function planBuildChanges(
@@ -36,7 +34,9 @@ export function planBuildChanges(
   { buildName, functionName, previousChecksums = {} }: BuildTarget,
 ): BuildChangesResult {
   const tickChanges = planTickJsonChanges(pack, program, buildName);
-  if (!tickChanges) return { kind: 'invalidTickJson' };
+  if (!tickChanges) return { kind: 'invalidFile', path: TICK_JSON_PATH };
+  const manifestChanges = planManifestChanges(pack, program);
+  if (!manifestChanges) return { kind: 'invalidFile', path: MANIFEST_PATH };
 
   const entryPath = pack.source.functions.get(functionName)?.path ?? getFunctionPath(functionName);
   const entryFileText = pack.readText(entryPath) ?? '';
@@ -61,22 +61,9 @@ export function planBuildChanges(
       ...createTextChanges(helperTexts),
       ...obsoletePaths.map((path): FileChange => ({ kind: 'delete', path })),
       ...tickChanges,
+      ...manifestChanges,
     ],
     editedPaths,
     checksums: Object.fromEntries(generatedTexts.map(([path, text]) => [path, computeChecksum(text)])),
   };
-}
-
-/** Returns undefined when the program needs tick.json and that file is invalid. */
-function planTickJsonChanges(
-  { source: { tickJson } }: PackReader,
-  { tickFunction }: BuildProgram,
-  buildName: string,
-): FileChange[] | undefined {
-  const { path = TICK_JSON_PATH, text: currentText = '' } = tickJson ?? {};
-  const text = tickFunction
-    ? addTickFunction(currentText, tickFunction)
-    : removeTickFunction(currentText, getHelperFunction({ buildName }, TICK_HELPER));
-  if (text === undefined) return undefined;
-  return text === currentText ? [] : [{ kind: 'writeText', path, text }];
 }

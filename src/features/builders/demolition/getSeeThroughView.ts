@@ -2,7 +2,7 @@ import type { DemolitionParameters } from '../../../core/builders/demolition/dem
 import { listCharges } from '../../../core/builders/demolition/listCharges';
 import { createBox } from '../../../core/geometry/box';
 import type { SceneBlocks } from '../../../core/simulator';
-import type { PreviewAdditions } from '../preview/BuildPreview';
+import type { PreviewAdditions } from '../preview/useBuildPreview';
 
 /** Marks where the player stands, from which the region is measured. */
 const ORIGIN_BLOCK: SceneBlocks = { id: 'smooth_stone', from: { x: 0, y: -1, z: 0 } };

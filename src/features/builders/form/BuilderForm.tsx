@@ -11,13 +11,17 @@ import { OutputFields } from '../output/OutputFields';
 import { OverwriteDialog } from '../output/OverwriteDialog';
 import { useBuildOutput } from '../output/useBuildOutput';
 import { useSaveBuild } from '../output/useSaveBuild';
-import { BuildPreview, type PreviewAdditions } from '../preview/BuildPreview';
+import { BuildPreview } from '../preview/BuildPreview';
+import { useBuildPreview, type PreviewAdditions } from '../preview/useBuildPreview';
 import { BuilderLayout } from './BuilderLayout';
 import { CurrentSyntaxGate } from './CurrentSyntaxGate';
+import { EngineVersionNotice } from './EngineVersionNotice';
 import { useParametersForm } from './useParametersForm';
 
 interface BuilderFormProps<Parameters extends FieldValues> extends BuilderProps {
   readonly builder: Builder<Parameters>;
+  /** Override the builder's defaults on the first render. Defaults to the parameters of `run`. */
+  readonly initialParameters?: object;
   /** Must keep its identity between renders. */
   readonly getPreviewAdditions?: (parameters: Parameters) => PreviewAdditions;
   /** The fields. They reach the form through `useFormContext`. */
@@ -30,6 +34,7 @@ export function BuilderForm<Parameters extends FieldValues>({
   project,
   run,
   builder,
+  initialParameters = run?.parameters,
   getPreviewAdditions,
   children,
 }: BuilderFormProps<Parameters>): ReactNode {
@@ -37,13 +42,14 @@ export function BuilderForm<Parameters extends FieldValues>({
   const navigation = useRootNavigation();
   const showToast = useToast();
   const isReadOnly = useProjectValue(project, 'isReadOnly');
-  const { form, validParameters } = useParametersForm(builder, run);
+  const { form, validParameters } = useParametersForm(builder, initialParameters);
+  const { result: content, progress } = useBuildPreview(builder, validParameters, getPreviewAdditions);
   const output = useBuildOutput(project, builder.kind, run);
   const { saveBuild, isSaving, savedFunction, overwriteDialog } = useSaveBuild(project, builder);
 
   // Navigating from an effect lets DiscardGuard release the screen first.
   useEffect(() => {
-    if (savedFunction) navigation.replace('Preview', { projectId: project.id, ...savedFunction });
+    if (savedFunction) navigation.replace('Preview', { projectId: project.id, entryFunction: savedFunction });
   }, [navigation, project.id, savedFunction]);
 
   const reportInvalidFields = (): void =>
@@ -59,19 +65,20 @@ export function BuilderForm<Parameters extends FieldValues>({
       <ScreenHeader title={title} onBack={navigation.goBack} />
       <CurrentSyntaxGate project={project}>
         <BuilderLayout
-          preview={
-            <BuildPreview builder={builder} parameters={validParameters} getAdditions={getPreviewAdditions} />
-          }
+          preview={<BuildPreview content={content} progress={progress} />}
           action={
-            <Button
-              variant="primary"
-              icon={output.isUpdate ? undefined : Plus}
-              isBusy={isSaving}
-              isDisabled={isReadOnly}
-              onPress={submitForms}
-            >
-              {output.isUpdate ? t`Save changes` : t`Add to pack`}
-            </Button>
+            <>
+              {content && <EngineVersionNotice project={project} program={content.program} />}
+              <Button
+                variant="primary"
+                icon={output.isUpdate ? undefined : Plus}
+                isBusy={isSaving}
+                isDisabled={isReadOnly || content?.program.commandCount === 0}
+                onPress={submitForms}
+              >
+                {output.isUpdate ? t`Save changes` : t`Add to pack`}
+              </Button>
+            </>
           }
         >
           <SaveNotice project={project} />

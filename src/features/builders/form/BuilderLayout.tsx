@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   collapsed: { height: 0, marginBottom: 0 },
   sideForm: { maxWidth: MAX_FORM_WIDTH },
   fields: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  action: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  action: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

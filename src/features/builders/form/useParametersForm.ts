@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { Builder } from '../../../core/builders';
-import type { BuilderRun } from '../runs/BuilderRun';
 
 interface ParametersForm<Parameters extends FieldValues> {
   readonly form: UseFormReturn<Parameters>;
@@ -12,10 +11,10 @@ interface ParametersForm<Parameters extends FieldValues> {
 
 export function useParametersForm<Parameters extends FieldValues>(
   { schema, defaultParameters }: Builder<Parameters>,
-  run: BuilderRun | undefined,
+  overrides: object | undefined,
 ): ParametersForm<Parameters> {
   const [initialParameters] = useState(
-    () => schema.safeParse({ ...defaultParameters, ...run?.parameters }).data ?? defaultParameters,
+    () => schema.safeParse({ ...defaultParameters, ...overrides }).data ?? defaultParameters,
   );
   const [validParameters, setValidParameters] = useState(() => schema.safeParse(initialParameters).data);
   const form = useForm<Parameters>({

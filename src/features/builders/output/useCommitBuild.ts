@@ -1,11 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
 import type { BuildChanges, BuilderKind } from '../../../core/builders';
 import { getFunctionPath } from '../../../core/pack/packPaths';
+import { encodeJson } from '../../../services/files/jsonFiles';
 import { useAppStore } from '../../../store';
 import { playHaptic, useToast } from '../../../ui';
 import { useProjectRepository, type OpenProject } from '../../storage';
 import { useRecordEvent } from '../../telemetry';
+import { getParametersFileName } from '../runs/BuilderRun';
 import { useBuilderRuns } from '../runs/useBuilderRuns';
 import type { BuildDestination } from './useBuildOutput';
 
@@ -14,48 +17,51 @@ export interface PlannedBuild {
   readonly parameters: FieldValues;
   readonly destination: BuildDestination;
   readonly plan: BuildChanges;
-  readonly tickCount: number;
 }
 
-export interface SavedFunction {
-  readonly entryFunction: string;
-  /** The ticks after which the build is complete. */
-  readonly tickCount: number;
-}
-
-/** Returns a function that writes a planned build into the project and saves its run. */
-export function useCommitBuild(project: OpenProject): (build: PlannedBuild) => Promise<SavedFunction> {
+/** Writes a planned build into the project and saves its run. The result is the function that starts the build. */
+export function useCommitBuild(project: OpenProject): UseMutationResult<string, Error, PlannedBuild> {
   const { t } = useLingui();
   const store = useAppStore();
   const runs = useBuilderRuns(project.id);
-  const { createUuid } = useProjectRepository();
+  const repository = useProjectRepository();
   const recordEvent = useRecordEvent();
   const showToast = useToast();
 
-  return async ({ kind, parameters, destination: { buildName, functionName }, plan, tickCount }) => {
-    const replacedRun = runs.find((run) => run.buildName === buildName);
+  async function commitBuild({ kind, parameters, destination, plan }: PlannedBuild): Promise<string> {
+    const { buildName, functionName } = destination;
+    const { id = repository.createUuid(), createdAt = Date.now() } =
+      runs.find((run) => run.buildName === buildName) ?? {};
+    // This write comes first, so that a full disk leaves the pack unchanged and the form open.
+    await repository.saveAttachment(project.id, getParametersFileName(id), encodeJson(parameters));
+
     project.applyChanges(plan.changes);
-    store.setRow('builderRuns', replacedRun?.id ?? createUuid(), {
+    const outputPath = getFunctionPath(functionName);
+    store.setRow('builderRuns', id, {
       projectId: project.id,
       kind,
-      parameters,
       buildName,
-      outputPath: getFunctionPath(functionName),
+      outputPath,
       checksums: plan.checksums,
-      createdAt: replacedRun?.createdAt ?? Date.now(),
+      createdAt,
     });
     recordEvent({ name: 'builder_run', kind });
+    if (await project.flush()) reportSuccess(`/function ${functionName}`);
+    else reportFailure();
+    return functionName;
+  }
 
-    if (await project.flush()) {
-      const command = `/function ${functionName}`;
-      playHaptic('success');
-      showToast({ tone: 'accent', message: t`In the game, type ${command}` });
-    } else {
-      showToast({
-        tone: 'error',
-        message: t`Your latest changes aren’t saved yet. Free up some space, then try again.`,
-      });
-    }
-    return { entryFunction: functionName, tickCount };
-  };
+  function reportSuccess(command: string): void {
+    playHaptic('success');
+    showToast({ tone: 'accent', message: t`In the game, type ${command}` });
+  }
+
+  function reportFailure(): void {
+    showToast({
+      tone: 'error',
+      message: t`Your latest changes aren’t saved yet. Free up some space, then try again.`,
+    });
+  }
+
+  return useMutation({ mutationFn: commitBuild, onError: reportFailure });
 }

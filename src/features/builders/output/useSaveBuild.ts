@@ -14,13 +14,13 @@ import type { OpenProject } from '../../storage';
 import { describeComment } from './describeComment';
 import type { OverwriteDialogProps } from './OverwriteDialog';
 import type { BuildDestination } from './useBuildOutput';
-import { useCommitBuild, type PlannedBuild, type SavedFunction } from './useCommitBuild';
+import { useCommitBuild, type PlannedBuild } from './useCommitBuild';
 
 interface BuildSaver<Parameters> {
   readonly saveBuild: (parameters: Parameters, destination: BuildDestination) => void;
   readonly isSaving: boolean;
   /** What to preview, once the build is in the pack. */
-  readonly savedFunction: SavedFunction | undefined;
+  readonly savedFunction: string | undefined;
   readonly overwriteDialog: OverwriteDialogProps;
 }
 
@@ -34,7 +34,7 @@ export function useSaveBuild<Parameters extends FieldValues>(
   const { requestPro } = useProGate();
   const { createTaskOptions } = useTaskControl();
   const dialog = useDialog<PlannedBuild>();
-  const commit = useMutation({ mutationFn: useCommitBuild(project), throwOnError: true });
+  const commit = useCommitBuild(project);
   const planning = useMutation({ mutationFn: planBuild, throwOnError: true });
 
   function* generateProgram(parameters: Parameters, destination: BuildDestination): Task<BuildProgram> {
@@ -60,14 +60,15 @@ export function useSaveBuild<Parameters extends FieldValues>(
     if (outcome.kind === 'cancelled') return;
 
     const plan = planBuildChanges(project, outcome.result, destination);
-    if (plan.kind === 'invalidTickJson') {
+    if (plan.kind === 'invalidFile') {
+      const { path } = plan;
       showToast({
         tone: 'error',
-        message: t`This build needs tick.json, but that file has a mistake. Fix it first.`,
+        message: t`This build needs ${path}, but that file has a mistake. Fix it first.`,
       });
       return;
     }
-    const build = { kind: builder.kind, parameters, destination, plan, tickCount: outcome.result.tickCount };
+    const build = { kind: builder.kind, parameters, destination, plan };
     if (plan.editedPaths.length > 0) dialog.openDialog(build);
     else commit.mutate(build);
   }
@@ -79,7 +80,7 @@ export function useSaveBuild<Parameters extends FieldValues>(
 
   return {
     saveBuild: (parameters, destination) => planning.mutate({ parameters, destination }),
-    isSaving: planning.isPending || !commit.isIdle,
+    isSaving: planning.isPending || commit.isPending || commit.isSuccess,
     savedFunction: commit.data,
     overwriteDialog: {
       isOpen: dialog.isOpen,

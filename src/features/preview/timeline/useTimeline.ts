@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { getStagingTickCount } from '../../../core/builders/output/getStagingTickCount';
 import type { PackSource } from '../../../core/pack/packSource';
 import { InstructionCache, type SimulationResult } from '../../../core/simulator';
 import { useSimulation } from '../simulation/useSimulation';
@@ -15,7 +16,15 @@ export interface Timeline extends TaskState<SimulationResult> {
 }
 
 /** The simulator is deterministic, so an earlier position is a second run that stops sooner. */
-export function useTimeline(source: PackSource, entryFunction: string, initialTickCount = 0): Timeline {
+export function useTimeline(
+  source: PackSource,
+  entryFunction: string,
+  requestedTickCount?: number,
+): Timeline {
+  const initialTickCount = useMemo(
+    () => requestedTickCount ?? getStagingTickCount(source, entryFunction),
+    [requestedTickCount, source, entryFunction],
+  );
   const [position, setPosition] = useState<TimelinePosition>({
     tickCount: initialTickCount,
     stepLimit: undefined,
@@ -23,11 +32,12 @@ export function useTimeline(source: PackSource, entryFunction: string, initialTi
   const { tickCount, stepLimit } = position;
 
   // An edit moves to the last step, where its effect shows. Another function also starts at its first tick.
-  const [previousInput, setPreviousInput] = useState({ source, entryFunction });
-  const isSameFunction = entryFunction === previousInput.entryFunction;
-  if (!isSameFunction || source !== previousInput.source) {
-    setPreviousInput({ source, entryFunction });
-    setPosition({ tickCount: isSameFunction ? tickCount : initialTickCount, stepLimit: undefined });
+  const [previousInput, setPreviousInput] = useState({ source, entryFunction, initialTickCount });
+  const isSameRun =
+    entryFunction === previousInput.entryFunction && initialTickCount === previousInput.initialTickCount;
+  if (!isSameRun || source !== previousInput.source) {
+    setPreviousInput({ source, entryFunction, initialTickCount });
+    setPosition({ tickCount: isSameRun ? tickCount : initialTickCount, stepLimit: undefined });
   }
 
   const [cache] = useState(() => new InstructionCache());
