@@ -14,7 +14,7 @@ export type CodeDifference =
   | { readonly kind: 'noCommand' | 'commentedOut' | 'dependsOnPosition' | 'dependsOnRotation' }
   | { readonly kind: 'invalidLine'; readonly diagnostic: PackDiagnostic }
   | { readonly kind: 'commandFailed'; readonly warning: SimulationWarning }
-  | { readonly kind: 'missingCommand' | 'extraCommand'; readonly commandName: string }
+  | { readonly kind: 'missingCommand' | 'missingLine' | 'extraCommand'; readonly commandName: string }
   | { readonly kind: 'earlierStep'; readonly stepIndex: number }
   | {
       readonly kind: 'argument';

@@ -66,7 +66,30 @@ describe('arguments of a command that is not simulated', () => {
     });
   });
 
+  it('fails a particle without its namespace', () => {
+    expect(checkCode('particle minecraft:heart_particle', 'particle heart_particle', options)).toBeDefined();
+  });
+
+  it('reports the argument of the wrong line when another line is correct', () => {
+    const solution = 'enchant @s power 3\nenchant @s flame';
+    expect(checkCode(solution, 'enchant @s power 2\nenchant @s flame', options)).toMatchObject({
+      actualText: '2',
+    });
+  });
+
+  it('reports a missing line when the only line is correct', () => {
+    const solution = 'enchant @s power 3\nenchant @s flame';
+    expect(checkCode(solution, 'enchant @s flame', options)).toEqual({
+      kind: 'missingLine',
+      commandName: 'enchant',
+    });
+  });
+
   it('accepts an omitted default position', () => {
     expect(checkCode('spawnpoint @s ~ ~ ~', 'spawnpoint', options)).toBeUndefined();
   });
+});
+
+it('does not count a message without visible text', () => {
+  expect(checkCode('say Hello', 'say §a')).toMatchObject({ kind: 'messageCount', actualCount: 0 });
 });

@@ -1,4 +1,4 @@
-import { normalizeIdentifier } from '../../catalog';
+import { normalizeIdentifier, type RegistryName } from '../../catalog';
 import type { Argument } from '../../language';
 import { createPackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
@@ -12,27 +12,46 @@ const RESOLVED_TYPES = new Map([
   ['position', { defaultText: '~ ~ ~', createProbe: (text: string): string => `summon pig ${text}` }],
 ]);
 
-/** Pairs each command of `solution` with a command of `code`, in any order, that has equivalent arguments. */
+/** The game looks these up as written: a particle needs `minecraft:`, and a sound must not have it. */
+const VERBATIM_REGISTRIES = new Set<RegistryName | undefined>(['particle', 'sound']);
+
+/**
+ * Pairs each command of `solution` with a command of `code`, in any order, that has equivalent arguments.
+ * Only unpaired commands are reported, so a difference never points at a correct line.
+ */
 export function* compareArguments(
   solution: string,
   code: string,
   scene: StartingScene | undefined,
 ): Task<CodeDifference | undefined> {
-  const unpairedCommands = new Set(parseCommands(code));
+  const extraCommands = new Set(parseCommands(code));
+  const missingCommands: ParsedCommand[] = [];
   for (const expected of parseCommands(solution)) {
-    const commandName = expected.command.spec.name;
-    let difference: CodeDifference | undefined = { kind: 'missingCommand', commandName };
-    for (const actual of unpairedCommands) {
-      if (actual.command.spec.name !== commandName) continue;
-      difference = yield* compareCommands(expected, actual, scene);
-      if (difference) continue;
-      unpairedCommands.delete(actual);
-      break;
-    }
-    if (difference) return difference;
+    const equivalent = yield* findEquivalentCommand(expected, extraCommands, scene);
+    if (equivalent) extraCommands.delete(equivalent);
+    else missingCommands.push(expected);
   }
-  const [extraCommand] = unpairedCommands;
+
+  const [missingCommand] = missingCommands;
+  if (missingCommand) {
+    const attempt = [...extraCommands].find(({ command }) => command.spec === missingCommand.command.spec);
+    if (attempt) return yield* compareCommands(missingCommand, attempt, scene);
+    return { kind: 'missingLine', commandName: missingCommand.command.spec.name };
+  }
+  const [extraCommand] = extraCommands;
   return extraCommand && { kind: 'extraCommand', commandName: extraCommand.command.spec.name };
+}
+
+function* findEquivalentCommand(
+  expected: ParsedCommand,
+  candidates: Iterable<ParsedCommand>,
+  scene: StartingScene | undefined,
+): Task<ParsedCommand | undefined> {
+  for (const candidate of candidates) {
+    if (candidate.command.spec !== expected.command.spec) continue;
+    if ((yield* compareCommands(expected, candidate, scene)) === undefined) return candidate;
+  }
+  return undefined;
 }
 
 /** An optional argument that only the learner gave is accepted, unless it is a target or a position. */
@@ -75,7 +94,11 @@ function* evaluateArgument(
 
   const value = findCounterpart(parsed, argument)?.value;
   if (value === undefined) return undefined;
-  if (value.kind === 'string') return normalizeIdentifier(value.value);
+  if (value.kind === 'string') {
+    return VERBATIM_REGISTRIES.has(argument.parameter.registry)
+      ? value.value
+      : normalizeIdentifier(value.value);
+  }
   if (value.kind === 'block') return normalizeIdentifier(value.name);
   // Wording is governed by the step's `textComparison`.
   if (value.kind === 'message') return value.kind;

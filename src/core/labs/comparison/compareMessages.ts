@@ -44,7 +44,8 @@ export function compareMessages(outcomes: Outcomes, textComparison: TextComparis
 
 function listDeliveries({ chat, titles }: SimulationResult, location: MessageLocation): Delivery[] {
   const messages = location === 'chat' ? chat : titles.filter((title) => title.location === location);
-  return messages.flatMap((message) =>
+  const visibleMessages = messages.filter(({ text }) => stripFormatting(text).trim() !== '');
+  return visibleMessages.flatMap((message) =>
     message.recipientNames.map((recipientName) => ({ ...message, recipientName })),
   );
 }

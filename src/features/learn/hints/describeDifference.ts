@@ -24,6 +24,8 @@ export function describeDifference(difference: GoalDifference): MessageDescripto
       ];
     case 'missingCommand':
       return [msg`This step needs the <code>${commandName}</code> command.`];
+    case 'missingLine':
+      return [msg`Good so far. You need one more <code>${commandName}</code> line.`];
     case 'extraCommand':
       return [msg`You have a <code>${commandName}</code> line that this step doesn’t need.`];
     case 'earlierStep': {
