@@ -1,6 +1,7 @@
 import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
 import { expectCode, setCode } from './support/code';
 import { createProject, runProjectAction } from './support/projects';
+import { getPaywallHeading, grantPro } from './support/purchases';
 import { expect, tapButton, test } from './support/test';
 import { runMenuAction } from './support/workspace';
 
@@ -60,4 +61,22 @@ test('another file can be chosen after a refusal', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'This is a resource pack' })).toBeVisible();
   await pickArchive(page, { name: 'greet.mcfunction', buffer: Buffer.from('say hi') }, 'Choose another file');
   await expectCode(page, 'say hi');
+});
+
+test('choosing World on the free tier opens the paywall', async ({ page }) => {
+  await createProject(page);
+  await openExport(page);
+  await page.getByRole('radio', { name: '.mcworld' }).tap();
+  await expect(getPaywallHeading(page)).toBeVisible();
+});
+
+test('Pro exports a world that contains the pack', async ({ page }) => {
+  await grantPro(page);
+  await createProject(page);
+  await openExport(page);
+  await page.getByRole('radio', { name: '.mcworld' }).tap();
+  const worldFiles = await readArchive(await exportArchive(page));
+  expect(Object.keys(worldFiles)).toEqual(
+    expect.arrayContaining(['level.dat', 'behavior_packs/castle/manifest.json']),
+  );
 });
