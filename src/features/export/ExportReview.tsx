@@ -35,7 +35,8 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
   const { createUuid } = useProjectRepository();
-  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  // A project beyond the free limit is read-only too, but it must stay exportable, so it can be fixed.
+  const isOffline = useProjectValue(project, 'readOnlyReason') === 'cloudOffline';
   const isWide = useIsWide();
   const version = format === 'mcpack' && report.nextVersion ? formatVersion(report.nextVersion) : undefined;
 
@@ -66,7 +67,7 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   const checklist = (
     <Checklist
       report={report}
-      canFix={!isReadOnly && !isChecking}
+      canFix={!isOffline && !isChecking}
       onFix={fixProblem}
       onOpenFile={({ path, line }) => navigation.popTo('Editor', { projectId: project.id, path, line })}
     />
@@ -95,7 +96,7 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
         report={report}
         isChecking={isChecking}
         hasFailed={hasFailed}
-        onFixAll={isReadOnly ? undefined : fixAllProblems}
+        onFixAll={isOffline ? undefined : fixAllProblems}
         onExport={onExport}
       />
     </>

@@ -45,7 +45,7 @@ export function usePackExport(project: OpenProject, name: string): PackExport {
     const outcome = await runTask(buildArchive(), createTaskOptions());
     if (outcome.kind === 'cancelled') return undefined;
 
-    if (isVersioned && !project.isReadOnly) {
+    if (isVersioned && project.readOnlyReason !== 'cloudOffline') {
       project.applyChanges(versionChanges);
       await project.flush();
       await repository.recordExport(project.id, outcome.result.record);
