@@ -65,3 +65,8 @@ it('reports a function that calls itself', () => {
     warning: { code: 'cycle' },
   });
 });
+
+it('names the later run in which an answer fails', () => {
+  const runs = [{}, { scene: { entities: [{ type: 'player', name: 'Mia' }] } }];
+  expect(checkCode('give @a cake', 'give @s cake', { runs })).toMatchObject({ subject: 'Mia', runIndex: 1 });
+});

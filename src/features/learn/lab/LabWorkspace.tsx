@@ -6,7 +6,7 @@ import { getStep } from '../../../core/labs';
 import { useRootNavigation } from '../../../navigation/routes';
 import { IconButton, KeyboardSpacer, Screen, ScreenHeader, spacing } from '../../../ui';
 import type { CodePaneHandle } from '../../editor';
-import { SaveNotice, type OpenProject } from '../../storage';
+import { SaveNotice, SaveStatusText, type OpenProject } from '../../storage';
 import type { Lab } from '../content/Lab';
 import { describeStepNumber } from '../progress/describeProgress';
 import { LabProgressBar } from '../progress/LabProgressBar';
@@ -66,7 +66,11 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
     <Screen>
       <ScreenHeader
         title={t(lab.title)}
-        subtitle={t(describeStepNumber(lab, stepIndex))}
+        subtitle={
+          <>
+            {t(describeStepNumber(lab, stepIndex))} · <SaveStatusText project={project} />
+          </>
+        }
         onBack={navigation.goBack}
       >
         {isKeyboardVisible ? (
@@ -101,7 +105,12 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
           <LabCode {...openStep} editor={editor} paneRef={paneRef} />
           {!isKeyboardVisible && (
             <View style={[styles.footer, !hasColumns && styles.footerMargins]}>
-              {feedbackCard && <ScrollView style={styles.feedback}>{feedbackCard}</ScrollView>}
+              {feedbackCard && (
+                // The card shortens the code pane, which can hide the step's lines.
+                <ScrollView style={styles.feedback} onLayout={editor.showStepLines}>
+                  {feedbackCard}
+                </ScrollView>
+              )}
               <StepActions {...actionProps} />
             </View>
           )}

@@ -80,7 +80,12 @@ function ResultView({ source, options, baseline, label }: ResultViewProps): Reac
   );
   return (
     <View style={styles.view}>
-      <SceneView result={result} progress={progress} label={label} />
+      <SceneView
+        result={result}
+        progress={progress}
+        label={label}
+        hasCompass={result?.sidebar === undefined}
+      />
       <StateChangeRow changes={changes} />
     </View>
   );

@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { encodeText } from '../../../core/pack/packText';
 import { useServices } from '../../../services/Services';
 import { Button, createStyles, Notice, radius, Sheet, spacing, Text, TextField } from '../../../ui';
 import { formatProgressSummary } from './describeProgress';
@@ -23,7 +22,7 @@ export function ShareProgressSheet({ isOpen, onClose }: ShareProgressSheetProps)
   const [learnerName, setLearnerName] = useState('');
   const summary = formatProgressSummary(i18n, useProgressTable(), learnerName);
   const share = useMutation({
-    mutationFn: () => sharing.shareFile({ name: 'progress.txt', bytes: encodeText(summary) }),
+    mutationFn: () => sharing.shareText(summary),
     onSuccess: onClose,
   });
   return (

@@ -1,0 +1,53 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { MemoryFileStorage } from '../../../dev/standIns/MemoryFileStorage';
+import { MemorySharing } from '../../../dev/standIns/MemorySharing';
+import { renderApp } from '../../support/renderApp';
+
+async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function setKeyboardVisible(isVisible: boolean) {
+  (useKeyboardState as jest.Mock).mockImplementation((select) => select({ isVisible, height: 336 }));
+}
+
+beforeEach(() => setKeyboardVisible(false));
+
+it('hides the 3D view while the keyboard is open', async () => {
+  setKeyboardVisible(true);
+  await renderApp();
+  await pressButton(/^Your first function/);
+  await screen.findByRole('button', { name: 'Check' });
+  expect(screen.queryByRole('radio', { name: 'Goal' })).toBeNull();
+});
+
+it('shows a hint while the keyboard is open', async () => {
+  setKeyboardVisible(true);
+  await renderApp();
+  await pressButton(/^Your first function/);
+  await pressButton('Hint');
+  expect(await screen.findByText(/then your greeting/)).toBeOnTheScreen();
+});
+
+it('opens a Lab on retry after its pack could not be created', async () => {
+  const fileStorage = new MemoryFileStorage();
+  await renderApp({ fileStorage });
+  await screen.findByRole('tab', { name: 'Learn' });
+  fileStorage.faults.isDiskFull = true;
+  await pressButton(/^Your first function/);
+  await screen.findByText('Couldn’t open this pack');
+  fileStorage.faults.isDiskFull = false;
+  await pressButton('Try again');
+  expect(await screen.findByText('Say hello')).toBeOnTheScreen();
+});
+
+it('hands the progress summary to the share sheet', async () => {
+  const sharing = new MemorySharing();
+  await renderApp({ sharing });
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Learn' }));
+  await pressButton('Share progress');
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada');
+  await pressButton('Share');
+  expect(sharing.sharedTexts).toEqual([expect.stringContaining('Ada\n\nLabs · 0 of 10')]);
+});
