@@ -1,20 +1,13 @@
 import type { DocumentListener, DocumentReference, Documents } from '../../src/services/documents/Documents';
+import { pickFile } from './pickFile';
 
 /** A file input stands in for the picker, and dropping a file on the page for "Open in". */
 export class BrowserDocuments implements Documents {
   private readonly filesByUri = new Map<string, File>();
 
-  pickDocument(): Promise<DocumentReference | undefined> {
-    return new Promise((resolve) => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.addEventListener('cancel', () => resolve(undefined));
-      input.addEventListener('change', () => {
-        const file = input.files?.[0];
-        resolve(file && this.registerFile(file));
-      });
-      input.click();
-    });
+  async pickDocument(): Promise<DocumentReference | undefined> {
+    const file = await pickFile();
+    return file && this.registerFile(file);
   }
 
   subscribeToIncomingDocuments(listener: DocumentListener): () => void {

@@ -3,15 +3,17 @@ import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { createProgramSource, type Builder } from '../../src/core/builders';
+import { chestBuilder } from '../../src/core/builders/chest/chestBuilder';
 import { demolitionBuilder } from '../../src/core/builders/demolition/demolitionBuilder';
 import { houseBuilder } from '../../src/core/builders/house/houseBuilder';
+import { imageBuilder } from '../../src/core/builders/image/imageBuilder';
 import { createPackFiles, MAIN_FUNCTION_PATH } from '../../src/core/pack/createPackFiles';
 import { parseJson } from '../../src/core/pack/packJson';
 import { encodeText } from '../../src/core/pack/packText';
 import { runTaskSync } from '../../src/core/scheduler';
 import { InspectError } from './InspectError';
 
-const BUILDERS: readonly Builder<object>[] = [houseBuilder, demolitionBuilder];
+const BUILDERS: readonly Builder<object>[] = [houseBuilder, chestBuilder, demolitionBuilder, imageBuilder];
 const NAMESPACE = 'build';
 
 interface BuildArguments {

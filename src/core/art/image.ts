@@ -24,14 +24,20 @@ export function getPixel({ width, data }: RgbaImage, x: number, y: number): Colo
   return createColor(data[offset]!, data[offset + 1]!, data[offset + 2]!, data[offset + 3]);
 }
 
-/** Returns the mean of the `size` × `size` pixels from (left, top), each weighted by its alpha. */
-export function getMeanColor({ width, data }: RgbaImage, left: number, top: number, size: number): Color {
+/** Returns the mean of the `columnCount` × `rowCount` pixels from (left, top), each weighted by its alpha. */
+export function getMeanColor(
+  { width, data }: RgbaImage,
+  left: number,
+  top: number,
+  columnCount: number,
+  rowCount = columnCount,
+): Color {
   let red = 0;
   let green = 0;
   let blue = 0;
   let totalAlpha = 0;
-  for (let y = top; y < top + size; y++) {
-    for (let x = left; x < left + size; x++) {
+  for (let y = top; y < top + rowCount; y++) {
+    for (let x = left; x < left + columnCount; x++) {
       const offset = (y * width + x) * 4;
       const alpha = data[offset + 3]!;
       red += data[offset]! * alpha;
@@ -41,5 +47,5 @@ export function getMeanColor({ width, data }: RgbaImage, left: number, top: numb
     }
   }
   const divisor = Math.max(totalAlpha, 1);
-  return createColor(red / divisor, green / divisor, blue / divisor, totalAlpha / (size * size));
+  return createColor(red / divisor, green / divisor, blue / divisor, totalAlpha / (columnCount * rowCount));
 }

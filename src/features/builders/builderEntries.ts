@@ -3,8 +3,10 @@ import type { ComponentType } from 'react';
 import type { BuilderKind } from '../../core/builders';
 import { BUILDER_SHOWCASE } from '../purchases';
 import type { BuilderProps } from './BuilderProps';
+import { ChestBuilder } from './chest/ChestBuilder';
 import { DemolitionBuilder } from './demolition/DemolitionBuilder';
 import { HouseBuilder } from './house/HouseBuilder';
+import { ImageBuilder } from './image/ImageBuilder';
 
 export interface BuilderEntry {
   readonly kind: BuilderKind;
@@ -17,6 +19,8 @@ export interface BuilderEntry {
 /** In the order of the gallery. */
 export const BUILDER_ENTRIES: readonly BuilderEntry[] = [
   { kind: 'house', ...BUILDER_SHOWCASE.house, Component: HouseBuilder },
+  { kind: 'image', ...BUILDER_SHOWCASE.image, Component: ImageBuilder },
+  { kind: 'chest', ...BUILDER_SHOWCASE.chest, Component: ChestBuilder },
   { kind: 'demolition', ...BUILDER_SHOWCASE.demolition, Component: DemolitionBuilder },
 ];
 

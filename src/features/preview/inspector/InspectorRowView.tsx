@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { COLORS, createStyles, radius, size, spacing, Text } from '../../../ui';
+import { COLORS, createStyles, ItemThumbnail, radius, size, spacing, Text } from '../../../ui';
 import { FormattedText } from '../hud/FormattedText';
 import type { InspectorRow } from './inspectorRows';
-import { ItemIcon } from './ItemIcon';
 import { ListHeading } from './ListHeading';
 
 export function InspectorRowView({ row }: { readonly row: InspectorRow }): ReactNode {
@@ -14,7 +13,7 @@ export function InspectorRowView({ row }: { readonly row: InspectorRow }): React
     case 'property':
       return (
         <View accessible style={styles.property}>
-          {row.itemId !== undefined && <ItemIcon id={row.itemId} />}
+          {row.item && <ItemThumbnail {...row.item} size={size.iconLarge} />}
           <Text variant="row" style={styles.label}>
             {row.label}
           </Text>

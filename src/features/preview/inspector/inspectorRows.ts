@@ -11,11 +11,13 @@ import {
   type SimulationResult,
 } from '../../../core/simulator';
 import { stripFormatting } from '../../../core/text';
+import type { ItemVariant } from '../../../core/catalog';
+import { getItemName } from '../../../core/catalog/itemVariants';
 import { formatIdentifier, formatPosition, getEntityName } from './displayNames';
 
 export type InspectorRow =
   | { readonly kind: 'heading'; readonly title: string; readonly detail?: string }
-  | { readonly kind: 'property'; readonly label: string; readonly value: string; readonly itemId?: string }
+  | { readonly kind: 'property'; readonly label: string; readonly value: string; readonly item?: ItemVariant }
   | { readonly kind: 'message'; readonly text: string; readonly caption: string };
 
 export function listEntityRows(result: SimulationResult, i18n: I18n): InspectorRow[] {
@@ -86,8 +88,13 @@ function createEffectRow(id: string, { amplifier, endTick }: Effect, tick: numbe
   );
 }
 
-function createItemRow({ id, count }: Pick<ItemStack, 'id' | 'count'>): InspectorRow {
-  return { kind: 'property', label: formatIdentifier(id), value: `×${count}`, itemId: id };
+function createItemRow({
+  id,
+  data = 0,
+  count,
+}: Pick<ItemStack, 'id' | 'count'> & Partial<ItemStack>): InspectorRow {
+  const item = { id, dataValue: data };
+  return { kind: 'property', label: formatIdentifier(getItemName(item)), value: `×${count}`, item };
 }
 
 function createHeading(formattedTitle: string, detail?: string): InspectorRow {
