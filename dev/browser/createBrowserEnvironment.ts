@@ -2,6 +2,7 @@ import type { DevelopmentEnvironment } from '../DevelopmentEnvironment';
 import { createSharedStandIns } from '../createSharedStandIns';
 import { webCryptoProvider } from '../standIns/webCryptoProvider';
 import { BrowserDocuments } from './BrowserDocuments';
+import { BrowserPhotoLibrary } from './BrowserPhotoLibrary';
 import { DownloadSharing } from './DownloadSharing';
 import { IframePageView, TERMINATE_PAGE_EVENT } from './IframePageView';
 import { IndexedDbFileStorage } from './IndexedDbFileStorage';
@@ -9,6 +10,7 @@ import { IndexedDbFileStorage } from './IndexedDbFileStorage';
 export function createBrowserEnvironment(): DevelopmentEnvironment {
   const fileStorage = new IndexedDbFileStorage();
   const { faults } = fileStorage;
+  const photoLibrary = new BrowserPhotoLibrary();
   const standIns = createSharedStandIns(new IndexedDbFileStorage('stand-in-files'));
   return {
     services: {
@@ -16,6 +18,7 @@ export function createBrowserEnvironment(): DevelopmentEnvironment {
       fileStorage,
       cryptoProvider: webCryptoProvider,
       documents: new BrowserDocuments(),
+      photoLibrary,
       sharing: new DownloadSharing(),
       PageView: IframePageView,
     },
@@ -27,6 +30,14 @@ export function createBrowserEnvironment(): DevelopmentEnvironment {
           Working: () => Object.assign(faults, { isDiskFull: false, isReadFailing: false }),
           Full: () => Object.assign(faults, { isDiskFull: true }),
           Unreadable: () => Object.assign(faults, { isReadFailing: true }),
+        },
+      },
+      {
+        title: 'Photos',
+        actions: {
+          Allowed: () => (photoLibrary.state = 'allowed'),
+          Denied: () => (photoLibrary.state = 'denied'),
+          Unreadable: () => (photoLibrary.state = 'unreadable'),
         },
       },
       {

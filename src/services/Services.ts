@@ -5,6 +5,7 @@ import type { CloudDrive } from './cloud/CloudDrive';
 import type { CryptoProvider } from './crypto/CryptoProvider';
 import type { Documents } from './documents/Documents';
 import type { FileStorage } from './files/FileStorage';
+import type { PhotoLibrary } from './photos/PhotoLibrary';
 import type { Recorder } from './recorder/Recorder';
 import type { Sharing } from './sharing/Sharing';
 import type { SupportClient } from './support/SupportClient';
@@ -16,6 +17,7 @@ export interface Services extends BackendServices {
   readonly cloudDrive: CloudDrive;
   readonly cryptoProvider: CryptoProvider;
   readonly documents: Documents;
+  readonly photoLibrary: PhotoLibrary;
   readonly sharing: Sharing;
   readonly PageView: PageView;
 }

@@ -1,6 +1,7 @@
 import { deviceCryptoProvider } from './crypto/deviceCryptoProvider';
 import { DeviceDocuments } from './documents/DeviceDocuments';
 import { DeviceFileStorage } from './files/DeviceFileStorage';
+import { DevicePhotoLibrary } from './photos/DevicePhotoLibrary';
 import type { BackendServices, Services } from './Services';
 import { DeviceSharing } from './sharing/DeviceSharing';
 import { NativePageView } from './webview/NativePageView';
@@ -11,6 +12,7 @@ export function createDeviceServices(): Omit<Services, 'cloudDrive' | keyof Back
     fileStorage: new DeviceFileStorage(),
     cryptoProvider: deviceCryptoProvider,
     documents: new DeviceDocuments(),
+    photoLibrary: new DevicePhotoLibrary(),
     sharing: new DeviceSharing(),
     PageView: NativePageView,
   };

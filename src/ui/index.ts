@@ -11,6 +11,7 @@ export { Field } from './Field';
 export { FormTextField } from './FormTextField';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
+export { ItemThumbnail } from './ItemThumbnail';
 export { KeyboardSpacer } from './KeyboardSpacer';
 export { ListRow } from './ListRow';
 export { LoadingState } from './LoadingState';

@@ -3,6 +3,7 @@ import { FakeCloudDrive } from '../../dev/standIns/FakeCloudDrive';
 import { webCryptoProvider } from '../../dev/standIns/webCryptoProvider';
 import { MemoryDocuments } from '../../dev/standIns/MemoryDocuments';
 import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
+import { MemoryPhotoLibrary } from '../../dev/standIns/MemoryPhotoLibrary';
 import { MemoryRecorder } from '../../dev/standIns/MemoryRecorder';
 import { MemorySupportClient } from '../../dev/standIns/MemorySupportClient';
 import { MemorySharing } from '../../dev/standIns/MemorySharing';
@@ -13,6 +14,7 @@ export function createTestServices(overrides = {}) {
     cloudDrive: new FakeCloudDrive(),
     cryptoProvider: webCryptoProvider,
     documents: new MemoryDocuments(),
+    photoLibrary: new MemoryPhotoLibrary(),
     sharing: new MemorySharing(),
     PageView: () => null,
     billing: new FakeBilling(),
