@@ -7,6 +7,7 @@ import {
   renderScene,
   type PlacedMesh,
 } from '../../src/core/mesh';
+import { EXAMPLE_FUNCTIONS } from '../../src/core/examples';
 import { createPackSource } from '../../src/core/pack/packSource';
 import { runTaskSync } from '../../src/core/scheduler';
 import { simulate } from '../../src/core/simulator';
@@ -31,7 +32,7 @@ export function renderSceneFile(text: string): RgbaImage {
     Object.fromEntries([...text.matchAll(SETTING_PATTERN)].map((match) => match.slice(1))),
   );
   const { world, player, entities, warnings } = runTaskSync(
-    simulate(createPackSource({ scene: text }), { entryFunction: 'scene' }),
+    simulate(createPackSource({ ...EXAMPLE_FUNCTIONS, scene: text }), { entryFunction: 'scene' }),
   );
   if (warnings.length > 0)
     throw new Error(`scene must run without warnings, got ${JSON.stringify(warnings)}`);

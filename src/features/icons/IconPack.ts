@@ -8,12 +8,14 @@ export interface IconPack {
   readonly name: MessageDescriptor;
   readonly backgroundColor: Color;
   /** The first three are on the cover. */
-  readonly icons: readonly [PackIcon, PackIcon, PackIcon, ...PackIcon[]];
+  readonly icons: readonly [PackIcon, ...PackIcon[]];
 }
 
 export interface PackIcon {
   /** Unique within its icon pack. Projects store it, so it never changes. */
   readonly key: string;
   readonly name: MessageDescriptor;
+  /** Replaces that of the icon pack. */
+  readonly backgroundColor?: Color;
   readonly grid: IconGrid;
 }

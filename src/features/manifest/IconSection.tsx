@@ -18,8 +18,8 @@ import {
   spacing,
   Text,
 } from '../../ui';
-import { IconPicker, renderPackIcon, type IconChoice } from '../icons';
-import { useProjectValue, useUndoableChanges, type OpenProject } from '../storage';
+import { IconPicker, useChangeProjectIcon, type IconChoice } from '../icons';
+import { useProject, useProjectValue, useUndoableChanges, type OpenProject } from '../storage';
 
 const ICON_SIZE = 88;
 
@@ -27,6 +27,8 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
   const { t } = useLingui();
   const styles = useStyles();
   const applyUndoableChanges = useUndoableChanges(project);
+  const changeProjectIcon = useChangeProjectIcon();
+  const metadata = useProject(project.id);
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const iconBytes = useSyncExternalStore(project.subscribe, () => project.readBytes(PACK_ICON_PATH));
@@ -37,10 +39,7 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
 
   function changeIcon(choice: IconChoice): void {
     setIsPickerOpen(false);
-    applyUndoableChanges(
-      [{ kind: 'writeBytes', path: PACK_ICON_PATH, bytes: renderPackIcon(choice) }],
-      t`Icon changed`,
-    );
+    changeProjectIcon(project.id, choice);
   }
 
   function deleteIcon(): void {
@@ -78,7 +77,7 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
         </View>
       </View>
       <Sheet isOpen={isPickerOpen} title={t`Choose icon`} onClose={() => setIsPickerOpen(false)}>
-        <IconPicker value={undefined} onChange={changeIcon} />
+        <IconPicker value={iconBytes && metadata} onChange={changeIcon} />
       </Sheet>
     </Section>
   );

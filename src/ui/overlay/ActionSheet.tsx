@@ -25,9 +25,9 @@ export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProp
 
   return (
     <Sheet isOpen={isOpen} title={title} layout="rows" onClose={onClose} onClosed={runSelectedAction}>
-      {actions.map((action) => (
+      {actions.map((action, actionIndex) => (
         <ListRow
-          key={action.title}
+          key={actionIndex}
           {...action}
           onPress={() => {
             selectedActionRef.current = action;

@@ -26,15 +26,16 @@ import { PackPreviewCard } from './PackPreviewCard';
 import { WizardFields } from './WizardFields';
 import { createWizardSchema, type WizardValues } from './wizardSchema';
 
-export function WizardScreen({ navigation }: ScreenProps<'Wizard'>): ReactNode {
+export function WizardScreen({ navigation, route }: ScreenProps<'Wizard'>): ReactNode {
   const { t, i18n } = useLingui();
   const isWide = useIsWide();
   const repository = useProjectRepository();
   const { requestProjectSlot } = useProjectGate();
   const showToast = useToast();
   const recordEvent = useRecordEvent();
+  const icon = route.params?.icon ?? DEFAULT_ICON_CHOICE;
   const { control, formState, handleSubmit } = useForm<WizardValues>({
-    defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon: DEFAULT_ICON_CHOICE },
+    defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon },
     resolver: zodResolver(createWizardSchema(i18n)),
     mode: 'onChange',
   });

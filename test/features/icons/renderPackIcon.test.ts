@@ -1,0 +1,26 @@
+import { decode } from 'fast-png';
+import { readPngSize } from '../../../src/core/pack/packIcon';
+import { DEFAULT_ICON_CHOICE } from '../../../src/features/icons/iconChoice';
+import { renderPackIcon } from '../../../src/features/icons/renderPackIcon';
+
+function getHeartPixel(x, y) {
+  const { data, width, channels } = decode(renderPackIcon({ iconPackId: 'starter', iconKey: 'heart' }));
+  const offset = (y * width + x) * channels;
+  return [...data.subarray(offset, offset + channels)];
+}
+
+it('renders a 256 × 256 PNG', () => {
+  expect(readPngSize(renderPackIcon(DEFAULT_ICON_CHOICE))).toEqual({ width: 256, height: 256 });
+});
+
+it('draws the chosen icon in the middle', () => {
+  expect(getHeartPixel(128, 128)).toEqual([0xea, 0x46, 0x3d, 255]);
+});
+
+it('prefers the background of an icon to that of its icon pack', () => {
+  expect(getHeartPixel(0, 0)).toEqual([0xff, 0xb1, 0xc9, 255]);
+});
+
+it('names a choice that does not exist', () => {
+  expect(() => renderPackIcon({ iconPackId: 'starter', iconKey: 'rocket' })).toThrow('"starter/rocket"');
+});
