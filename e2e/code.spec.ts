@@ -7,10 +7,6 @@ function getSuggestion(page, name) {
   return page.getByRole('menuitem', { name, exact: true });
 }
 
-async function tapKeys(page, ...names) {
-  for (const name of names) await tapButton(page.getByRole('toolbar', { name: 'Extra keys' }), name);
-}
-
 test.beforeEach(({ page }) => createProject(page));
 
 test('acceptance 3: Tab completes fil to fill, whose signature shows coordinates', async ({ page }) => {
@@ -47,11 +43,10 @@ test('acceptance 6: tapping a function call opens it in a new tab', async ({ pag
 });
 
 test('a selector can be written with the key row and the suggestions', async ({ page }) => {
-  await typeCode(page, 'kill ');
-  await tapKeys(page, '@');
-  await page.keyboard.type('e');
-  await tapKeys(page, '[');
+  await typeCode(page, 'kill @e');
+  await tapButton(page.getByRole('toolbar', { name: 'Extra keys' }), '[');
   await getSuggestion(page, 'type').tap();
+  await expectCode(page, 'kill @e[type=]');
   await page.keyboard.type('cree');
   await getSuggestion(page, 'creeper').tap();
   await expectCode(page, 'kill @e[type=creeper]');
@@ -92,6 +87,7 @@ test('a picked colour shows in the message preview', async ({ page }) => {
   await typeCode(page, 'say You ');
   await page.getByRole('switch', { name: 'Text colours' }).tap();
   await tapButton(page, 'gold');
+  await expectCode(page, 'say You §6');
   await page.keyboard.type('win');
   const preview = page.getByRole('group', { name: 'Message preview' });
   await expect(preview.getByText('win')).toHaveCSS('color', 'rgb(255, 170, 0)');
@@ -118,6 +114,7 @@ test('Replace all changes every match', async ({ page }) => {
 
 test('markup typed just before the page process ends comes back as text', async ({ page }) => {
   await typeCode(page, 'say </script><b>hi');
+  await expect(page.getByRole('group', { name: 'Command help' })).toBeVisible();
   const frameDetachment = page.waitForEvent('framedetached');
   await page.evaluate(() => window.dispatchEvent(new Event('terminatepage')));
   await frameDetachment;

@@ -41,7 +41,8 @@ export const editorTheme = EditorView.theme({
     scrollbarColor: 'var(--border) transparent',
   },
   '.cm-content': {
-    padding: '8px 0 calc(var(--bottomInset, 0px) + var(--lineHeight))',
+    // With room to scroll past the end, the last lines stay still when the completion list closes.
+    padding: '8px 0 max(70vh, var(--bottomInset, 0px) + var(--lineHeight))',
     caretColor: 'var(--accent)',
   },
   '.cm-content ::selection': { backgroundColor: createTint('identifier', 30) },

@@ -8,6 +8,7 @@ import type { CodePaneProps } from './CodePaneProps';
 import { CaretOverlay } from './dock/CaretOverlay';
 import { Dock } from './dock/Dock';
 import { FindBar } from './find/FindBar';
+import { LanguageContextSync } from './page/LanguageContextSync';
 import { PageHost } from './page/PageHost';
 import { usePageConnection } from './page/usePageConnection';
 import { CommandHelpSheet } from './sheets/CommandHelpSheet';
@@ -24,7 +25,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const connection = usePageConnection(project, path, openPaths);
-  const status = useSyncExternalStore(connection.subscribe, () => connection.status);
+  const isLoaded = useSyncExternalStore(connection.subscribe, () => connection.status !== undefined);
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const tools = usePaneTools(connection, onPackFix);
   usePageEvents(connection, tools, props);
@@ -49,11 +50,11 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
 
   return (
     <View style={styles.pane}>
+      <LanguageContextSync connection={connection} project={project} />
       {tools.findRequest && (
         <FindBar
           connection={connection}
           request={tools.findRequest}
-          status={status?.find}
           isReadOnly={isReadOnly}
           onClose={tools.closeFind}
         />
@@ -65,26 +66,25 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
           path={path}
           errorColorName={isCompact ? 'warning' : 'error'}
         />
-        {!status && (
+        {!isLoaded && (
           <View style={[StyleSheet.absoluteFill, styles.pane]}>
             <LoadingState label={t`Opening your pack…`} />
           </View>
         )}
-        {status && isActive && (
+        {isActive && (
           <CaretOverlay
             connection={connection}
-            status={status}
             hasProblemCard={!isCompact}
             canApplyFix={(fix) => !isReadOnly && (fix.kind === 'replaceLine' || onPackFix !== undefined)}
             onApplyFix={tools.applyFix}
           />
         )}
       </View>
-      {status && isActive && (status.isFocused || !isCompact) && (
+      {isActive && (
         <Dock
           connection={connection}
-          status={status}
           tools={tools}
+          isCompact={isCompact}
           isFunction={getFunctionName(path) !== undefined}
           isReadOnly={isReadOnly}
           onShowSymbol={onShowSymbol}
@@ -94,7 +94,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
       <CommandHelpSheet
         {...tools.getSheetProps('help')}
         isReadOnly={isReadOnly}
-        caretCommandName={status?.signatureHelp?.commandName}
+        caretCommandName={tools.helpCommandName}
         engineVersion={project.source.engineVersion}
       />
     </View>

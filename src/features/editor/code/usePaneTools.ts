@@ -13,6 +13,8 @@ export interface PaneTools {
   readonly openFind: () => void;
   readonly closeFind: () => void;
   readonly openSnippets: () => void;
+  /** The command that was at the caret when help opened. */
+  readonly helpCommandName: string | undefined;
   readonly openHelp: () => void;
   readonly getSheetProps: (sheetName: SheetName) => PaneSheetProps;
   readonly applyFix: (problem: CaretProblem, fix: Fix) => void;
@@ -31,6 +33,7 @@ type SheetName = 'snippets' | 'help';
 export function usePaneTools(connection: PageConnection, onPackFix: CodePaneProps['onPackFix']): PaneTools {
   const [findRequest, setFindRequest] = useState<FindRequest>();
   const [openSheetName, setOpenSheetName] = useState<SheetName>();
+  const [helpCommandName, setHelpCommandName] = useState<string>();
   const shouldRefocusRef = useRef(false);
 
   function openSheet(sheetName: SheetName): void {
@@ -47,7 +50,11 @@ export function usePaneTools(connection: PageConnection, onPackFix: CodePaneProp
       connection.focusPage();
     },
     openSnippets: () => openSheet('snippets'),
-    openHelp: () => openSheet('help'),
+    helpCommandName,
+    openHelp: () => {
+      setHelpCommandName(connection.status?.signatureHelp?.commandName);
+      openSheet('help');
+    },
     getSheetProps: (sheetName) => ({
       isOpen: sheetName === openSheetName,
       onClose: () => setOpenSheetName(undefined),

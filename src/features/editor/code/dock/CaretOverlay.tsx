@@ -1,17 +1,17 @@
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Completion, Fix } from '../../../../core/language';
-import type { CaretProblem, EditorStatus } from '../../../../editor-page/protocol';
+import type { CaretProblem } from '../../../../editor-page/protocol';
 import { createStyles, playHaptic, radius, shadow, useIsWide } from '../../../../ui';
 import { CompletionList } from '../completion/CompletionList';
 import { getDockedListHeight, getFloatingListFrame } from '../completion/listLayout';
 import type { PageConnection } from '../page/PageConnection';
+import { useEditorStatus } from '../page/useEditorStatus';
 import { MessagePreview } from './MessagePreview';
 import { ProblemCard } from './ProblemCard';
 
 interface CaretOverlayProps {
   readonly connection: PageConnection;
-  readonly status: EditorStatus;
   readonly hasProblemCard: boolean;
   readonly canApplyFix: (fix: Fix) => boolean;
   readonly onApplyFix: (problem: CaretProblem, fix: Fix) => void;
@@ -23,15 +23,15 @@ interface CaretOverlayProps {
  */
 export function CaretOverlay({
   connection,
-  status,
   hasProblemCard,
   canApplyFix,
   onApplyFix,
 }: CaretOverlayProps): ReactNode {
   const styles = useStyles();
+  const status = useEditorStatus(connection);
   const isWide = useIsWide();
   const [area, setArea] = useState({ width: 0, height: 0 });
-  const { completion, problem, formattedText } = status;
+  const { completion, problem, formattedText, find, isFocused } = status ?? {};
   const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area) : undefined;
 
   useEffect(() => () => connection.configurePage({ bottomInset: 0 }), [connection]);
@@ -53,7 +53,7 @@ export function CaretOverlay({
       );
     }
     // The find bar needs the room for its matches.
-    if (status.find && !status.isFocused) return null;
+    if (find && !isFocused) return null;
     if (problem && hasProblemCard) {
       return (
         <ProblemCard

@@ -7,18 +7,18 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import { type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { PackSymbol } from '../../../../core/language';
-import type { EditorStatus } from '../../../../editor-page/protocol';
 import { Button, createStyles, IconButton } from '../../../../ui';
 import { FormattingKeyRow } from '../keys/FormattingKeyRow';
 import { KeyRow } from '../keys/KeyRow';
 import type { PageConnection } from '../page/PageConnection';
+import { useEditorStatus } from '../page/useEditorStatus';
 import type { PaneTools } from '../usePaneTools';
 import { SignatureBar } from './SignatureBar';
 
 interface DockProps {
   readonly connection: PageConnection;
-  readonly status: EditorStatus;
   readonly tools: PaneTools;
+  readonly isCompact: boolean;
   readonly isFunction: boolean;
   readonly isReadOnly: boolean;
   readonly onShowSymbol?: (symbol: PackSymbol) => void;
@@ -27,16 +27,19 @@ interface DockProps {
 /** The bars between the text and the keyboard. */
 export function Dock({
   connection,
-  status,
   tools,
+  isCompact,
   isFunction,
   isReadOnly,
   onShowSymbol,
 }: DockProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const status = useEditorStatus(connection);
   const [isFormattingOpen, setIsFormattingOpen] = useState(false);
   const openFormatting = useCallback(() => setIsFormattingOpen(true), []);
+  if (!status || (isCompact && !status.isFocused)) return null;
+
   const { signatureHelp, symbol, isInMessage, canUndo, canRedo } = status;
   const isEditing = status.isFocused && !isReadOnly;
 

@@ -17,6 +17,7 @@ import {
   type TextInputHandle,
 } from '../../../../ui';
 import type { PageConnection } from '../page/PageConnection';
+import { useEditorStatus } from '../page/useEditorStatus';
 
 /** Each new request focuses the search field and fills it with the selected text, if there is any. */
 export interface FindRequest {
@@ -26,15 +27,15 @@ export interface FindRequest {
 interface FindBarProps {
   readonly connection: PageConnection;
   readonly request: FindRequest;
-  readonly status: FindStatus | undefined;
   readonly isReadOnly: boolean;
   readonly onClose: () => void;
 }
 
 /** Find and replace in the open file. */
-export function FindBar({ connection, request, status, isReadOnly, onClose }: FindBarProps): ReactNode {
+export function FindBar({ connection, request, isReadOnly, onClose }: FindBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const status = useEditorStatus(connection)?.find;
   const inputRef = useRef<TextInputHandle>(null);
   const [handledRequest, setHandledRequest] = useState(request);
   const [searchText, setSearchText] = useState(request.selectedText);

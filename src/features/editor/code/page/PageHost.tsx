@@ -9,7 +9,6 @@ import { type ColorName, typography, useTheme } from '../../../../ui';
 import { MAX_FONT_SCALE } from '../../../../ui/Text';
 import { type OpenProject, useProjectValue } from '../../../storage';
 import type { PageConnection } from './PageConnection';
-import { useLanguageContext } from './useLanguageContext';
 
 interface PageHostProps {
   readonly connection: PageConnection;
@@ -35,7 +34,6 @@ export const PageHost = memo(function PageHost({
   const emptyFunctionLabel = t`Type a command, like fill`;
 
   useAppearance(connection, errorColorName);
-  useLanguageContext(connection, project);
   useEffect(() => {
     const labels = { textArea: getFunctionName(path) ?? path, emptyFunction: emptyFunctionLabel };
     connection.configurePage({ isReadOnly, labels });

@@ -6,6 +6,11 @@ import { useSnippets } from '../useSnippets';
 import { useSymbolIndex } from '../useSymbolIndex';
 import type { PageConnection } from './PageConnection';
 
+interface LanguageContextSyncProps {
+  readonly connection: PageConnection;
+  readonly project: OpenProject;
+}
+
 const EMPTY_INDEX: SymbolIndex = {
   function: new Map(),
   objective: new Map(),
@@ -13,8 +18,11 @@ const EMPTY_INDEX: SymbolIndex = {
   scoreHolder: new Map(),
 };
 
-/** Tells the page about the rest of the pack: at once for new files, and after a pause in typing for new names. */
-export function useLanguageContext(connection: PageConnection, project: OpenProject): void {
+/**
+ * Tells the page about the rest of the pack: at once for new files, and after a pause in typing for new
+ * names. It is a component, not a hook, so that an edit re-renders nothing else.
+ */
+export function LanguageContextSync({ connection, project }: LanguageContextSyncProps): null {
   const paths = useProjectValue(project, 'paths');
   const engineVersion = formatVersion(useProjectValue(project, 'source').engineVersion);
   const { result: symbolIndex = EMPTY_INDEX } = useSymbolIndex(project);
@@ -26,4 +34,5 @@ export function useLanguageContext(connection: PageConnection, project: OpenProj
       completionContext: createCompletionContext(project.source, symbolIndex, snippets),
     });
   }, [connection, project, paths, engineVersion, symbolIndex, snippets]);
+  return null;
 }
