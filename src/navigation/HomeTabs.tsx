@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconStoreScreen } from '../features/icons';
 import { IncomingFileListener } from '../features/import';
 import { LearnScreen, NextLabCard } from '../features/learn';
-import { ProjectsScreen } from '../features/projects';
+import { ProjectIcon, ProjectsScreen } from '../features/projects';
 import { ProjectMeter } from '../features/purchases';
 import { SettingsScreen, UsageConsentCard } from '../features/settings';
 import { useProjects } from '../features/storage';
@@ -25,6 +26,7 @@ export function HomeTabs(): ReactNode {
       >
         <Tab.Screen name="Projects" component={ProjectsTab} />
         <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
+        <Tab.Screen name="Icons" component={IconsTab} />
         <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
       <IncomingFileListener />
@@ -42,6 +44,10 @@ function ProjectsTab(): ReactNode {
     </>
   );
   return <ProjectsScreen header={<UsageConsentCard />} footer={footer} />;
+}
+
+function IconsTab(): ReactNode {
+  return <IconStoreScreen renderProjectIcon={(project) => <ProjectIcon project={project} />} />;
 }
 
 /** Removes the inset that the sidebar or the tab bar already covers. */

@@ -14,7 +14,7 @@ export type HomeTabRoutes = {
 
 export type RootStackRoutes = {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
-  Wizard: undefined;
+  Wizard: { icon?: { iconPackId: string; iconKey: string } } | undefined;
   RecentlyDeleted: undefined;
   /** `line` starts at 1. */
   Editor: { projectId: string; path?: string; line?: number };

@@ -1,3 +1,4 @@
+export { applyUndoableChanges } from './applyUndoableChanges';
 export type { CloudStatus } from './cloud/CloudSync';
 export { MAX_NAMESPACE_LENGTH, suggestNamespace } from './deriveMetadata';
 export { OpenProject, type ProjectListener, type SaveStatus } from './OpenProject';
@@ -17,3 +18,4 @@ export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpe
 export { useDeletedProjects, useProject, useProjects } from './useProjects';
 export { useIsProjectLocked, useStorageStatus } from './useStorageStatus';
 export { useUndoableChanges } from './useUndoableChanges';
+export { useUndoToast } from './useUndoToast';
