@@ -31,6 +31,9 @@ export interface SceneViewProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
+/** Room, in points, for the name label above the topmost entity. */
+const LABEL_INSETS = { top: 28 };
+
 /** A compact 3D view of any simulation result, with the game's text. It keeps the build framed. */
 export function SceneView({
   result,
@@ -41,7 +44,7 @@ export function SceneView({
   hasCompass = false,
   style,
 }: SceneViewProps): ReactNode {
-  const scene = useScene(result, { framesEveryChange: true });
+  const scene = useScene(result, { framesEveryChange: true, getInsets: () => LABEL_INSETS });
   return (
     <SceneViewport scene={scene} highlightedBoxes={highlightedBoxes} style={style}>
       {result && <TitleOverlay result={result} />}

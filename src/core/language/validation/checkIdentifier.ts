@@ -17,8 +17,12 @@ export function checkIdentifier(
   name: string,
   registry: RegistryName,
 ): void {
-  if (!isClosedRegistry(registry)) return;
   const { diagnostics } = check;
+  if (lacksRequiredNamespace(name, registry)) {
+    diagnostics.push(createWarning(range, { code: 'unknownIdentifier', registry, name }));
+    return;
+  }
+  if (!isClosedRegistry(registry)) return;
   const id = normalizeIdentifier(name);
   const hasVanillaPrefix = id.length < name.length;
 
@@ -33,9 +37,12 @@ export function checkIdentifier(
     }
   } else if (hasVanillaPrefix && (registry === 'effect' || registry === 'enchantment')) {
     diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName: id }));
-  } else if (!hasVanillaPrefix && registry === 'cameraPreset') {
-    diagnostics.push(createWarning(range, { code: 'unknownIdentifier', registry, name }));
   } else {
     checkAvailability(check, range, getIdentifierVersion(registry, id));
   }
+}
+
+/** The game does not add `minecraft:` to the name of a camera preset or a particle. */
+function lacksRequiredNamespace(name: string, registry: RegistryName): boolean {
+  return (registry === 'cameraPreset' || registry === 'particle') && hasIdentifier(registry, name.toLowerCase());
 }

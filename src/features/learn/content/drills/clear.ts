@@ -2,6 +2,9 @@ import { msg } from '@lingui/core/macro';
 import { defineDrill } from '../defineDrill';
 import { createPlayer } from '../scenes';
 
+const MISSING_ITEM_MISTAKE = {
+ pattern: /^clear(\s+@\w)?$/, hint: msg`That takes everything. Name the item after the target.` };
+
 export const CLEAR_DRILL = defineDrill({
   commandName: 'clear',
   title: msg`Take items away`,
@@ -13,6 +16,7 @@ export const CLEAR_DRILL = defineDrill({
       starter: 'clear @s ',
       solution: 'clear @s dirt',
       explanation: msg`Name an item, and <code>clear</code> leaves everything else alone.`,
+mistakes: [MISSING_ITEM_MISTAKE],
       runs: [
         {
           scene: {
@@ -27,6 +31,7 @@ export const CLEAR_DRILL = defineDrill({
       starter: 'clear ',
       solution: 'clear @a tnt',
       explanation: msg`<code>@a</code> picks every player, however many there are.`,
+mistakes: [MISSING_ITEM_MISTAKE],
       runs: [
         {
           scene: {

@@ -4,7 +4,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'clear @p minecraft:dirt -1',
     mistake: 'clear @s',
-    hint: 'Player should have diamond.',
+    hint: 'That takes everything.',
   },
   {
     alternative: 'execute as @a run clear @s tnt',
