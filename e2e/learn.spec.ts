@@ -66,3 +66,10 @@ test('a finished drill can be sent to the game', async ({ page }) => {
   await tapButton(page, 'Send to the game');
   await expect(page.getByRole('heading', { name: 'Export', exact: true })).toBeVisible();
 });
+
+test('a drill says when the 3D view cannot show its command', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await page.getByRole('radio', { name: 'Drills' }).tap();
+  await getLabCard(page, 'Enchant your tools').tap();
+  await expect(page.getByText('The preview cannot show enchant.')).toBeVisible();
+});

@@ -9,6 +9,7 @@ const FIXES_BY_TOPIC = {
     ['give @p iron axe', 'give @p iron_axe'],
     ['setblock ~ ~ ~ drit', 'setblock ~ ~ ~ dirt'],
     ['summon minecraft:creper', 'summon minecraft:creeper'],
+    ['particle heart_particle ~ ~ ~', 'particle minecraft:heart_particle ~ ~ ~'],
     ['gamemode creativ', 'gamemode creative'],
     ['gamerule pvp off', 'gamerule pvp false'],
     ['kill @e[tpye=pig]', 'kill @e[type=pig]'],

@@ -44,5 +44,7 @@ export function checkIdentifier(
 
 /** The game does not add `minecraft:` to the name of a camera preset or a particle. */
 function lacksRequiredNamespace(name: string, registry: RegistryName): boolean {
-  return (registry === 'cameraPreset' || registry === 'particle') && hasIdentifier(registry, name.toLowerCase());
+  return (
+    (registry === 'cameraPreset' || registry === 'particle') && hasIdentifier(registry, name.toLowerCase())
+  );
 }

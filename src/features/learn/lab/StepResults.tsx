@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { createReferenceSource, getDisplayedRunOptions, getStep, listStateChanges } from '../../../core/labs';
 import type { PackSource } from '../../../core/pack/packSource';
 import type { SimulationOptions, SimulationResult } from '../../../core/simulator';
-import { Chip, ColorSchemeContext, spacing } from '../../../ui';
-import { SceneView, useDebouncedSource, useSimulation } from '../../preview';
+import { Chip, ColorSchemeContext, spacing, Text } from '../../../ui';
+import { describeWarning, SceneView, useDebouncedSource, useSimulation } from '../../preview';
 import type { Feedback } from '../hints/feedback';
 import { StateChangeRow } from './StateChangeRow';
 import { useLabLayout } from './useLabLayout';
@@ -73,7 +73,9 @@ export function StepResults({ lab, project, stepIndex, feedback }: StepResultsPr
 }
 
 function ResultView({ source, options, baseline, label }: ResultViewProps): ReactNode {
+  const { t } = useLingui();
   const { result, progress } = useSimulation(source, options);
+  const notice = result?.warnings.find(({ code }) => code === 'unsupportedCommand');
   const changes = useMemo(
     () => (baseline && result ? listStateChanges(baseline, result, options.scene) : []),
     [baseline, result, options.scene],
@@ -87,6 +89,11 @@ function ResultView({ source, options, baseline, label }: ResultViewProps): Reac
         hasCompass={result?.sidebar === undefined}
       />
       <StateChangeRow changes={changes} />
+      {notice && (
+        <Text variant="caption" color="textMuted" style={styles.notice}>
+          {t(describeWarning(notice))}
+        </Text>
+      )}
     </View>
   );
 }
@@ -97,5 +104,6 @@ const styles = StyleSheet.create({
   single: { height: 260, minHeight: 130, flexShrink: 1000 },
   hidden: { display: 'none' },
   view: { flex: 1, gap: spacing.sm },
+  notice: { paddingHorizontal: spacing.xs },
   choices: { position: 'absolute', top: spacing.xs, left: spacing.sm, flexDirection: 'row', gap: spacing.xs },
 });

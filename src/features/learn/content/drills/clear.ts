@@ -3,7 +3,9 @@ import { defineDrill } from '../defineDrill';
 import { createPlayer } from '../scenes';
 
 const MISSING_ITEM_MISTAKE = {
- pattern: /^clear(\s+@\w)?$/, hint: msg`That takes everything. Name the item after the target.` };
+  pattern: /^clear(\s+@\w)?$/,
+  hint: msg`That takes everything. Name the item after the target.`,
+};
 
 export const CLEAR_DRILL = defineDrill({
   commandName: 'clear',
@@ -16,7 +18,7 @@ export const CLEAR_DRILL = defineDrill({
       starter: 'clear @s ',
       solution: 'clear @s dirt',
       explanation: msg`Name an item, and <code>clear</code> leaves everything else alone.`,
-mistakes: [MISSING_ITEM_MISTAKE],
+      mistakes: [MISSING_ITEM_MISTAKE],
       runs: [
         {
           scene: {
@@ -31,7 +33,7 @@ mistakes: [MISSING_ITEM_MISTAKE],
       starter: 'clear ',
       solution: 'clear @a tnt',
       explanation: msg`<code>@a</code> picks every player, however many there are.`,
-mistakes: [MISSING_ITEM_MISTAKE],
+      mistakes: [MISSING_ITEM_MISTAKE],
       runs: [
         {
           scene: {

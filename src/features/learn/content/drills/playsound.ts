@@ -25,7 +25,7 @@ export const PLAYSOUND_DRILL = defineDrill({
       comparesArguments: true,
     },
     {
-      instruction: msg`After the position come volume and pitch, where 1 is normal. Sound like a giant cat: play <code>mob.cat.meow</code> for everyone, where you stand, at half the pitch.`,
+      instruction: msg`After the position come volume and pitch, where 1 is normal. Sound like a giant cat: play <code>mob.cat.meow</code> for everyone, where you stand, at normal volume and half the pitch.`,
       example: 'playsound mob.cow.say @a ~ ~ ~ 1 1.5',
       solution: 'playsound mob.cat.meow @a ~ ~ ~ 1 0.5',
       explanation: msg`To reach the pitch, you have to write the position and the volume too. Half of 1 is <code>0.5</code>.`,
