@@ -18,12 +18,15 @@ import type { RootStackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackRoutes>();
 
+/** iOS 26 swipes back from anywhere by default, which would compete with orbiting and sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** With `getComponent`, a screen's modules are evaluated when it first opens. */
 export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={createNavigationTheme(useTheme())}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ navigation, route, children }) => (
           <FailureBoundary onBack={route.name === 'Home' ? undefined : navigation.goBack}>
             {children}
@@ -36,11 +39,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Editor" getComponent={() => EditorScreen} />
         <Stack.Screen name="Manifest" getComponent={() => ManifestScreen} />
         <Stack.Screen name="EveryTick" getComponent={() => EveryTickScreen} />
-        <Stack.Screen
-          name="Preview"
-          getComponent={() => PreviewScreen}
-          options={{ fullScreenGestureEnabled: false }}
-        />
+        <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
         <Stack.Screen name="Builders" getComponent={() => BuildersScreen} />
         <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
