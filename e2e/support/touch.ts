@@ -1,3 +1,5 @@
+import { waitForFrames } from './preview';
+
 /** Drags one finger from the center of `source` to the center of `target`. `onHold` runs before it moves. */
 export async function dragFinger(source, target, onHold = async () => {}) {
   const [start, end] = [await getCenter(source), await getCenter(target)];
@@ -8,6 +10,8 @@ export async function dragFinger(source, target, onHold = async () => {}) {
     const point = { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
   }
+  // Without this pause Chromium sees a fling, and suppresses the next tap.
+  await waitForFrames(source.page(), 10);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

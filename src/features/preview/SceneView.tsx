@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Box } from '../../core/geometry/box';
 import type { SimulationResult } from '../../core/simulator';
 import { spacing, Text } from '../../ui';
+import type { ViewAngles } from './camera/useSceneCamera';
 import { BuildProgress } from './controls/BuildProgress';
 import { Compass } from './controls/Compass';
 import { LayerSlider } from './controls/LayerSlider';
@@ -25,6 +26,8 @@ export interface SceneViewProps {
   readonly label?: string;
   /** Outlined regions. Compared by identity. */
   readonly highlightedBoxes?: readonly Box[];
+  /** Defaults to a three-quarter view. */
+  readonly viewAngles?: ViewAngles;
   readonly hasLayerSlider?: boolean;
   readonly hasCompass?: boolean;
   /** The view has rounded corners and grows to fill its parent. */
@@ -40,11 +43,12 @@ export function SceneView({
   progress,
   label,
   highlightedBoxes,
+  viewAngles,
   hasLayerSlider = false,
   hasCompass = false,
   style,
 }: SceneViewProps): ReactNode {
-  const scene = useScene(result, { framesEveryChange: true, getInsets: () => LABEL_INSETS });
+  const scene = useScene(result, { viewAngles, framesEveryChange: true, getInsets: () => LABEL_INSETS });
   return (
     <SceneViewport scene={scene} highlightedBoxes={highlightedBoxes} style={style}>
       {result && <TitleOverlay result={result} />}

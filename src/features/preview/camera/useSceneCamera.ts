@@ -5,7 +5,11 @@ import { CameraController } from './CameraController';
 import { areBoxesInView, frameBoxes, type FrameInsets } from './frameBoxes';
 import { DEFAULT_CAMERA, type OrbitCamera, type Viewport } from './orbitCamera';
 
+export type ViewAngles = Pick<OrbitCamera, 'yaw' | 'pitch'>;
+
 export interface CameraOptions {
+  /** Replaces the three-quarter view, at first and after a reset. */
+  readonly viewAngles?: ViewAngles;
   readonly getInsets?: (viewport: Viewport) => FrameInsets;
   /**
    * Frames the scene whenever its bounds change. Otherwise the camera stays put, except that it follows a build that
@@ -20,7 +24,7 @@ export interface SceneCamera {
   readonly viewport: Viewport | undefined;
   readonly setViewport: (viewport: Viewport) => void;
   readonly animateCamera: (camera: OrbitCamera) => void;
-  /** Returns to the three-quarter view of the whole scene. */
+  /** Returns to the initial view of the whole scene. */
   readonly resetCamera: () => void;
 }
 
@@ -29,11 +33,12 @@ const FULL_TURN = 2 * Math.PI;
 
 export function useSceneCamera(
   content: SceneContent | undefined,
-  { getInsets, framesEveryChange }: CameraOptions,
+  { viewAngles, getInsets, framesEveryChange }: CameraOptions,
 ): SceneCamera {
   const [controller] = useState(() => new CameraController());
   const [viewport, setViewport] = useState<Viewport>();
   const isMotionReduced = useReducedMotion();
+  const initialCamera = { ...DEFAULT_CAMERA, ...viewAngles };
 
   function animateCamera(camera: OrbitCamera): void {
     const isFirstMove = controller.getCamera() === DEFAULT_CAMERA;
@@ -41,13 +46,14 @@ export function useSceneCamera(
   }
 
   function frameScene(camera: OrbitCamera): void {
-    if (content && viewport)
-      animateCamera(frameBoxes(camera, viewport, content.framedBoxes, getInsets?.(viewport)));
+    if (!content || !viewport) return;
+    const orientedCamera = camera === DEFAULT_CAMERA ? initialCamera : camera;
+    animateCamera(frameBoxes(orientedCamera, viewport, content.framedBoxes, getInsets?.(viewport)));
   }
 
   function resetCamera(): void {
-    const turnCount = Math.round((controller.getCamera().yaw - DEFAULT_CAMERA.yaw) / FULL_TURN);
-    frameScene({ ...DEFAULT_CAMERA, yaw: DEFAULT_CAMERA.yaw + turnCount * FULL_TURN });
+    const turnCount = Math.round((controller.getCamera().yaw - initialCamera.yaw) / FULL_TURN);
+    frameScene({ ...initialCamera, yaw: initialCamera.yaw + turnCount * FULL_TURN });
   }
 
   const handleBoundsChange = useEffectEvent(() => {
