@@ -69,8 +69,10 @@ export class OpenProjectCache {
   }
 
   private saveFiles(projectId: string, changedFiles: FileTransaction, allFiles: PackFiles): Promise<void> {
+    // Only an export changes a locked project, which must not displace one of the latest, editable ones.
+    const saveTime = this.lockedProjectIds.getValue().has(projectId) ? 0 : Date.now();
     // Sync and image caches detect a save by modifiedAt, so it rises even when the clock does not.
-    const modifiedAt = Math.max(Date.now(), this.index.getProject(projectId).modifiedAt + 1);
+    const modifiedAt = Math.max(saveTime, this.index.getProject(projectId).modifiedAt + 1);
     const changes = { ...deriveMetadata(allFiles), modifiedAt };
     return this.index.updateProject(projectId, changes, prefixPaths(PACK_DIRECTORY, changedFiles));
   }
