@@ -32,7 +32,7 @@ export interface Parameter {
   readonly keywords?: ReadonlyMap<string, Keyword>;
   /** The source of names for an `identifier`. */
   readonly registry?: RegistryName;
-  /** Inclusive bounds of an `integer` or `float`. The game's metadata does not confirm them. */
+  /** Inclusive bounds of an `integer`, `float` or `duration`. The game's metadata does not confirm them. */
   readonly min?: number;
   readonly max?: number;
 }

@@ -8,3 +8,8 @@ export const MIN_WORLD_Y = -64;
 export const MAX_WORLD_Y = 319;
 
 export const TICKS_PER_SECOND = 20;
+
+/** Along x and z. A structure may be as tall as the world. */
+export const MAX_STRUCTURE_WIDTH = 64;
+
+export const MAX_TICKING_AREA_CHUNKS = 100;

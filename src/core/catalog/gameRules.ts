@@ -1,5 +1,7 @@
 export interface GameRule {
   readonly defaultValue: boolean | number;
+  /** The highest value of an integer rule, where it has one. */
+  readonly max?: number;
   /** The first release with this rule. Undefined when 1.21.0 has it. */
   readonly since?: string;
 }
@@ -40,9 +42,9 @@ export const GAME_RULES: ReadonlyMap<string, GameRule> = new Map<string, GameRul
   ['showtags', { defaultValue: true }],
   ['tntexplodes', { defaultValue: true }],
   ['tntexplosiondropdecay', { defaultValue: false }],
-  ['functioncommandlimit', { defaultValue: 10_000 }],
+  ['functioncommandlimit', { defaultValue: 10_000, max: 10_000 }],
   ['maxcommandchainlength', { defaultValue: 65_535 }],
   ['playerssleepingpercentage', { defaultValue: 100 }],
-  ['randomtickspeed', { defaultValue: 1 }],
+  ['randomtickspeed', { defaultValue: 1, max: 4096 }],
   ['spawnradius', { defaultValue: 10 }],
 ]);

@@ -2,7 +2,7 @@ import { type Keyword, PARAMETER_TYPES, type Parameter, type ParameterType } fro
 import { REGISTRY_NAMES } from './registryName';
 
 const PARAMETER_PATTERN = /([<[])(\w+): ([^>\]]+)[>\]]|(\S+)/g;
-const BOUNDED_NUMBER_PATTERN = /^(integer|float) (-?\d+)?\.\.(-?\d+)?$/;
+const BOUNDED_NUMBER_PATTERN = /^(integer|float|duration) (-?\d+)?\.\.(-?\d+)?$/;
 const KEYWORD_LIST_PATTERN = /^\((.+)\)$/;
 const VERSIONED_KEYWORD_PATTERN = /^(.+)@(\d+)\.(\d+)\.(\d+)$/;
 

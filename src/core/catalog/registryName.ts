@@ -32,3 +32,8 @@ export type RegistryName = (typeof REGISTRY_NAMES)[number];
 export function isClosedRegistry(registryName: RegistryName): boolean {
   return (CLOSED_REGISTRY_NAMES as readonly RegistryName[]).includes(registryName);
 }
+
+/** Commands write effects and enchantments without `minecraft:`. */
+export function acceptsNamespace(registryName: RegistryName): boolean {
+  return registryName !== 'effect' && registryName !== 'enchantment';
+}

@@ -41,11 +41,11 @@ type ValueProblem =
       name: string;
     }
   | { code: 'invalidJsonValue'; example: string }
-  | { code: 'numberTooSmall' | 'numberTooLarge'; limit: number }
+  | { code: 'numberTooSmall' | 'numberTooLarge' | 'structureTooWide' | 'tickingAreaTooLarge'; limit: number }
   | { code: 'volumeTooLarge'; volume: number; limit: number }
   | { code: 'outsideWorld'; min: number; max: number }
-  | { code: 'mixedCoordinates' | 'reversedRange' | 'playersOnly' | 'negativeExperience' }
-  | { code: 'missingRawtext' | 'jsonInTitle' | 'missingNamespace' };
+  | { code: 'mixedCoordinates' | 'reversedRange' | 'playersOnly' | 'tooManyTargets' | 'negativeExperience' }
+  | { code: 'missingRawtext' | 'jsonInTitle' | 'missingNamespace' | 'cloneOverlap' };
 
 type PackProblem =
   | { code: 'unknownFunction'; name: string }

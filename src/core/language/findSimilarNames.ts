@@ -6,13 +6,16 @@ const MIN_SUBSTRING_LENGTH = 4;
 
 export interface SimilarName {
   readonly name: string;
-  /** The number of typing mistakes. Infinity when one name merely contains the other. */
+  /** The number of typing mistakes. Infinity when the names merely share words or one contains the other. */
   readonly editCount: number;
 }
 
 /** Returns the few `candidates` that `typedName` most likely stands for, best first. Ignores letter case. */
 export function findSimilarNames(typedName: string, candidates: readonly string[]): SimilarName[] {
   const typed = typedName.toLowerCase();
+  const reorderedName = findReorderedName(typed, candidates);
+  if (reorderedName !== undefined) return [{ name: reorderedName, editCount: Infinity }];
+
   const maxEditCount = Math.min(MAX_EDIT_COUNT, Math.floor((typed.length + 1) / 3));
   const misspellings = candidates
     .filter((name) => Math.abs(name.length - typed.length) <= maxEditCount)
@@ -26,6 +29,19 @@ export function findSimilarNames(typedName: string, candidates: readonly string[
     .sort((first, second) => Math.abs(first.length - typed.length) - Math.abs(second.length - typed.length))
     .slice(0, MAX_RESULT_COUNT)
     .map((name) => ({ name, editCount: Infinity }));
+}
+
+/** Finds the name with the same words in another order: `gold_block` for `block_of_gold`. */
+function findReorderedName(typed: string, candidates: readonly string[]): string | undefined {
+  if (!typed.includes('_')) return undefined;
+  const sortedName = sortWords(typed.replace('_of_', '_'));
+  return candidates.find(
+    (name) => name.length === sortedName.length && name !== typed && sortWords(name) === sortedName,
+  );
+}
+
+function sortWords(name: string): string {
+  return name.split('_').sort().join('_');
 }
 
 /** The Levenshtein distance, except that two swapped letters count as one edit. */

@@ -1,40 +1,69 @@
-import type { Diagnostic } from './diagnostic';
+import { type Diagnostic, type DiagnosticCode, hasError } from './diagnostic';
 import type { Fix, LineFix } from './fix';
+import { type FixTarget, markAsManual } from './fixes/lineFixes';
 import { proposeFixes } from './fixes/proposeFixes';
+import { proposeRewrites } from './fixes/proposeRewrites';
 import type { LineContext } from './lineContext';
 import { parseLine } from './parseLine';
 import { validateLine } from './validateLine';
 
 const MAX_FIX_COUNT = 4;
 
+/** These have many causes. A fix that only trades one for another error has probably misread the line. */
+const AMBIGUOUS_CODES: readonly DiagnosticCode[] = [
+  'invalidArgument',
+  'missingRun',
+  'missingSymbol',
+  'unknownIdentifier',
+];
+
 /**
  * Returns the fixes for a diagnostic of the line `text`, best first. Each changed line has been checked to be
  * free of that diagnostic. A search for similar names takes milliseconds, so call this only for what is shown.
  */
 export function getFixes(text: string, diagnostic: Diagnostic, context: LineContext): Fix[] {
-  const line = parseLine(text, context.engineVersion);
+  const target = { text, line: parseLine(text, context.engineVersion), context };
   const seenTexts = new Set([text]);
-  const fixes = proposeFixes({ text, line, context }, diagnostic).filter((fix) => {
-    if (fix.kind !== 'replaceLine') return true;
-    if (seenTexts.has(fix.text)) return false;
+  const fixes = listCandidates(target, diagnostic).flatMap((fix): Fix[] => {
+    if (fix.kind !== 'replaceLine') return [fix];
+    if (seenTexts.has(fix.text)) return [];
     seenTexts.add(fix.text);
-    return removesDiagnostic(text, fix, diagnostic, context);
+    const verifiedFix = verifyFix(target, fix, diagnostic);
+    return verifiedFix ? [verifiedFix] : [];
   });
-  return fixes.slice(0, MAX_FIX_COUNT);
+  return [...fixes.filter(isAutomaticFix), ...fixes.filter((fix) => !isAutomaticFix(fix))].slice(
+    0,
+    MAX_FIX_COUNT,
+  );
 }
 
-function removesDiagnostic(
-  text: string,
+function listCandidates(target: FixTarget, diagnostic: Diagnostic): Fix[] {
+  const rewrites = diagnostic.severity === 'error' ? proposeRewrites(target, diagnostic) : [];
+  return [...rewrites, ...proposeFixes(target, diagnostic)];
+}
+
+/** Returns undefined when `fix` leaves the diagnostic in place, and a manual fix when it is unconfirmed. */
+function verifyFix(
+  { text, context }: FixTarget,
   fix: LineFix,
   { code, from }: Diagnostic,
-  context: LineContext,
-): boolean {
+): LineFix | undefined {
+  const remaining = fix.text.split('\n').flatMap((lineText) => validateLine(lineText, context));
   // An edit before the diagnostic moves it by the change in length.
-  const movedFrom = from + fix.text.length - text.length;
-  return !fix.text
-    .split('\n')
-    .flatMap((lineText) => validateLine(lineText, context))
-    .some(
-      (remaining) => remaining.code === code && (remaining.from === from || remaining.from === movedFrom),
-    );
+  const offsets = [from, from + fix.text.length - text.length];
+  if (remaining.some((other) => other.code === code && offsets.includes(other.from))) return undefined;
+
+  const isConfirmed =
+    !AMBIGUOUS_CODES.includes(code) ||
+    !hasError(parseLine(fix.text, context.engineVersion).diagnostics) ||
+    countErrors(remaining) < countErrors(validateLine(text, context));
+  return isConfirmed ? fix : markAsManual(fix);
+}
+
+function countErrors(diagnostics: readonly Diagnostic[]): number {
+  return diagnostics.filter(({ severity }) => severity === 'error').length;
+}
+
+function isAutomaticFix(fix: Fix): boolean {
+  return fix.kind === 'replaceLine' && fix.isAutomatic;
 }

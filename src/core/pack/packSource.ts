@@ -1,5 +1,6 @@
 import { DEFAULT_ENGINE_VERSION, type GameVersion } from '../catalog/gameVersion';
 import { getFunctionPath } from './packPaths';
+import { readCustomIdentifiers } from './readCustomIdentifiers';
 
 /** The decoded part of a pack that the language service and the simulator read. Immutable. */
 export interface PackSource {
@@ -18,11 +19,15 @@ export interface SourceFile {
   readonly text: string;
 }
 
-/** The namespaced identifiers that the pack's own JSON files define. */
+/** The names that the pack's own files define. */
 export interface CustomIdentifiers {
   readonly blocks: readonly string[];
   readonly items: readonly string[];
   readonly entities: readonly string[];
+  readonly entityEvents: readonly string[];
+  readonly entityFamilies: readonly string[];
+  readonly structures: readonly string[];
+  readonly lootTables: readonly string[];
 }
 
 /** Creates the source of a pack that exists only in memory. */
@@ -33,6 +38,6 @@ export function createPackSource(
   const functions = new Map(
     Object.entries(textByFunctionName).map(([name, text]) => [name, { path: getFunctionPath(name), text }]),
   );
-  const customIdentifiers = { blocks: [], items: [], entities: [] };
+  const customIdentifiers = readCustomIdentifiers([], []);
   return { engineVersion: DEFAULT_ENGINE_VERSION, functions, customIdentifiers, ...overrides };
 }

@@ -2,17 +2,18 @@ import { DEFAULT_ENGINE_VERSION, type GameVersion } from '../catalog/gameVersion
 import { readManifest } from './manifest';
 import type { PackFiles } from './packFiles';
 import { getFunctionName, MANIFEST_PATH, TICK_JSON_PATH } from './packPaths';
-import type { CustomIdentifiers, PackSource, SourceFile } from './packSource';
+import type { PackSource, SourceFile } from './packSource';
 import { decodeText } from './packText';
+import { readCustomIdentifiers } from './readCustomIdentifiers';
 
 const DEFINITION_PATH_PATTERN = /^(blocks|items|entities)\/.+\.json$/i;
 
-// Entity files run to megabytes and only their identifier is needed, so they are searched, not parsed.
-const IDENTIFIER_PATTERN = /"identifier"\s*:\s*"([^":]+:[^"]+)"/;
-
 export function readPackSource(files: PackFiles): PackSource {
   const sourceEntries = [...files].filter(([path]) => isSourcePath(path));
-  return buildPackSource(sourceEntries.map(([path, bytes]) => ({ path, text: decodeText(bytes) })));
+  return buildPackSource(
+    sourceEntries.map(([path, bytes]) => ({ path, text: decodeText(bytes) })),
+    [...files.keys()],
+  );
 }
 
 /** Whether the file at `path` contributes to a PackSource. */
@@ -24,8 +25,8 @@ export function isSourcePath(path: string): boolean {
   );
 }
 
-/** Assembles files that are already decoded. They keep their object identity. */
-export function buildPackSource(sourceFiles: Iterable<SourceFile>): PackSource {
+/** Assembles files that are already decoded. They keep their object identity. `paths` lists the whole pack. */
+export function buildPackSource(sourceFiles: Iterable<SourceFile>, paths: readonly string[]): PackSource {
   const functions = new Map<string, SourceFile>();
   const jsonFiles: SourceFile[] = [];
   for (const file of sourceFiles) {
@@ -37,22 +38,11 @@ export function buildPackSource(sourceFiles: Iterable<SourceFile>): PackSource {
     engineVersion: readEngineVersion(jsonFiles.find(({ path }) => path.toLowerCase() === MANIFEST_PATH)),
     functions,
     tickJson: jsonFiles.find(({ path }) => path.toLowerCase() === TICK_JSON_PATH),
-    customIdentifiers: {
-      blocks: readIdentifiers(jsonFiles, 'blocks'),
-      items: readIdentifiers(jsonFiles, 'items'),
-      entities: readIdentifiers(jsonFiles, 'entities'),
-    },
+    customIdentifiers: readCustomIdentifiers(jsonFiles, paths),
   };
 }
 
 function readEngineVersion(manifestFile: SourceFile | undefined): GameVersion {
   const result = readManifest(manifestFile?.text ?? '');
   return (result.kind === 'parsed' && result.manifest.minEngineVersion) || DEFAULT_ENGINE_VERSION;
-}
-
-function readIdentifiers(jsonFiles: readonly SourceFile[], directory: keyof CustomIdentifiers): string[] {
-  return jsonFiles
-    .filter(({ path }) => path.toLowerCase().startsWith(`${directory}/`))
-    .flatMap(({ text }) => IDENTIFIER_PATTERN.exec(text.slice(text.indexOf('"description"')))?.[1] ?? [])
-    .filter((identifier) => !identifier.startsWith('minecraft:'));
 }

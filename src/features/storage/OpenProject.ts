@@ -57,6 +57,7 @@ export class OpenProject {
   get source(): PackSource {
     return (this.cachedSource ??= buildPackSource(
       [...this.files].filter(([path]) => isSourcePath(path)).map(([, file]) => file.getSourceFile()),
+      [...this.files.keys()],
     ));
   }
 

@@ -32,6 +32,16 @@ it.each(['kill @s right now', 'summon pig ~ ~ ~ {Age:-1}'])('discards no text of
   expect(fixText(text).text).toBe(text);
 });
 
+it.each([
+  'effect @s',
+  'scoreboard players get @s coins',
+  'execute as run say hi',
+  'kill @a[scores={coins}]',
+  'kill @e[type=#skeletons]',
+])('does not guess at the meaning of %j', (text) => {
+  expect(fixText(text).text).toBe(text);
+});
+
 it('does not choose between equally similar names', () => {
   expect(fixText('summon rat').text).toBe('summon rat');
 });

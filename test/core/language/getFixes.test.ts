@@ -4,6 +4,19 @@ const HI = '{"rawtext":[{"text":"Hi"}]}';
 
 const FIXES_BY_TOPIC = {
   names: [
+    ['timeadd 5', 'time add 5'],
+    ['spawn cow', 'summon cow'],
+    ['give @p steak', 'give @p cooked_beef'],
+    ['give @p light gray wool', 'give @p light_gray_wool'],
+    ['give @p minecaft:emerald', 'give @p minecraft:emerald'],
+    ['setblock ~ ~ ~ emerald', 'setblock ~ ~ ~ emerald_block'],
+    ['setblock ~ ~ ~ block_of_iron', 'setblock ~ ~ ~ iron_block'],
+    ['kill @e[type=snow golem]', 'kill @e[type=snow_golem]'],
+    ['gamerule mob griefing false', 'gamerule mobgriefing false'],
+    [
+      'give @p stick 1 0 {"can_destroy":{"blocks":["drit"]}}',
+      'give @p stick 1 0 {"can_destroy":{"blocks":["dirt"]}}',
+    ],
     ['sumon pig', 'summon pig'],
     ['game mode creative', 'gamemode creative'],
     ['give @p iron axe', 'give @p iron_axe'],
@@ -19,6 +32,11 @@ const FIXES_BY_TOPIC = {
     ['setblock ~ ~ ~ lantern ["hangin"=true]', 'setblock ~ ~ ~ lantern ["hanging"=true]'],
   ],
   arguments: [
+    ['enchant @s fortune III', 'enchant @s fortune 3'],
+    ['tag @s red', 'tag @s add red'],
+    ['execute at run say hi', 'execute at @s run say hi'],
+    ['scoreboard objectives add hp health', 'scoreboard objectives add hp dummy'],
+    ['setblock ~ ~ ~ wheat ["growth"=9]', 'setblock ~ ~ ~ wheat ["growth"=7]'],
     ['execute as @a say hi', 'execute as @a run say hi'],
     ['execute @a run say hi', 'execute as @a run say hi'],
     ['execute if @s[tag=a] run say hi', 'execute if entity @s[tag=a] run say hi'],
@@ -34,6 +52,7 @@ const FIXES_BY_TOPIC = {
     ['setblock ~ ~ ~ lantern ["hanging"="true"]', 'setblock ~ ~ ~ lantern ["hanging"=true]'],
   ],
   ranges: [
+    ['kill @e[rm=9,c=1,r=2.5]', 'kill @e[rm=2.5,c=1,r=9]'],
     ['execute if score @s coins > 5', 'execute if score @s coins matches 6..'],
     ['kill @a[scores={coins<5}]', 'kill @a[scores={coins=..4}]'],
     ['kill @a[scores={coins=<5}]', 'kill @a[scores={coins=..5}]'],
@@ -55,6 +74,7 @@ const FIXES_BY_TOPIC = {
     ['kill @e(type=pig)', 'kill @e[type=pig]'],
   ],
   'phone keyboards': [
+    ['kill ＠e【r＝3】', 'kill @e[r=3]'],
     ['kill @a[scores={coins=1…5}]', 'kill @a[scores={coins=1..5}]'],
     ['kill @e［r＝3，c＝1］', 'kill @e[r=3,c=1]'],
     ['summon pig “Wait… it’s — me”', 'summon pig "Wait… it’s — me"'],
@@ -72,6 +92,9 @@ const FIXES_BY_TOPIC = {
     ['tellraw @a Say "Hi"', 'tellraw @a {"rawtext":[{"text":"Say \\"Hi\\""}]}'],
   ],
   'Java Edition': [
+    ['setblock ~ ~ ~ minecraft:cobweb', 'setblock ~ ~ ~ minecraft:web'],
+    ['ride @p dismount', 'ride @p stop_riding'],
+    ['tp @s ~ ~ ~ facing entity @p eyes', 'tp @s ~ ~ ~ facing @p'],
     ['tellraw @a ["",{"text":"Hi","color":"red"}]', 'tellraw @a {"rawtext":[{"text":"§cHi§r"}]}'],
     ['execute as @a run effect give @s minecraft:haste 5', 'execute as @a run effect @s haste 5'],
     ['experience add @p 3 levels', 'xp 3L @p'],
@@ -85,6 +108,7 @@ const FIXES_BY_TOPIC = {
     ],
   ],
   'old syntax': [
+    ['execute Alex ~ ~ ~ say hi', 'execute as Alex at @s run say hi'],
     ['execute @a ~ ~ ~ say hi', 'execute as @a at @s run say hi'],
     ['execute @a~~1~say hi', 'execute as @a at @s positioned ~~1~ run say hi'],
     [

@@ -86,4 +86,11 @@ export const VALID_LINES = [
   'kill @e[scores={__proto__=1}]',
   'kill @a[rym=135,ry=-135]',
   'fill 0 0 0 ~500 ~ ~500 stone',
+  'say 5" of snow',
+  'clone 0 0 0 5 5 5 6 0 0',
+  'clone 0 0 0 5 5 5 1 0 0 replace force',
+  'structure save hut 0 0 0 63 200 63',
+  'tickingarea add 0 0 0 159 0 159',
+  'tp @a @e[name=start]',
+  'give @p minecart:engine',
 ];

@@ -9,6 +9,8 @@ it.each(VALID_LINES)('accepts %j', (line) => {
 
 const PROBLEMS_BY_TOPIC = {
   names: [
+    ['give @p wool:3', 'warning unknownIdentifier: wool:3'],
+    ['tellraw @a {"rawtext":[{"score":{"name":"*","objective":"coin"}}]}', 'warning unknownObjective: coin'],
     ['sumon pig', 'error unknownCommand: sumon'],
     ['constructor', 'error unknownCommand: constructor'],
     ['setblock ~ ~ ~ minecraft:glas', 'error unknownIdentifier: minecraft:glas'],
@@ -23,6 +25,8 @@ const PROBLEMS_BY_TOPIC = {
     ['reload', 'warning forbiddenCommand: reload'],
   ],
   arguments: [
+    ['execute if block ~ ~ ~ run say hi', 'error invalidArgument: run'],
+    ['execute positoned ~ ~ ~ run say hi', 'error invalidArgument: positoned'],
     ['give @p', 'error missingArgument: '],
     ['give @p apple 1.5', 'error invalidArgument: 1.5'],
     ['kill @s right now', 'error extraArgument: right now'],
@@ -33,6 +37,12 @@ const PROBLEMS_BY_TOPIC = {
     ['tp @s ^ 5 ^', 'error mixedCoordinates: ^ 5 ^'],
   ],
   bounds: [
+    ['playsound random.pop @a ~ ~ ~ -1', 'warning numberTooSmall: -1'],
+    ['schedule delay add main -1s', 'warning numberTooSmall: -1s'],
+    ['gamerule functioncommandlimit 10001', 'warning numberTooLarge: 10001'],
+    ['structure save hut 0 0 0 64 0 0', 'warning structureTooWide: 0 0 0 64 0 0'],
+    ['tickingarea add 0 0 0 160 0 159', 'warning tickingAreaTooLarge: 0 0 0 160 0 159'],
+    ['clone 0 0 0 5 5 5 5 0 0', 'warning cloneOverlap: 5 0 0'],
     ['give @p apple 0', 'warning numberTooSmall: 0'],
     ['time add 2147483648', 'warning numberTooLarge: 2147483648'],
     ['kill @a[scores={coins=..2147483648}]', 'warning numberTooLarge: ..2147483648'],
@@ -46,6 +56,9 @@ const PROBLEMS_BY_TOPIC = {
     ['fill 0 0 0 32 31 31 air', 'warning volumeTooLarge: 0 0 0 32 31 31'],
   ],
   selectors: [
+    ['kill @e[c=0]', 'warning numberTooSmall: 0'],
+    ['tp @s @a', 'warning tooManyTargets: @a'],
+    ['hud @e hide', 'warning playersOnly: @e'],
     ['tp @x', 'error badSelector: @x'],
     ['kill @e[colour=red]', 'error badSelector: colour'],
     ['kill @e[r=!5]', 'error badSelector: !'],
@@ -54,7 +67,7 @@ const PROBLEMS_BY_TOPIC = {
     ['kill @e[type=pig,type=cow]', 'error repeatedKey: type=cow'],
     ['kill @e[type pig]', 'error missingSymbol: '],
     ['kill @e[r=1,]', 'error trailingComma: ,'],
-    ['kill @e[rm=9,r=3]', 'warning reversedRange: rm=9'],
+    ['kill @e[rm=9,r=3]', 'warning reversedRange: rm=9,r=3'],
     ['kill @a[scores={coins=9..3}]', 'warning reversedRange: 9..3'],
     ['kill @a[hasitem={item=apple,slot=1}]', 'error missingKey: {item=apple,slot=1}'],
     ['gamemode creative @e[type=pig]', 'warning playersOnly: @e[type=pig]'],
@@ -67,6 +80,7 @@ const PROBLEMS_BY_TOPIC = {
     ['setblock ~ ~ ~ birch_log [pillar_axis=x]', 'error missingQuotes: pillar_axis'],
   ],
   JSON: [
+    ['tellraw @a {"rawtext":[]}', 'warning invalidJsonValue: []'],
     ['tellraw @a {"text":"Hi"}', 'warning missingRawtext: {"text":"Hi"}'],
     ['tellraw @a {"rawtext":[{"text":7}]}', 'warning invalidJsonValue: 7'],
     ['tellraw @a {"rawtext":[{"selector":"@q"}]}', 'warning invalidJsonValue: "@q"'],

@@ -7,7 +7,7 @@ const FILL_FILTER = '<mode: (replace)> [filterBlock: block] [filterStates: block
 const SETBLOCK_MODE = '[mode: (replace|keep|destroy)]';
 const CLONE_FILTER = '<maskMode: (filtered)> <cloneMode: (normal|force|move)> <block: block>';
 const STRUCTURE_LOAD =
-  '<action: (load)> <name: string> <position: blockPosition> [rotation: (0_degrees|90_degrees|180_degrees|270_degrees)] [mirror: (none|x|z|xz)]';
+  '<action: (load)> <structure: string> <position: blockPosition> [rotation: (0_degrees|90_degrees|180_degrees|270_degrees)] [mirror: (none|x|z|xz)]';
 const STRUCTURE_LOAD_OPTIONS =
   '[includeEntities: boolean] [includeBlocks: boolean] [waterlogged: boolean] [integrity: float 0..100] [seed: string]';
 const JIGSAW_OPTIONS =
@@ -78,9 +78,9 @@ export const BLOCK_COMMANDS: readonly CommandDefinition[] = [
     overloads: [
       `${STRUCTURE_LOAD} ${STRUCTURE_LOAD_OPTIONS}`,
       `${STRUCTURE_LOAD} [animationMode: (block_by_block|layer_by_layer)] [animationSeconds: float] ${STRUCTURE_LOAD_OPTIONS}`,
-      `<action: (save)> <name: string> ${REGION} [saveMode: (disk|memory)]`,
-      `<action: (save)> <name: string> ${REGION} [includeEntities: boolean] [saveMode: (disk|memory)] [includeBlocks: boolean]`,
-      '<action: (delete)> <name: string>',
+      `<action: (save)> <structure: string> ${REGION} [saveMode: (disk|memory)]`,
+      `<action: (save)> <structure: string> ${REGION} [includeEntities: boolean] [saveMode: (disk|memory)] [includeBlocks: boolean]`,
+      '<action: (delete)> <structure: string>',
     ],
   },
   {

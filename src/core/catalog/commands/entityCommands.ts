@@ -93,8 +93,8 @@ export const ENTITY_COMMANDS: readonly CommandDefinition[] = [
     name: 'dialogue',
     permissionLevel: 1,
     overloads: [
-      '<action: (open)> <npc: target> <target: target> [scene: string]',
-      '<action: (change)> <npc: target> <scene: string> [target: target]',
+      '<action: (open)> <npc: target> <target: playerTarget> [scene: string]',
+      '<action: (change)> <npc: target> <scene: string> [target: playerTarget]',
     ],
   },
 ];

@@ -8,13 +8,13 @@ const ENTITY_SLOT = `<holder: (entity)> <target: target> <slotType: ${formatKeyw
 const SLOT_ITEM =
   '<item: item> [amount: integer 1..64] [data: integer 0..32767] [components: itemComponents]';
 const LOOT_DESTINATIONS = [
-  '<action: (give)> <target: target>',
+  '<action: (give)> <target: playerTarget>',
   '<action: (spawn)> <position: position>',
   '<action: (insert)> <position: position>',
   `<action: (replace)> ${ENTITY_SLOT}`,
-  `<action: (replace)> ${ENTITY_SLOT} <count: integer>`,
+  `<action: (replace)> ${ENTITY_SLOT} <count: integer 1..>`,
   `<action: (replace)> ${BLOCK_SLOT}`,
-  `<action: (replace)> ${BLOCK_SLOT} <count: integer>`,
+  `<action: (replace)> ${BLOCK_SLOT} <count: integer 1..>`,
 ];
 const LOOT_SOURCES = [
   '<source: (loot)> <lootTable: lootTable> [tool: tool]',
@@ -50,7 +50,7 @@ export const ITEM_COMMANDS: readonly CommandDefinition[] = [
     permissionLevel: 1,
     overloads: [
       '<target: target> <enchantment: enchantment> [level: integer 1..]',
-      '<target: target> <enchantmentId: integer> [level: integer 1..]',
+      '<target: target> <enchantmentId: integer 0..41> [level: integer 1..]',
     ],
   },
   {
@@ -63,6 +63,6 @@ export const ITEM_COMMANDS: readonly CommandDefinition[] = [
   {
     name: 'recipe',
     permissionLevel: 1,
-    overloads: ['<action: (give|take)> <target: target> <recipe: recipe>'],
+    overloads: ['<action: (give|take)> <target: playerTarget> <recipe: recipe>'],
   },
 ];

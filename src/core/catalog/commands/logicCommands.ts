@@ -75,7 +75,7 @@ export const LOGIC_COMMANDS: readonly CommandDefinition[] = [
     name: 'schedule',
     permissionLevel: 1,
     overloads: [
-      '<trigger: (delay@1.21.50)> <action: (add)> <function: functionPath> <time: duration> [mode: (replace|append)]',
+      '<trigger: (delay@1.21.50)> <action: (add)> <function: functionPath> <time: duration 0..> [mode: (replace|append)]',
       '<trigger: (delay@1.21.50)> <action: (clear)> <function: functionPath>',
       '<action: (clear@1.21.40)> <function: functionPath>',
       '<trigger: (on_area_loaded)> <action: (add)> <from: blockPosition> <to: blockPosition> <function: functionPath>',

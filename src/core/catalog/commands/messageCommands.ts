@@ -35,17 +35,17 @@ export const MESSAGE_COMMANDS: readonly CommandDefinition[] = [
     name: 'playsound',
     permissionLevel: 1,
     overloads: [
-      '<sound: sound> [target: target] [position: position] [volume: float] [pitch: float] [minVolume: float]',
+      '<sound: sound> [target: playerTarget] [position: position] [volume: float 0..] [pitch: float 0..] [minVolume: float 0..]',
     ],
   },
-  { name: 'stopsound', permissionLevel: 1, overloads: ['<target: target> [sound: sound]'] },
+  { name: 'stopsound', permissionLevel: 1, overloads: ['<target: playerTarget> [sound: sound]'] },
   {
     name: 'music',
     permissionLevel: 1,
     overloads: [
-      '<action: (play|queue)> <track: music> [volume: float] [fadeSeconds: float] [repeatMode: (play_once|loop)]',
-      '<action: (stop)> [fadeSeconds: float]',
-      '<action: (volume)> <volume: float>',
+      '<action: (play|queue)> <track: music> [volume: float 0..1] [fadeSeconds: float 0..10] [repeatMode: (play_once|loop)]',
+      '<action: (stop)> [fadeSeconds: float 0..10]',
+      '<action: (volume)> <volume: float 0..1>',
     ],
   },
 ];

@@ -24,22 +24,22 @@ export const PLAYER_COMMANDS: readonly CommandDefinition[] = [
     name: 'inputpermission',
     permissionLevel: 1,
     overloads: [
-      `<action: (set)> <target: target> ${PERMISSION} <state: (enabled|disabled)>`,
-      `<action: (query)> <target: target> ${PERMISSION} [state: (enabled|disabled)]`,
+      `<action: (set)> <target: playerTarget> ${PERMISSION} <state: (enabled|disabled)>`,
+      `<action: (query)> <target: playerTarget> ${PERMISSION} [state: (enabled|disabled)]`,
     ],
   },
   {
     name: 'hud',
     permissionLevel: 1,
-    overloads: [`<target: target> <action: (hide|reset)> [element: (${HUD_ELEMENTS})]`],
+    overloads: [`<target: playerTarget> <action: (hide|reset)> [element: (${HUD_ELEMENTS})]`],
   },
   {
     name: 'aimassist',
     permissionLevel: 1,
     since: [1, 21, 50],
     overloads: [
-      '<target: target> <action: (set)> [xAngle: float] [yAngle: float] [maxDistance: float] [targetMode: (distance|angle)] [preset: string]',
-      '<target: target> <action: (clear)>',
+      '<target: playerTarget> <action: (set)> [xAngle: float] [yAngle: float] [maxDistance: float] [targetMode: (distance|angle)] [preset: string]',
+      '<target: playerTarget> <action: (clear)>',
     ],
   },
   {
@@ -47,8 +47,8 @@ export const PLAYER_COMMANDS: readonly CommandDefinition[] = [
     permissionLevel: 1,
     since: [1, 21, 80],
     overloads: [
-      '<target: target> <action: (set)> <scheme: (camera_relative|camera_relative_strafe|player_relative|player_relative_strafe|locked_player_relative_strafe)>',
-      '<target: target> <action: (clear)>',
+      '<target: playerTarget> <action: (set)> <scheme: (camera_relative|camera_relative_strafe|player_relative|player_relative_strafe|locked_player_relative_strafe)>',
+      '<target: playerTarget> <action: (clear)>',
     ],
   },
 ];

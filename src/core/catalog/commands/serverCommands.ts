@@ -37,7 +37,7 @@ export const SERVER_COMMANDS: readonly CommandDefinition[] = [
     overloads: ['<page: integer>', '[commandName: commandName]'],
   },
   // The metadata requires the reason, but a message may be empty.
-  { name: 'kick', permissionLevel: 1, overloads: ['<target: target> [reason: message]'] },
+  { name: 'kick', permissionLevel: 1, overloads: ['<target: playerTarget> [reason: message]'] },
   { name: 'list', permissionLevel: 0, overloads: [''] },
   { name: 'op', permissionLevel: 2, overloads: ['<target: target>'] },
   {

@@ -62,9 +62,11 @@ export function proposeStateValues(
   const formatChoice = (choiceContent: string): string =>
     choicesByContent.get(choiceContent) ?? choiceContent;
   const fixes = proposeSimilarNames(target, diagnostic, content, [...choicesByContent.keys()], formatChoice);
-  return fixes.length > 0
-    ? fixes
-    : diagnostic.choices.map((choice) => markAsManual(createReplacement(target, diagnostic, choice)));
+  if (fixes.length > 0) return fixes;
+  const { choices } = diagnostic;
+  const isAboveMaximum = Number(content) > Number(choices.at(-1));
+  const nearestChoices = isAboveMaximum ? [...choices].reverse() : choices;
+  return nearestChoices.map((choice) => markAsManual(createReplacement(target, diagnostic, choice)));
 }
 
 /** Finds the block whose states contain `offset`. */

@@ -12,7 +12,7 @@ const JAVA_COLORS = [
   ...['black', 'dark_blue', 'dark_green', 'dark_aqua', 'dark_red', 'dark_purple', 'gold', 'gray'],
   ...['dark_gray', 'blue', 'green', 'aqua', 'red', 'light_purple', 'yellow', 'white'],
 ];
-const JSON_TOKEN_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|'([^']*)'|[^\s"[\]{},:][^"[\]{},:]*/g;
+const JSON_TOKEN_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|['‘]([^'’]*)['’]|[^\s"[\]{},:][^"[\]{},:]*/g;
 const JSON_LITERAL_PATTERN = /^(?:"|(?:true|false|null|-?[\d.]+)\s*$)/;
 
 /** Converts the rest of the line from `from`, which is plain text or Java Edition's JSON text, to rawtext. */

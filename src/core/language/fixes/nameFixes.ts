@@ -1,4 +1,6 @@
 import {
+  acceptsNamespace,
+  hasIdentifier,
   listCommands,
   listIdentifiers,
   MAX_FUNCTION_PERMISSION_LEVEL,
@@ -8,6 +10,7 @@ import {
 import type { DiagnosticOf } from '../diagnostic';
 import { findSimilarNames } from '../findSimilarNames';
 import type { Fix, LineFix } from '../fix';
+import { formatName } from '../symbols/formatName';
 import type { TextRange } from '../textRange';
 import {
   createRemoval,
@@ -16,11 +19,13 @@ import {
   markAsManual,
   resolvesAllErrors,
 } from './lineFixes';
+import { COMMAND_SYNONYMS, IDENTIFIER_SYNONYMS } from './synonyms';
 
 /** Names that are safe as file paths on every platform. */
 const CREATABLE_FUNCTION_PATTERN = /^[\p{L}\p{N}_-]+(?:[./][\p{L}\p{N}_-]+)*$/u;
-const MAX_JOINED_WORD_COUNT = 3;
-const MAX_AUTOMATIC_EDIT_COUNT = 2;
+const MAX_JOINED_WORD_COUNT = 5;
+/** Two edits turn a shorter name into another word: `steak` into `stick`. */
+const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 /** Replaces `range` with each of the `candidates` that resemble `name`. A clear winner is automatic. */
 export function proposeSimilarNames(
@@ -32,19 +37,20 @@ export function proposeSimilarNames(
 ): LineFix[] {
   const similarNames = findSimilarNames(name, candidates);
   const runnerUpEditCount = similarNames[1]?.editCount ?? Infinity;
+  const maxEditCount = name.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   return similarNames.map((similar) => {
     const fix = createReplacement(target, range, formatName(similar.name));
-    const isClear = similar.editCount < runnerUpEditCount && similar.editCount <= MAX_AUTOMATIC_EDIT_COUNT;
+    const isClear = similar.editCount < runnerUpEditCount && similar.editCount <= maxEditCount;
     return isClear ? fix : markAsManual(fix);
   });
 }
 
 /** Joins the word at `from` with the next ones: `set block` gives `setblock`, and `oak log` gives `oak_log`. */
 export function proposeJoinedWords(target: FixTarget, from: number): LineFix[] {
-  const words = target.text.slice(from).split(' ', MAX_JOINED_WORD_COUNT);
+  const [phrase = ''] = /^[a-z_:]+(?: [a-z_]+)*/i.exec(target.text.slice(from)) ?? [];
+  const words = phrase.split(' ', MAX_JOINED_WORD_COUNT);
   const fixes: LineFix[] = [];
   for (; words.length > 1; words.pop()) {
-    if (!words.every((word) => /^[a-z_:]+$/i.test(word))) continue;
     const range = { from, to: from + words.join(' ').length };
     fixes.push(...['_', ''].map((separator) => createReplacement(target, range, words.join(separator))));
   }
@@ -55,10 +61,28 @@ export function proposeCommandNames(target: FixTarget, diagnostic: TextRange & {
   const { from, name } = diagnostic;
   if (name.startsWith('//')) return [createReplacement(target, { from, to: from + 2 }, '#')];
   if (name === 'run' && target.line.clauses.length > 0) return [createRemoval(target, diagnostic)];
+  const synonym = COMMAND_SYNONYMS.get(name.toLowerCase());
   const fixes = proposeSimilarNames(target, diagnostic, name, listAllowedCommandNames());
   // The arguments tell equally similar commands apart.
   const [confirmedFix] = fixes.filter((fix) => resolvesAllErrors(target, fix));
-  return [...proposeJoinedWords(target, from), ...(confirmedFix ? [confirmedFix] : []), ...fixes];
+  return [
+    ...proposeJoinedWords(target, from),
+    ...proposeSplitName(target, diagnostic),
+    ...(synonym ? [markAsManual(createReplacement(target, diagnostic, synonym))] : []),
+    ...(confirmedFix ? [confirmedFix] : []),
+    ...fixes,
+  ];
+}
+
+/** Separates a command's name from its first keyword: `timeset` gives `time set`. */
+function proposeSplitName(target: FixTarget, diagnostic: TextRange & { name: string }): LineFix[] {
+  const word = diagnostic.name.toLowerCase();
+  return listCommands().flatMap(({ name, overloads }) => {
+    const keyword = word.slice(name.length);
+    const isSplit =
+      word.startsWith(name) && overloads.some(({ parameters }) => parameters[0]?.keywords?.has(keyword));
+    return isSplit ? [createReplacement(target, diagnostic, `${name} ${keyword}`)] : [];
+  });
 }
 
 export function listAllowedCommandNames(): string[] {
@@ -75,14 +99,19 @@ export function proposeIdentifiers(
   const listedNames = new Map(
     listIdentifiers(registry).map((listedName) => [normalizeIdentifier(listedName), listedName]),
   );
-  const formatId = (id: string): string => {
-    const keepsPrefix = name.startsWith('minecraft:') && registry !== 'effect' && registry !== 'enchantment';
-    return keepsPrefix ? `minecraft:${id}` : (listedNames.get(id) ?? id);
-  };
-  return [
+  const keepsPrefix = name.includes(':') && acceptsNamespace(registry);
+  const formatId = (id: string): string => (keepsPrefix ? `minecraft:${id}` : (listedNames.get(id) ?? id));
+  const typedId = name.slice(name.indexOf(':') + 1).toLowerCase();
+  const knownId = [typedId, IDENTIFIER_SYNONYMS.get(typedId), `${typedId}_block`].find(
+    (id) => id !== undefined && hasIdentifier(registry, id),
+  );
+  const fixes = [
     ...proposeJoinedWords(target, from),
-    ...proposeSimilarNames(target, diagnostic, normalizeIdentifier(name), [...listedNames.keys()], formatId),
+    ...(knownId ? [createReplacement(target, diagnostic, formatId(knownId))] : []),
+    ...proposeSimilarNames(target, diagnostic, typedId, [...listedNames.keys()], formatId),
   ];
+  // A Java Edition tag, such as `#skeletons`, stands for several ids.
+  return name.startsWith('#') ? fixes.map(markAsManual) : fixes;
 }
 
 /** None is automatic, since the function may be in another pack. */
@@ -96,4 +125,13 @@ export function proposeFunctions(target: FixTarget, diagnostic: DiagnosticOf<'un
     ? [{ kind: 'createFunction', functionName: name }]
     : [];
   return [...renames.map(markAsManual), ...creations];
+}
+
+/** Not automatic, since the world may have the objective as written. */
+export function proposeObjective(target: FixTarget, diagnostic: DiagnosticOf<'unknownObjective'>): LineFix {
+  const { from, similarName } = diagnostic;
+  const isInJsonString = target.text[from - 1] === '"';
+  return markAsManual(
+    createReplacement(target, diagnostic, isInJsonString ? similarName : formatName(similarName)),
+  );
 }

@@ -18,7 +18,14 @@ import {
   markAsManual,
   resolvesAllErrors,
 } from './lineFixes';
-import { proposeCommandNames, proposeFunctions, proposeIdentifiers, proposeSimilarNames } from './nameFixes';
+import {
+  proposeCommandNames,
+  proposeFunctions,
+  proposeIdentifiers,
+  proposeJoinedWords,
+  proposeObjective,
+  proposeSimilarNames,
+} from './nameFixes';
 import { proposeCompletePosition, proposeUniformPosition } from './positionFixes';
 import { proposeFillSplit } from './proposeFillSplit';
 import {
@@ -46,7 +53,7 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
     case 'unknownFunction':
       return proposeFunctions(target, diagnostic);
     case 'unknownObjective':
-      return [markAsManual(createReplacement(target, diagnostic, quoteIfNeeded(diagnostic.similarName)))];
+      return [proposeObjective(target, diagnostic)];
     case 'unknownKey':
       return [
         ...proposeEqualsForColon(target, diagnostic),
@@ -89,6 +96,7 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
       return proposeRawtextRepair(target, diagnostic);
 
     case 'leadingSlash':
+      return [createLineReplacement(text.replace(/\/ */, ''), { action: 'remove', text: '/' })];
     case 'trailingComma':
       return [createRemoval(target, diagnostic)];
     case 'trailingComment':
@@ -101,6 +109,7 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
       const fixes = proposeSeparators(target, diagnostic);
       return findJson(target, diagnostic) ? confirmJsonFixes(target, fixes) : fixes;
     }
+    case 'invalidJson':
     case 'missingQuotes': {
       if (diagnostic.severity === 'warning') return [createQuotation(target, diagnostic)];
       const json = findJson(target, diagnostic);
@@ -110,7 +119,10 @@ export function proposeFixes(target: FixTarget, diagnostic: Diagnostic): Fix[] {
     }
 
     case 'javaIdentifier':
-      return [createReplacement(target, diagnostic, diagnostic.bedrockName)];
+      return [
+        ...proposeJoinedWords(target, diagnostic.from),
+        createReplacement(target, diagnostic, diagnostic.bedrockName),
+      ];
     case 'javaSyntax': {
       const bedrockText = convertJavaCommand(getRangeText(text, diagnostic));
       return bedrockText
@@ -165,8 +177,4 @@ function confirmJsonFixes(target: FixTarget, fixes: readonly LineFix[]): LineFix
 function findJson({ line }: FixTarget, diagnostic: Diagnostic): JsonNode | undefined {
   const value = line.command?.arguments.at(-1)?.value;
   return value?.kind === 'json' && value.from <= diagnostic.from ? value : undefined;
-}
-
-function quoteIfNeeded(name: string): string {
-  return /^[a-z_][\w.:-]*$/i.test(name) ? name : JSON.stringify(name);
 }

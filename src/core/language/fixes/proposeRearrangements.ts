@@ -13,7 +13,6 @@ import { proposeJoinedWords } from './nameFixes';
 import { formatBlock } from './upgradeLine';
 
 const TWO_TOKENS_PATTERN = /^(\S+) +(\S+)/;
-const MISBRACKETED_FILTERS_PATTERN = /^[({]([^)}]*)[)}]/;
 
 /** Tries small changes to the unexpected token in `range` and its neighbours, and keeps those that make the line valid. */
 export function proposeRearrangements(target: FixTarget, range: TextRange): LineFix[] {
@@ -38,12 +37,6 @@ function listPairGuesses(target: FixTarget, { parameter, value }: Argument, rang
         pairRange,
         formatBlock(value.name, Number(token), false, context.engineVersion),
       ),
-    );
-  }
-  const [bracketedText, filters] = MISBRACKETED_FILTERS_PATTERN.exec(text.slice(range.from)) ?? [];
-  if (value.kind === 'selector' && bracketedText) {
-    guesses.push(
-      createReplacement(target, { from: range.from, to: range.from + bracketedText.length }, `[${filters}]`),
     );
   }
   if (value.to < range.from) guesses.push(createSwap(target, pairRange, getRangeText(text, value), token));

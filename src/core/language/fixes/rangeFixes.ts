@@ -48,8 +48,11 @@ export function proposeScoreFilterRange(target: FixTarget, offset: number): Line
   ];
 }
 
+/** Exchanges the first and the last number in `range`. */
 export function proposeSwappedBounds(target: FixTarget, range: TextRange): LineFix[] {
-  const swappedText = getRangeText(target.text, range).replace(/(-?\d+)(\.\.| +)(-?\d+)/, '$3$2$1');
+  // Splitting on a capturing pattern leaves the numbers at the odd indexes.
+  const [prefix, first, ...rest] = getRangeText(target.text, range).split(/(-?\d+(?:\.\d+)?)/);
+  const swappedText = [prefix, rest.at(-2), ...rest.slice(0, -2), first, rest.at(-1)].join('');
   return [markAsManual(createReplacement(target, range, swappedText))];
 }
 

@@ -11,15 +11,9 @@ import {
   markAsManual,
 } from './lineFixes';
 import { proposeSimilarNames } from './nameFixes';
+import { SELECTOR_KEY_SYNONYMS } from './synonyms';
 
 const COMMON_VARIABLES = ['s', 'a', 'p', 'e'];
-
-const KEY_SYNONYMS = new Map([
-  ['radius', 'r'],
-  ['range', 'r'],
-  ['count', 'c'],
-  ['mode', 'm'],
-]);
 
 export function proposeSelectorFixes(target: FixTarget, diagnostic: DiagnosticOf<'badSelector'>): LineFix[] {
   const { reason, name } = diagnostic;
@@ -35,7 +29,7 @@ export function proposeSelectorFixes(target: FixTarget, diagnostic: DiagnosticOf
       return variables.map((variable) => markAsManual(createReplacement(target, diagnostic, `@${variable}`)));
     }
     case 'unknownKey': {
-      const synonym = KEY_SYNONYMS.get(name);
+      const synonym = SELECTOR_KEY_SYNONYMS.get(name);
       if (synonym) return [createReplacement(target, diagnostic, synonym)];
       return proposeSimilarNames(target, diagnostic, name, [...SELECTOR_SCHEMA.parameters.keys()]);
     }

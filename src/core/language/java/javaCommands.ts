@@ -20,7 +20,7 @@ export const JAVA_ONLY_COMMANDS: ReadonlySet<string> = new Set([
 
 /** Subcommands and conditions of Java Edition's `execute` that Bedrock lacks. */
 export const JAVA_ONLY_SUBCOMMANDS: ReadonlySet<string> = new Set([
-  ...['store', 'on', 'biome', 'data', 'dimension', 'items', 'loaded', 'predicate'],
+  ...['store', 'on', 'over', 'biome', 'data', 'dimension', 'items', 'loaded', 'predicate'],
 ]);
 
 const TARGET = String.raw`(@[a-z]+(?:\[[^\]]*\])?|\w+)`;
@@ -41,9 +41,18 @@ const CONVERSIONS = [
     String.raw`item replace block (\S+ \S+ \S+) container\.(\d+) with `,
     'replaceitem block $1 slot.container $2 ',
   ],
+  [String.raw`replaceitem entity ${TARGET} (\w+)\.(\d+) `, 'replaceitem entity $1 slot.$2 $3 '],
+  [
+    String.raw`replaceitem entity ${TARGET} ((?:armor|weapon)\.[a-z]+) (?=[a-z])`,
+    'replaceitem entity $1 slot.$2 0 ',
+  ],
   [String.raw`schedule function (\S+) (?=\d)`, 'schedule delay add $1 '],
   [String.raw`playsound (\S+) ${SOUND_CATEGORY} (?=[@a-z])`, 'playsound $1 '],
   [`stopsound ${TARGET} ${SOUND_CATEGORY} `, 'stopsound $1 '],
+  [`ride ${TARGET} mount `, 'ride $1 start_riding '],
+  [`ride ${TARGET} dismount$`, 'ride $1 stop_riding'],
+  [String.raw`spreadplayers (\S+ \S+ \S+ \S+) false `, 'spreadplayers $1 '],
+  [`((?:tp|teleport) .{1,200}facing) entity ${TARGET}(?: eyes| feet)?$`, '$1 $2'],
   ['locatebiome ', 'locate biome '],
 ] as const;
 

@@ -8,6 +8,7 @@ import {
 } from '../diagnostic';
 import type { ActiveParameter, Expectation } from '../expectation';
 import type { TextRange } from '../textRange';
+import { findClosingBracket } from './brackets';
 
 /** The game needs no space before `@`, `~`, `^` or a bracket, so these end a word. */
 const WORD_CHARACTER = String.raw`[^\x00- \[\]{},="@~^<>!]`;
@@ -96,6 +97,10 @@ export class LineReader {
   reportExpectedValue(expected: ExpectedValue): void {
     const from = this.skipSpaces();
     const code = this.readPattern(UNEXPECTED_TOKEN_PATTERN) === '' ? 'missingArgument' : 'invalidArgument';
+    const closingOffset = /[[{]/.test(this.text.charAt(from))
+      ? findClosingBracket(this.text, from)
+      : undefined;
+    if (closingOffset !== undefined) this.offset = closingOffset + 1;
     this.reportError({ from, to: this.offset }, { code, expected });
   }
 

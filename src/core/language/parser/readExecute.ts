@@ -1,12 +1,16 @@
 import { type CommandSpec, compareVersions, findCommand, NEW_EXECUTE_VERSION } from '../../catalog';
 import type { CommandNode } from '../syntaxTree';
-import type { TextRange } from '../textRange';
+import { getRangeText, type TextRange } from '../textRange';
 import { checkSyntaxVersion } from './checkSyntaxVersion';
 import { expandOldExecute } from './expandOldExecute';
+import { getExpectedValue } from './getExpectedValue';
 import { getGrammar } from './grammar';
 import type { LineReader } from './LineReader';
 import { OverloadMatcher } from './OverloadMatcher';
 import { readCommand } from './readCommand';
+
+/** A player name and a position, and then the captured word. */
+const PLAYER_AND_POSITION_PATTERN = /(?:\w+|"[^"]*") [-+~^.\d ]{3,}\/?([a-z]+)/iy;
 
 /** Appends the clauses of one `execute` to `clauses`, and returns whether a command follows them. */
 export function readExecute(
@@ -18,9 +22,9 @@ export function readExecute(
   const { root, oldExecuteRoot } = getGrammar(spec);
   const isOldPack = compareVersions(reader.engineVersion, NEW_EXECUTE_VERSION) < 0;
   const startsWithSelector = reader.text[reader.skipSpaces()] === '@';
-  const isOldForm = isOldPack
-    ? !root.edgesByKeyword.has(reader.peekWord().toLowerCase())
-    : startsWithSelector;
+  const isOldForm =
+    !root.edgesByKeyword.has(reader.peekWord().toLowerCase()) &&
+    (isOldPack || startsWithSelector || isOldFormWithPlayerName(reader));
   if (!isOldForm) {
     if (isOldPack) reader.reportError(nameRange, { code: 'newSyntax', version: NEW_EXECUTE_VERSION });
     return readChain(reader, spec, nameRange, clauses);
@@ -36,6 +40,13 @@ export function readExecute(
   return endNode !== undefined;
 }
 
+/** Tells `execute Alex ~ ~ ~ say hi` from a misspelled subcommand, which no command follows directly. */
+function isOldFormWithPlayerName({ text, offset }: LineReader): boolean {
+  PLAYER_AND_POSITION_PATTERN.lastIndex = offset;
+  const word = PLAYER_AND_POSITION_PATTERN.exec(text)?.[1] ?? '';
+  return word === 'detect' || findCommand(word) !== undefined;
+}
+
 function readChain(
   reader: LineReader,
   spec: CommandSpec,
@@ -48,7 +59,7 @@ function readChain(
     const from = reader.offset;
     const { command, endNode } = readCommand(reader, spec, root, clauseNameRange);
     if (command.to > command.from) clauses.push(command);
-    if (!endNode) return command.arguments.length === 0 && recoverFromMissingRun(reader, from);
+    if (!endNode) return command.arguments.length === 0 && recoverFromMissingRun(reader, from, clauses);
     checkSyntaxVersion(reader, command);
     if (endNode.continuation === 'command') return true;
 
@@ -63,11 +74,23 @@ function readChain(
 }
 
 /** When the unknown subcommand at `from` is a command, replaces its error and moves the reader back to it. */
-function recoverFromMissingRun(reader: LineReader, from: number): boolean {
+function recoverFromMissingRun(reader: LineReader, from: number, clauses: CommandNode[]): boolean {
   reader.offset = from;
   const word = reader.peekWord();
   if (!findCommand(word) || reader.diagnostics.at(-1)?.from !== from) return false;
   reader.diagnostics.pop();
-  reader.reportError({ from, to: from + word.length }, { code: 'missingRun' });
+
+  const clause = clauses.at(-1);
+  const argument = clause?.arguments.at(-1);
+  if (clause && argument && getRangeText(reader.text, argument.value) === 'run') {
+    // In `execute as run say hi`, `run` was read in place of the omitted argument.
+    clauses[clauses.length - 1] = { ...clause, arguments: clause.arguments.slice(0, -1) };
+    reader.reportError(argument.value, {
+      code: 'invalidArgument',
+      expected: getExpectedValue([argument.parameter]),
+    });
+  } else {
+    reader.reportError({ from, to: from + word.length }, { code: 'missingRun' });
+  }
   return true;
 }

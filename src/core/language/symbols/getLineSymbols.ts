@@ -10,6 +10,7 @@ import type { LineSymbol, SymbolKind } from './packSymbol';
 /** A line without one of these words mentions no symbol, and needs no parsing. */
 const SYMBOL_HINT_PATTERN = /function|schedule|score|tag/i;
 const SELECTOR_COMMAND = 'testfor ';
+const RUN_KEYWORD = ' run ';
 
 const KINDS_BY_TYPE: Partial<Record<ValueType, SymbolKind>> = {
   functionPath: 'function',
@@ -18,11 +19,12 @@ const KINDS_BY_TYPE: Partial<Record<ValueType, SymbolKind>> = {
   scoreHolder: 'scoreHolder',
 };
 
-/** Lists the symbols of one line in text order. After a syntax error, only those before the error. */
+/** Lists the symbols of one line in text order. It skips those between a syntax error and the last `run`. */
 export function getLineSymbols(lineText: string, engineVersion: GameVersion): LineSymbol[] {
   if (!SYMBOL_HINT_PATTERN.test(lineText)) return [];
   const symbols: LineSymbol[] = [];
-  forEachArgument(parseLine(lineText, engineVersion), ({ parameter, value }, command) => {
+  const line = parseLine(lineText, engineVersion);
+  forEachArgument(line, ({ parameter, value }, command) => {
     const kind = KINDS_BY_TYPE[parameter.type];
     if (kind !== undefined && value.kind === 'string' && value.value !== '') {
       const { from, to } = getNameRange(lineText, value);
@@ -31,7 +33,24 @@ export function getLineSymbols(lineText: string, engineVersion: GameVersion): Li
       symbols.push(...getRawtextSymbols(lineText, value, engineVersion));
     }
   });
-  return symbols;
+  const error = line.command ? undefined : line.diagnostics.at(-1);
+  if (error?.severity !== 'error') return symbols;
+  return [
+    ...symbols,
+    ...getFinalCommandSymbols(lineText, Math.max(error.from, line.clauses.at(-1)?.to ?? 0), engineVersion),
+  ];
+}
+
+/** Reads the command of an `execute` chain whose parsing ended at `errorOffset`. */
+function getFinalCommandSymbols(
+  lineText: string,
+  errorOffset: number,
+  engineVersion: GameVersion,
+): LineSymbol[] {
+  const runOffset = lineText.lastIndexOf(RUN_KEYWORD);
+  if (runOffset === -1 || runOffset + 1 < errorOffset) return [];
+  const from = runOffset + RUN_KEYWORD.length;
+  return shiftSymbols(getLineSymbols(lineText.slice(from), engineVersion), from);
 }
 
 function getNameRange(lineText: string, { from, to, isQuoted }: StringNode): TextRange {
@@ -74,7 +93,11 @@ function getQuotedSelectorSymbols(
 ): LineSymbol[] {
   const selectorText = getRangeText(lineText, range).replace(/\\"([^"]*)\\"/g, ' "$1" ');
   const shift = range.from - SELECTOR_COMMAND.length;
-  return getLineSymbols(SELECTOR_COMMAND + selectorText, engineVersion).map((symbol) => ({
+  return shiftSymbols(getLineSymbols(SELECTOR_COMMAND + selectorText, engineVersion), shift);
+}
+
+function shiftSymbols(symbols: readonly LineSymbol[], shift: number): LineSymbol[] {
+  return symbols.map((symbol) => ({
     ...symbol,
     from: symbol.from + shift,
     to: symbol.to + shift,

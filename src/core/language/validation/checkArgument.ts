@@ -92,7 +92,9 @@ function checkAxes(check: LineCheck, axes: StringNode): void {
 
 /** The game runs such a line, so this is no syntax error of the parser, and the preview runs it too. */
 function checkMessage({ text, diagnostics }: LineCheck, message: MessageNode): void {
-  if (!/["[{]/.test(message.value) || diagnostics.some(({ code }) => code === 'unbalancedBrace')) return;
+  if (!/[[{]/.test(message.value) || diagnostics.some(({ code }) => code === 'unbalancedBrace')) return;
   const unclosedSymbol = findUnclosedSymbol(text, message.from);
-  if (unclosedSymbol) diagnostics.push(createUnclosedError(text, unclosedSymbol));
+  // A lone quote is ordinary text, as in `say 5" of snow`.
+  if (unclosedSymbol && text[unclosedSymbol.offset] !== '"')
+    diagnostics.push(createUnclosedError(text, unclosedSymbol));
 }

@@ -1,5 +1,6 @@
 import {
   EQUIPMENT_SLOTS,
+  GAME_RULES,
   getMaxEnchantmentLevel,
   MAX_FUNCTION_PERMISSION_LEVEL,
   normalizeIdentifier,
@@ -7,16 +8,23 @@ import {
 import { createError, createWarning } from '../diagnostic';
 import { getArgument } from '../getArgument';
 import type { CommandNode } from '../syntaxTree';
-import { checkHeights, checkRegion } from './checkRegion';
+import {
+  checkClone,
+  checkHeights,
+  checkRegion,
+  checkStructureSize,
+  checkTickingAreaSize,
+} from './checkRegion';
 import { checkAvailability, checkBounds, type LineCheck } from './LineCheck';
 
 type CommandRule = (check: LineCheck, command: CommandNode) => void;
 
 const RULES_BY_COMMAND = new Map<string, CommandRule>([
-  ['clone', checkRegion],
+  ['clone', checkClone],
   ['enchant', checkEnchantmentLevel],
   ['fill', checkRegion],
   ['gamemode', checkGameModeId],
+  ['gamerule', checkGameRuleValue],
   ['loot', checkSlotIndex],
   ['reload', warnAboutPermission],
   ['replaceitem', checkSlotIndex],
@@ -25,7 +33,9 @@ const RULES_BY_COMMAND = new Map<string, CommandRule>([
   ['scriptevent', checkMessageId],
   ['setblock', checkHeights],
   ['spreadplayers', checkSpreadRange],
+  ['structure', checkStructureSize],
   ['summon', checkSummonedEntity],
+  ['tickingarea', checkTickingAreaSize],
   ['title', checkTitleText],
   ['xp', checkExperience],
 ]);
@@ -62,6 +72,13 @@ function checkSlotIndex(check: LineCheck, command: CommandNode): void {
   const maxIndex = slotType && EQUIPMENT_SLOTS.get(slotType.value)?.maxIndex;
   const slot = getArgument(command, 'slot', 'number');
   if (slot && maxIndex !== undefined) checkBounds(check, slot, -Infinity, maxIndex);
+}
+
+function checkGameRuleValue(check: LineCheck, command: CommandNode): void {
+  const rule = getArgument(command, 'rule', 'keyword');
+  const max = rule && GAME_RULES.get(rule.value)?.max;
+  const value = getArgument(command, 'value', 'number');
+  if (value && max !== undefined) checkBounds(check, value, 0, max);
 }
 
 function checkGameModeId(check: LineCheck, command: CommandNode): void {

@@ -1,4 +1,6 @@
+import { distance } from 'fastest-levenshtein';
 import {
+  acceptsNamespace,
   findBedrockIdentifier,
   getIdentifierVersion,
   hasIdentifier,
@@ -10,6 +12,8 @@ import {
 import { createError, createWarning } from '../diagnostic';
 import type { TextRange } from '../textRange';
 import { checkAvailability, type LineCheck } from './LineCheck';
+
+const MAX_NAMESPACE_EDIT_COUNT = 2;
 
 export function checkIdentifier(
   check: LineCheck,
@@ -27,15 +31,19 @@ export function checkIdentifier(
   const hasVanillaPrefix = id.length < name.length;
 
   if (!hasIdentifier(registry, id)) {
-    const bedrockName = findBedrockIdentifier(registry, id);
-    if (bedrockName !== undefined) {
+    const bedrockId = findBedrockIdentifier(registry, id);
+    if (bedrockId !== undefined) {
+      const bedrockName =
+        hasVanillaPrefix && acceptsNamespace(registry) ? `minecraft:${bedrockId}` : bedrockId;
       diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName }));
     } else if (registry === 'block' && hasIdentifier('item', id)) {
       diagnostics.push(createError(range, { code: 'itemAsBlock', name }));
     } else if (!isCustomIdentifier(id) || /^[#:]|:$/.test(id)) {
       diagnostics.push(createError(range, { code: 'unknownIdentifier', registry, name }));
+    } else if (isMistypedVanillaId(registry, id)) {
+      diagnostics.push(createWarning(range, { code: 'unknownIdentifier', registry, name }));
     }
-  } else if (hasVanillaPrefix && (registry === 'effect' || registry === 'enchantment')) {
+  } else if (hasVanillaPrefix && !acceptsNamespace(registry)) {
     diagnostics.push(createError(range, { code: 'javaIdentifier', name, bedrockName: id }));
   } else {
     checkAvailability(check, range, getIdentifierVersion(registry, id));
@@ -47,4 +55,11 @@ function lacksRequiredNamespace(name: string, registry: RegistryName): boolean {
   return (
     (registry === 'cameraPreset' || registry === 'particle') && hasIdentifier(registry, name.toLowerCase())
   );
+}
+
+/** `minecaft:stone` and `wool:14` have the form of an add-on's id, but are unlikely to be one. */
+function isMistypedVanillaId(registry: RegistryName, id: string): boolean {
+  const [namespace = '', name = ''] = id.split(':');
+  if (/^\d+$/.test(name)) return hasIdentifier(registry, namespace);
+  return hasIdentifier(registry, name) && distance(namespace, 'minecraft') <= MAX_NAMESPACE_EDIT_COUNT;
 }

@@ -8,13 +8,16 @@ import type { LineCheck } from './LineCheck';
 /** An object with one of these keys is a component that only lacks its `rawtext` wrapper. */
 const COMPONENT_KEYS = ['text', 'selector', 'score', 'translate'];
 
+const OBJECTIVE_PATTERN = /"objective" *: *"([^"\\]+)(?=")/g;
+
 interface ShapeProblem {
   readonly problem: Problem;
   readonly path: JSONPath;
 }
 
 /** Reports the first value that has the wrong shape. The game notices it only when the command runs. */
-export function checkJson({ text, diagnostics }: LineCheck, json: JsonNode, parameter: ValueParameter): void {
+export function checkJson(check: LineCheck, json: JsonNode, parameter: ValueParameter): void {
+  const { text, diagnostics } = check;
   const { value } = json;
   if (!isJsonObject(value)) return;
   if (parameter.type === 'rawtext' && !('rawtext' in value) && COMPONENT_KEYS.some((key) => key in value)) {
@@ -23,6 +26,16 @@ export function checkJson({ text, diagnostics }: LineCheck, json: JsonNode, para
   }
   const found = findProblem(value, parameter.type === 'rawtext' ? RAWTEXT_SHAPE : ITEM_COMPONENTS_SHAPE);
   if (found) diagnostics.push(createWarning(locateProblem(text, json, found), found.problem));
+  else addObjectiveReferences(check, json);
+}
+
+function addObjectiveReferences({ text, references }: LineCheck, json: JsonNode): void {
+  OBJECTIVE_PATTERN.lastIndex = json.from;
+  for (let match = OBJECTIVE_PATTERN.exec(text); match; match = OBJECTIVE_PATTERN.exec(text)) {
+    const name = match[1] ?? '';
+    const to = OBJECTIVE_PATTERN.lastIndex;
+    references.push({ kind: 'objective', name, from: to - name.length, to });
+  }
 }
 
 export function isJsonObject(value: unknown): value is Record<string, unknown> {
@@ -31,7 +44,10 @@ export function isJsonObject(value: unknown): value is Record<string, unknown> {
 
 function findProblem(value: unknown, shape: JsonShape): ShapeProblem | undefined {
   if (typeof value === 'string' && shape.isValidString?.(value)) return undefined;
-  if (Array.isArray(value) && shape.getItemShape) return findItemProblem(value, shape.getItemShape());
+  if (typeof value === 'string' && shape.registry)
+    return { problem: { code: 'unknownIdentifier', registry: shape.registry, name: value }, path: [] };
+  if (Array.isArray(value) && shape.getItemShape && value.length >= (shape.minItemCount ?? 0))
+    return findItemProblem(value, shape.getItemShape());
   if (isJsonObject(value) && shape.properties)
     return findPropertyProblem(value, shape.properties, shape.requiredKeys);
   return { problem: { code: 'invalidJsonValue', example: shape.example }, path: [] };
@@ -61,7 +77,7 @@ function findPropertyProblem(
   return name === undefined ? undefined : { problem: { code: 'missingKey', name }, path: [] };
 }
 
-/** Returns the range of the value at the problem's path, or of an unknown key without its quotes. */
+/** Returns the range of the value at the problem's path, or of an unknown key or name without its quotes. */
 function locateProblem(text: string, json: JsonNode, { problem, path }: ShapeProblem): TextRange {
   const root = parseTree(getRangeText(text, json));
   const valueNode = root && findNodeAtLocation(root, path);
@@ -69,6 +85,6 @@ function locateProblem(text: string, json: JsonNode, { problem, path }: ShapePro
   const node = keyNode ?? valueNode;
   if (!node) return json;
   const from = json.from + node.offset;
-  const quoteLength = keyNode ? 1 : 0;
+  const quoteLength = keyNode || problem.code === 'unknownIdentifier' ? 1 : 0;
   return { from: from + quoteLength, to: from + node.length - quoteLength };
 }

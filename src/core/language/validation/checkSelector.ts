@@ -1,5 +1,5 @@
 import { normalizeIdentifier } from '../../catalog';
-import { createError, createWarning } from '../diagnostic';
+import { createError, createWarning, hasError } from '../diagnostic';
 import { type FilterParameter, SELECTOR_VARIABLES } from '../parser/selectorParameters';
 import type { Filter, FilterGroupNode, SelectorNode, ValueParameter } from '../syntaxTree';
 import { checkAvailability, type LineCheck } from './LineCheck';
@@ -14,6 +14,9 @@ const UPPER_BOUND_KEYS = new Map([
 /** Whether the game refuses a second use of these keys is uncertain. */
 const UNCERTAIN_REPEAT_KEYS = ['l', 'lm'];
 
+/** The command fails when one of these parameters selects several entities. */
+const SINGLE_TARGET_PARAMETERS = ['destination', 'damager', 'ride'];
+
 export function checkSelector(check: LineCheck, selector: SelectorNode, parameter: ValueParameter): void {
   const { from, variable, filters } = selector;
   // No rule concerns a bare `@s`, the most frequent selector.
@@ -23,9 +26,14 @@ export function checkSelector(check: LineCheck, selector: SelectorNode, paramete
   if (parameter.type === 'playerTarget' && !definition?.isAlwaysPlayer && selectsNonPlayers(selector)) {
     check.diagnostics.push(createWarning(selector, { code: 'playersOnly' }));
   }
+  const selectsEveryone = filters.length === 0 && (variable === 'a' || variable === 'e');
+  if (selectsEveryone && SINGLE_TARGET_PARAMETERS.includes(parameter.name) && !hasError(check.diagnostics)) {
+    check.diagnostics.push(createWarning(selector, { code: 'tooManyTargets' }));
+  }
 
   checkRepeatedKeys(check, filters);
   filters.forEach((filter) => {
+    if (filter.parameter.name === 'c') checkCount(check, filter);
     if (filter.value.kind === 'number') checkBoundOrder(check, filter, filters);
     if (filter.parameter.name === 'type' && definition?.isAlwaysPlayer) {
       const createDiagnostic = requiresPlayer(filter) ? createWarning : createError;
@@ -73,13 +81,22 @@ export function checkItemFilters(check: LineCheck, group: FilterGroupNode): void
   if (name) check.diagnostics.push(createError(group, { code: 'missingKey', name }));
 }
 
+/** A negative count is valid: it selects the farthest entities. */
+function checkCount(check: LineCheck, { value }: Filter): void {
+  if (value.kind === 'number' && value.value === 0)
+    check.diagnostics.push(createWarning(value, { code: 'numberTooSmall', limit: 1 }));
+}
+
 function checkBoundOrder(check: LineCheck, lowerBound: Filter, filters: readonly Filter[]): void {
   const { parameter, key, value } = lowerBound;
   const upperBoundKey = UPPER_BOUND_KEYS.get(parameter.name);
   if (upperBoundKey === undefined || findFilter(filters, parameter.name) !== lowerBound) return;
-  const upperValue = findFilter(filters, upperBoundKey)?.value;
-  if (value.kind === 'number' && upperValue?.kind === 'number' && value.value > upperValue.value) {
-    check.diagnostics.push(createWarning({ from: key.from, to: value.to }, { code: 'reversedRange' }));
+  const upperBound = findFilter(filters, upperBoundKey);
+  if (!upperBound) return;
+  const upperValue = upperBound.value;
+  if (value.kind === 'number' && upperValue.kind === 'number' && value.value > upperValue.value) {
+    const range = { from: Math.min(key.from, upperBound.key.from), to: Math.max(value.to, upperValue.to) };
+    check.diagnostics.push(createWarning(range, { code: 'reversedRange' }));
   }
 }
 

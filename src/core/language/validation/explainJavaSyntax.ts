@@ -2,11 +2,12 @@ import { createError, type Diagnostic } from '../diagnostic';
 import { convertJavaCommand, JAVA_ONLY_COMMANDS, JAVA_ONLY_SUBCOMMANDS } from '../java/javaCommands';
 import { JAVA_SELECTOR_KEYS } from '../java/javaSelectors';
 import { findClosingBracket } from '../parser/brackets';
+import { SELECTOR_SCHEMA } from '../parser/selectorParameters';
 import type { ParsedLine } from '../syntaxTree';
 import { getRangeText } from '../textRange';
 
 /** The start of NBT, `{NoAI:1b}`, or of item components, `[enchantments=…]`. */
-const JAVA_DATA_PATTERN = /^(?:\{ *\w+ *:|\[ *[\w:]+ *=)/;
+const JAVA_DATA_PATTERN = /^(?:\{ *\w+ *:|\[ *([\w:]+) *=)/;
 
 /** Replaces a syntax error with a more specific one when the text is valid in Java Edition. */
 export function explainJavaSyntax(diagnostic: Diagnostic, text: string, line: ParsedLine): Diagnostic {
@@ -35,7 +36,8 @@ function explainCommand(text: string, from: number): Diagnostic | undefined {
 }
 
 function explainData(text: string, from: number): Diagnostic | undefined {
-  if (!JAVA_DATA_PATTERN.test(text.slice(from))) return undefined;
+  const [dataStart, key = ''] = JAVA_DATA_PATTERN.exec(text.slice(from)) ?? [];
+  if (!dataStart || SELECTOR_SCHEMA.parameters.has(key)) return undefined;
   const closingOffset = findClosingBracket(text, from);
   return createError(
     { from, to: closingOffset === undefined ? text.length : closingOffset + 1 },

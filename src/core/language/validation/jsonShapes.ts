@@ -1,4 +1,4 @@
-import { hasIdentifier, isCustomIdentifier, normalizeIdentifier } from '../../catalog';
+import { hasIdentifier, isCustomIdentifier, normalizeIdentifier, type RegistryName } from '../../catalog';
 import { isValidTarget } from '../parser/isValidTarget';
 
 /** The JSON values that are accepted at one path. A value of a type without a field here is refused. */
@@ -6,7 +6,10 @@ export interface JsonShape {
   /** Shown to the user as a correct value. */
   readonly example: string;
   readonly isValidString?: (value: string) => boolean;
+  /** The source of a string's valid values. */
+  readonly registry?: RegistryName;
   readonly getItemShape?: () => JsonShape;
+  readonly minItemCount?: number;
   readonly properties?: ReadonlyMap<string, JsonShape>;
   readonly requiredKeys?: readonly string[];
 }
@@ -17,7 +20,7 @@ const COMPONENT_LIST: JsonShape = { example: '[{"text":"Hello"}]', getItemShape:
 
 export const RAWTEXT_SHAPE: JsonShape = {
   example: '{"rawtext":[{"text":"Hello"}]}',
-  properties: new Map([['rawtext', COMPONENT_LIST]]),
+  properties: new Map([['rawtext', { ...COMPONENT_LIST, minItemCount: 1 }]]),
   requiredKeys: ['rawtext'],
 };
 
@@ -44,6 +47,7 @@ const COMPONENT: JsonShape = {
 
 const BLOCK_NAME: JsonShape = {
   example: '"stone"',
+  registry: 'block',
   isValidString(name) {
     const id = normalizeIdentifier(name);
     return isCustomIdentifier(id) || hasIdentifier('block', id);

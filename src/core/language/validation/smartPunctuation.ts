@@ -6,9 +6,19 @@ import type { ParsedLine } from '../syntaxTree';
 import type { LineCheck } from './LineCheck';
 
 /** Curly quotes, dashes, the ellipsis, unusual spaces, and the full-width symbols of East Asian keyboards. */
-const SMART_CHARACTER_PATTERN = /[“”„«»‐-—−…˜\u00a0\u200b\u202f\u3000\ufeff\uff01-\uff5e]/;
+const SMART_CHARACTER_PATTERN = /[“”„«»‐-—−…˜ˆ【】\u00a0\u200b\u202f\u3000\ufeff\uff01-\uff5e]/;
 const SMART_CHARACTERS_PATTERN = new RegExp(SMART_CHARACTER_PATTERN, 'g');
-const SMART_QUOTE_PATTERN = /[“”„«»＂]/;
+const NON_NAME_CHARACTER_PATTERN = /[“”„«»＂＠]/;
+
+/** Replacements that Unicode normalization does not give. */
+const PLAIN_FORMS = new Map([
+  // A keyboard turns three dots into an ellipsis. Commands use dots only for ranges, which have two.
+  ['…', '..'],
+  ['˜', '~'],
+  ['ˆ', '^'],
+  ['【', '['],
+  ['】', ']'],
+]);
 
 /**
  * Two ways to find the strings of a line, whose contents must not change. The first trusts straight quotes, so
@@ -34,8 +44,8 @@ export function findSmartPunctuation({
   const range = { from, to: from + 1 };
   const character = text.charAt(from);
   if (hasError(diagnostics)) return createError(range, { code: 'smartPunctuation', character });
-  // In a line that loads, the character is part of a name. Only a quote is unlikely to be meant that way.
-  return SMART_QUOTE_PATTERN.test(character)
+  // In a line that loads, the character is part of a name. Only a quote or `＠` is unlikely to be meant so.
+  return NON_NAME_CHARACTER_PATTERN.test(character)
     ? createWarning(range, { code: 'smartPunctuation', character })
     : undefined;
 }
@@ -79,7 +89,5 @@ function convertDelimiters(quotedText: string): string {
 function convertCharacter(character: string): string {
   if (/[‐-—−]/.test(character)) return '-';
   if (/[\u200b\ufeff]/.test(character)) return '';
-  // A keyboard turns three dots into an ellipsis. Commands use dots only for ranges, which have two.
-  if (character === '…') return '..';
-  return character === '˜' ? '~' : character.normalize('NFKC');
+  return PLAIN_FORMS.get(character) ?? character.normalize('NFKC');
 }

@@ -1,3 +1,4 @@
+import { MAX_TICKING_AREA_CHUNKS } from '../../catalog';
 import { MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
 import { createBox, getBoxSize, type Box } from '../../geometry/box';
 import type { CommandNode } from '../../language/syntaxTree';
@@ -13,7 +14,6 @@ import { addVectors, containsPosition, subtractVectors } from '../world/boxRelat
 import { CHUNK_SIZE } from '../world/Chunk';
 
 const MAX_AREA_COUNT = 10;
-const MAX_CHUNKS_PER_AREA = 100;
 const MAX_RADIUS_IN_CHUNKS = 4;
 
 export function runTickingArea(command: CommandNode, context: CommandContext): number {
@@ -35,7 +35,7 @@ function addArea(command: CommandNode, context: CommandContext): number {
   const box = expandToChunkColumns(getRequestedBox(command, context));
   const size = getBoxSize(box);
   const chunkCount = (size.x * size.z) / CHUNK_SIZE ** 2;
-  if (tickingAreas.size >= MAX_AREA_COUNT || chunkCount > MAX_CHUNKS_PER_AREA) {
+  if (tickingAreas.size >= MAX_AREA_COUNT || chunkCount > MAX_TICKING_AREA_CHUNKS) {
     return failCommand(context, { code: 'tickingAreaLimit' });
   }
   tickingAreas.set(name.toLowerCase(), { name, box });

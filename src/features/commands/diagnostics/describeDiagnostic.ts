@@ -39,6 +39,8 @@ export function describeDiagnostic(problem: Problem): MessageDescriptor {
       return describeBadSelector(problem.reason, name);
     case 'playersOnly':
       return msg`This command works only on players, so use a target like ${{ example: '@a' }}.`;
+    case 'tooManyTargets':
+      return msg`Pick just one target here, like ${{ example: '@p' }}.`;
     case 'missingNamespace':
       return msg`Start this name with your own prefix, like ${{ example: 'demo:start' }}.`;
 
@@ -67,6 +69,12 @@ export function describeDiagnostic(problem: Problem): MessageDescriptor {
       return msg`This is outside the world. Blocks fit between heights ${{ min: problem.min }} and ${{ max: problem.max }}.`;
     case 'volumeTooLarge':
       return msg`This area has ${plural({ count: problem.volume }, { one: '# block', other: '# blocks' })}, but one command can change only ${plural({ limit: problem.limit }, { one: '# block', other: '# blocks' })}.`;
+    case 'cloneOverlap':
+      return msg`The copy overlaps the original. Move it, or use ${{ keyword: 'replace force' }}.`;
+    case 'structureTooWide':
+      return msg`A structure can be at most ${plural({ count: problem.limit }, { one: '# block', other: '# blocks' })} wide.`;
+    case 'tickingAreaTooLarge':
+      return msg`A ticking area can cover at most ${plural({ count: problem.limit }, { one: '# chunk', other: '# chunks' })}, so make this one smaller.`;
     case 'tooManyCommands':
       return msg`The game stops here. One call can run only ${plural({ count: problem.limit }, { one: '# command', other: '# commands' })}.`;
 

@@ -4,7 +4,15 @@ import { readCaretFixture } from '../readCaretFixture';
 export const CONTEXT: CompletionContext = {
   engineVersion: [1, 21, 0],
   functionNames: ['house/roof', 'main', 'my tower'],
-  customIdentifiers: { blocks: ['demo:lamp'], items: ['demo:ruby'], entities: ['demo:robot'] },
+  customIdentifiers: {
+    blocks: ['demo:lamp'],
+    items: ['demo:ruby'],
+    entities: ['demo:robot'],
+    entityEvents: ['demo:wake'],
+    entityFamilies: ['machine'],
+    structures: ['demo:hut'],
+    lootTables: ['demo/prize'],
+  },
   objectives: ['coins', 'high score'],
   tags: ['red'],
   scoreHolders: ['#total'],

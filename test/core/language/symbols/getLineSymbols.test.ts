@@ -10,6 +10,7 @@ function describeSymbols(lineText: string) {
 
 it.each([
   ['execute as @a run function a/b', ['function a/b']],
+  ['execute if entiy @p run function a/b', ['function a/b']],
   ['schedule delay add a/b 5', ['function a/b']],
   ['tag @a[tag=!red] add "team blue"', ['tag red', 'tag team blue']],
   ['kill @a[scores={coins=1..,lives=0}]', ['objective coins', 'objective lives']],

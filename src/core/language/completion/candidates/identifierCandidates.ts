@@ -28,13 +28,22 @@ export function listIdentifierCandidates(
     vanillaCandidatesByRegistry.get(registryName) ?? createVanillaCandidates(registryName, kind);
   vanillaCandidatesByRegistry.set(registryName, vanillaCandidates);
   return listCustomIds(registryName, customIdentifiers)
-    .map((label): Candidate => ({ label, kind }))
+    .map((label): Candidate => ({ label, kind, text: formatIdentifier(label) }))
     .concat(vanillaCandidates);
+}
+
+export function listStructureCandidates({ structures }: CustomIdentifiers): Candidate[] {
+  return structures.map((label) => ({ label, kind: 'identifier', text: formatIdentifier(label) }));
+}
+
+/** Outside a function path, the game accepts a slash or a space only in quotes. */
+function formatIdentifier(name: string): string {
+  return name.includes('/') || name.includes(' ') ? JSON.stringify(name) : name;
 }
 
 function listCustomIds(
   registryName: RegistryName,
-  { blocks, items, entities }: CustomIdentifiers,
+  { blocks, items, entities, entityEvents, entityFamilies, lootTables }: CustomIdentifiers,
 ): readonly string[] {
   switch (registryName) {
     case 'block':
@@ -44,6 +53,12 @@ function listCustomIds(
       return [...items, ...blocks];
     case 'entity':
       return entities;
+    case 'entityEvent':
+      return entityEvents;
+    case 'entityFamily':
+      return entityFamilies;
+    case 'lootTable':
+      return lootTables;
     default:
       return [];
   }
@@ -57,8 +72,7 @@ function createVanillaCandidates(registryName: RegistryName, kind: CompletionKin
   return listNamesByLikelihood(registryName).map((label) => ({
     label,
     kind,
-    // Outside a function path, the game accepts a slash only in quotes.
-    text: label.includes('/') ? JSON.stringify(label) : label,
+    text: formatIdentifier(label),
     aliases: javaIdsById.get(label),
     since: getIdentifierVersion(registryName, normalizeIdentifier(label)),
   }));

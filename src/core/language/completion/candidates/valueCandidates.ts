@@ -5,7 +5,7 @@ import { type Candidate, type CandidateGroup, splitAtCaret } from '../candidate'
 import type { CompletionContext } from '../completion';
 import type { CompletionRequest } from '../completionRequest';
 import { listStateListCandidates } from './blockStateCandidates';
-import { listIdentifierCandidates } from './identifierCandidates';
+import { listIdentifierCandidates, listStructureCandidates } from './identifierCandidates';
 import { listItemComponentTemplates, listRawtextTemplates } from './jsonTemplates';
 import { listTargetCandidates } from './selectorCandidates';
 import { listSymbolCandidates } from './symbolCandidates';
@@ -69,6 +69,8 @@ function listNamedValues(
         ...listSymbolCandidates(context.scoreHolders, 'identifier'),
         WILDCARD,
       ];
+    case 'string':
+      return parameter.name === 'structure' ? listStructureCandidates(context.customIdentifiers) : [];
     case 'functionPath':
       return listSymbolCandidates(context.functionNames, 'function');
     case 'objective':
