@@ -26,7 +26,10 @@ export function isSourcePath(path: string): boolean {
 }
 
 /** Assembles files that are already decoded. They keep their object identity. `paths` lists the whole pack. */
-export function buildPackSource(sourceFiles: Iterable<SourceFile>, paths: readonly string[]): PackSource {
+export function buildPackSource(
+  sourceFiles: Iterable<SourceFile>,
+  paths: readonly string[] = [],
+): PackSource {
   const functions = new Map<string, SourceFile>();
   const jsonFiles: SourceFile[] = [];
   for (const file of sourceFiles) {
