@@ -1,6 +1,7 @@
 import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
 import { expectCode, setCode } from './support/code';
-import { createProject, runProjectAction } from './support/projects';
+import { runPanelAction } from './support/developerPanel';
+import { createProject, getProjectCard, runProjectAction } from './support/projects';
 import { getPaywallHeading, grantPro } from './support/purchases';
 import { expect, tapButton, test } from './support/test';
 import { runMenuAction } from './support/workspace';
@@ -38,6 +39,23 @@ test('acceptance 9: an exported .mcpack imports as an identical project', async 
   await expectCode(page, 'say Héllo');
   await openExport(page);
   expect(await readArchive(await exportArchive(page))).toEqual(await readArchive(archive));
+});
+
+test('an offline cloud project keeps the version that it exported', async ({ page }) => {
+  await createProject(page, 'Castle', { isInCloud: true });
+  await openExport(page);
+  await exportArchive(page);
+  await tapButton(page, 'Done');
+  await getProjectCard(page).tap();
+  await setCode(page, 'say new');
+  await runPanelAction(page, 'Cloud drive', 'Unavailable');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText('you can read this pack but not change it')).toBeVisible();
+  await openExport(page);
+  await exportArchive(page);
+  await tapButton(page, 'Done');
+  await runProjectAction(page, 'Castle', 'Export');
+  await expect(page.getByText('Version 1.0.1')).toBeVisible();
 });
 
 test('a command error on the checklist opens its file', async ({ page }) => {

@@ -58,6 +58,17 @@ test('a deleted pack can be restored after a relaunch', async ({ page }) => {
   await expect(getProjectCard(page)).toBeVisible();
 });
 
+test('a pack can be deleted forever when the disk is full', async ({ page }) => {
+  await addProjectCard(page);
+  await runPanelAction(page, 'Disk', 'Full');
+  await runProjectAction(page, 'Castle', 'Delete');
+  const dialog = page.getByRole('dialog', { name: 'Delete “Castle”?' });
+  await tapButton(dialog, 'Delete');
+  await tapButton(page, 'Delete forever');
+  await tapButton(dialog, 'Delete forever');
+  await expect(page.getByText('Create your first pack')).toBeVisible();
+});
+
 test('a pack moves to the cloud drive', async ({ page }) => {
   await addProjectCard(page);
   await runProjectAction(page, 'Castle', 'Move to cloud drive');

@@ -1,5 +1,6 @@
 import { createCustomPersister } from 'tinybase/persisters/with-schemas';
 import { z } from 'zod';
+import { ObservableValue } from '../core/observable/ObservableValue';
 import { FileJournal } from '../services/files/FileJournal';
 import type { FileStorage } from '../services/files/FileStorage';
 import { decodeJson, encodeJson } from '../services/files/jsonFiles';
@@ -15,37 +16,61 @@ const storeFileSchema = z.object({
   values: z.record(z.string(), z.unknown()),
 });
 
+interface LoadedStore {
+  readonly store: AppStore;
+  /** True when the file could not be parsed, so it was backed up and the store starts from its defaults. */
+  readonly wasReset: boolean;
+}
+
+export interface PersistedStore extends LoadedStore {
+  /** Whether the store holds changes that could not be written. */
+  readonly hasFailedSave: ObservableValue<boolean>;
+  /** Retries a failed save. Never rejects. */
+  readonly flush: () => Promise<unknown>;
+}
+
 /**
  * Loads the store and saves it after every change. Rejects when the file cannot be read, so that an
- * empty store never replaces it. A failed save goes to `onSaveError`; the next change saves everything.
+ * empty store never replaces it.
  */
 export async function openStore(
   fileStorage: FileStorage,
   onSaveError?: (error: unknown) => void,
-): Promise<AppStore> {
+): Promise<PersistedStore> {
   const journal = new FileJournal(fileStorage, 'store/journal');
-  const store = await journal.runExclusive(() => loadStore(fileStorage));
+  const { store, wasReset } = await journal.runExclusive(() => loadStore(fileStorage));
+  const hasFailedSave = new ObservableValue(false);
+  let savedJson = store.getJson();
 
-  const saveStore = (): Promise<void> => {
+  async function saveStore(): Promise<void> {
+    const json = store.getJson();
+    if (json === savedJson && !hasFailedSave.getValue()) return;
     const [tables, values] = store.getContent();
     const bytes = encodeJson({ formatVersion: STORE_FORMAT_VERSION, tables, values });
-    return journal.commitTransaction(new Map([[STORE_PATH, bytes]]));
-  };
+    try {
+      await journal.commitTransaction(new Map([[STORE_PATH, bytes]]));
+      savedJson = json;
+      hasFailedSave.setValue(false);
+    } catch (error) {
+      hasFailedSave.setValue(true);
+      onSaveError?.(error);
+    }
+  }
+
   // The persister only saves: it would swallow a load error and then overwrite the file.
   const skipStep = async (): Promise<undefined> => undefined;
-  await createCustomPersister(store, skipStep, saveStore, skipStep, skipStep, onSaveError).startAutoSave();
-  return store;
+  const persister = createCustomPersister(store, skipStep, saveStore, skipStep, skipStep);
+  await persister.startAutoSave();
+  return { store, wasReset, hasFailedSave, flush: () => persister.save() };
 }
 
-async function loadStore(fileStorage: FileStorage): Promise<AppStore> {
+async function loadStore(fileStorage: FileStorage): Promise<LoadedStore> {
   const store = createAppStore();
   const bytes = await fileStorage.readFile(STORE_PATH);
-  if (bytes === undefined) return store;
-
   const storeFile = decodeJson(bytes, storeFileSchema);
-  if (storeFile === undefined) {
-    await fileStorage.moveEntry(STORE_PATH, `store/backups/${Date.now()}`);
-    return store;
-  }
-  return store.setJson(JSON.stringify([storeFile.tables, storeFile.values]));
+  if (storeFile) store.setJson(JSON.stringify([storeFile.tables, storeFile.values]));
+
+  const wasReset = bytes !== undefined && storeFile === undefined;
+  if (wasReset) await fileStorage.moveEntry(STORE_PATH, `store/backups/${Date.now()}`);
+  return { store, wasReset };
 }

@@ -1,6 +1,10 @@
 import type JSZip from 'jszip';
 
+/** React Native and Node provide it, and JSZip installs it in a browser. */
+declare function setImmediate(callback: () => void): unknown;
+
 export interface ZipChunk {
+  /** Empty while JSZip holds back the output of a file that it is still compressing. */
   readonly bytes: Uint8Array;
   /** In [0, 1]. */
   readonly progress: number;
@@ -13,36 +17,27 @@ export interface ZipChunk {
 export async function* iterateZipStream(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
 ): AsyncGenerator<ZipChunk, void, void> {
-  const pendingChunks: ZipChunk[] = [];
+  const pendingChunks: Uint8Array[] = [];
+  let progress = 0;
   let streamError: Error | undefined;
   let hasEnded = false;
-  let notifyConsumer = (): void => {};
 
   stream.on('data', (bytes, { percent }) => {
-    pendingChunks.push({ bytes, progress: percent / 100 });
-    stream.pause();
-    notifyConsumer();
+    pendingChunks.push(bytes);
+    progress = percent / 100;
   });
-  stream.on('error', (error) => {
-    streamError = error;
-    notifyConsumer();
-  });
-  stream.on('end', () => {
-    hasEnded = true;
-    notifyConsumer();
-  });
+  stream.on('error', (error) => (streamError = error));
+  stream.on('end', () => (hasEnded = true));
 
-  while (pendingChunks.length > 0 || !hasEnded) {
+  while (!hasEnded) {
+    // JSZip resumes in one setImmediate callback, and processes 16 KB of input in the next.
+    stream.resume();
+    await waitForImmediate();
+    await waitForImmediate();
+    stream.pause();
     if (streamError) throw streamError;
-    const chunk = pendingChunks.shift();
-    if (chunk) {
-      yield chunk;
-    } else {
-      await new Promise<void>((resolve) => {
-        notifyConsumer = resolve;
-        stream.resume();
-      });
-    }
+    if (pendingChunks.length === 0) yield { bytes: new Uint8Array(), progress };
+    for (const bytes of pendingChunks.splice(0)) yield { bytes, progress };
   }
 }
 
@@ -54,4 +49,8 @@ export function joinChunks(chunks: readonly Uint8Array[]): Uint8Array {
     offset += chunk.length;
   }
   return bytes;
+}
+
+function waitForImmediate(): Promise<void> {
+  return new Promise((resolve) => setImmediate(resolve));
 }

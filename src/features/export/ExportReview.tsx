@@ -11,7 +11,13 @@ import { fixFailingChecks } from '../../core/pack/export/fixFailingChecks';
 import { runTask } from '../../core/scheduler';
 import { useRootNavigation } from '../../navigation/routes';
 import { Card, Notice, playHaptic, ScrollPage, spacing, useIsWide } from '../../ui';
-import { SaveNotice, useProjectRepository, useProjectValue, type OpenProject } from '../storage';
+import {
+  SaveNotice,
+  useProjectRepository,
+  useProjectValue,
+  useUndoableChanges,
+  type OpenProject,
+} from '../storage';
 import { Checklist } from './Checklist';
 import { ExportActions } from './ExportActions';
 import { FormatPicker } from './FormatPicker';
@@ -38,16 +44,17 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   // A project beyond the free limit is read-only too, but it must stay exportable, so it can be fixed.
   const isOffline = useProjectValue(project, 'readOnlyReason') === 'cloudOffline';
   const isWide = useIsWide();
+  const applyChanges = useUndoableChanges(project);
   const version = format === 'mcpack' && report.nextVersion ? formatVersion(report.nextVersion) : undefined;
 
   function fixProblem(problem: ExportProblem): void {
-    project.applyChanges(getExportFix(problem, project.readFiles(), { name, createUuid }));
+    applyChanges(getExportFix(problem, project.readFiles(), { name, createUuid }), t`Your pack was fixed.`);
     playHaptic('selection');
   }
 
   async function fixAllProblems(): Promise<void> {
     const outcome = await runTask(fixFailingChecks(project.readFiles(), { name, createUuid }));
-    if (outcome.kind === 'completed') project.applyChanges(outcome.result);
+    if (outcome.kind === 'completed') applyChanges(outcome.result, t`Your pack was fixed.`);
   }
 
   const summary = (

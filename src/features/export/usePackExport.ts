@@ -45,7 +45,8 @@ export function usePackExport(project: OpenProject, name: string): PackExport {
     const outcome = await runTask(buildArchive(), createTaskOptions());
     if (outcome.kind === 'cancelled') return undefined;
 
-    if (isVersioned && project.readOnlyReason !== 'cloudOffline') {
+    // Even a read-only project takes the version, or its next export would repeat it with other content.
+    if (isVersioned) {
       project.applyChanges(versionChanges);
       await project.flush();
       await repository.recordExport(project.id, outcome.result.record);

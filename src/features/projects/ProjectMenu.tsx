@@ -13,6 +13,7 @@ import {
   type Project,
 } from '../storage';
 import { CLOUD_SIGN_IN_MESSAGE } from './failureMessages';
+import { PurgeDialog } from './PurgeDialog';
 import { RenameDialog } from './RenameDialog';
 import { STORAGE_LOCATIONS } from './storageLocations';
 import { useProjectActions } from './useProjectActions';
@@ -25,7 +26,7 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
   const { cloudStatus, isCloudOffline } = useStorageStatus();
   const isCloudUnavailable = cloudStatus === 'unavailable';
   const isLocked = useIsProjectLocked(menu.value?.id);
-  const [openDialog, setOpenDialog] = useState<'rename' | 'delete'>();
+  const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | 'purge'>();
   const closeDialog = (): void => setOpenDialog(undefined);
 
   const project = menu.value;
@@ -64,10 +65,11 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
         isDestructive
         onConfirm={() => {
           closeDialog();
-          void deleteProject(project);
+          void deleteProject(project, () => setOpenDialog('purge'));
         }}
         onClose={closeDialog}
       />
+      <PurgeDialog isOpen={openDialog === 'purge'} project={project} onClose={closeDialog} />
     </>
   );
 }

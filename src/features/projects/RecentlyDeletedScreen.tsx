@@ -7,7 +7,6 @@ import {
   ARTWORK,
   Button,
   Card,
-  ConfirmDialog,
   EmptyState,
   IconButton,
   Screen,
@@ -25,6 +24,7 @@ import {
   type Project,
 } from '../storage';
 import { ProjectIcon } from './card/ProjectIcon';
+import { PurgeDialog } from './PurgeDialog';
 import { useCurrentTime } from './useCurrentTime';
 import { useProjectActions } from './useProjectActions';
 
@@ -34,16 +34,10 @@ const MIN_NAME_WIDTH = 110;
 export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDeleted'>): ReactNode {
   const { t } = useLingui();
   const projects = useDeletedProjects();
-  const { restoreProject, purgeProject } = useProjectActions();
+  const { restoreProject } = useProjectActions();
   const purgeDialog = useDialog<Project>();
-  const name = purgeDialog.value?.name ?? '';
   const dayCount = DELETED_PROJECT_RETENTION_DAYS;
   const explanation = t`Deleted packs stay here for ${dayCount} days.`;
-
-  function confirmPurge(): void {
-    purgeDialog.closeDialog();
-    if (purgeDialog.value) void purgeProject(purgeDialog.value);
-  }
 
   return (
     <Screen>
@@ -67,15 +61,13 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
           />
         ))}
       </ScrollPage>
-      <ConfirmDialog
-        isOpen={purgeDialog.isOpen}
-        title={t`Delete “${name}”?`}
-        message={t`You can’t undo this.`}
-        confirmLabel={t`Delete forever`}
-        isDestructive
-        onConfirm={confirmPurge}
-        onClose={purgeDialog.closeDialog}
-      />
+      {purgeDialog.value && (
+        <PurgeDialog
+          isOpen={purgeDialog.isOpen}
+          project={purgeDialog.value}
+          onClose={purgeDialog.closeDialog}
+        />
+      )}
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { isConflictCopyPath } from '../../core/pack/conflictCopy';
 import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
-import { useProjects, useStorage, useStorageStatus } from '../storage';
+import { flushStorage, useProjects, useStorage, useStorageStatus } from '../storage';
 import { CLOUD_FAILURE_MESSAGE } from './failureMessages';
 import { useCloudConnection } from './useCloudConnection';
 
@@ -12,7 +12,7 @@ import { useCloudConnection } from './useCloudConnection';
 export function StorageNotices(): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
-  const { openProjects } = useStorage();
+  const storage = useStorage();
   const { hasFailedSave, hasFailedSync, isCloudOffline } = useStorageStatus();
   const projects = useProjects();
   const hasCloudProjects = projects.some((project) => project.storage === 'cloud');
@@ -21,14 +21,14 @@ export function StorageNotices(): ReactNode {
 
   async function openConflictCopy(projectId: string): Promise<void> {
     // The editor explains a project that cannot be opened.
-    const project = await openProjects.openProject(projectId).catch(() => undefined);
+    const project = await storage.repository.openProject(projectId).catch(() => undefined);
     navigation.navigate('Editor', { projectId, path: project?.paths.find(isConflictCopyPath) });
   }
 
   return (
     <>
       {hasFailedSave && (
-        <Notice tone="error" action={{ label: t`Try again`, onPress: () => openProjects.flushAll() }}>
+        <Notice tone="error" action={{ label: t`Try again`, onPress: () => flushStorage(storage) }}>
           <Trans>Your latest changes aren’t saved yet. Free up some space, then try again.</Trans>
         </Notice>
       )}

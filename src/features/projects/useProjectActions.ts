@@ -10,7 +10,8 @@ import { getCopyName } from './projectName';
 export interface ProjectActions {
   duplicateProject(project: Project): Promise<void>;
   moveProject(project: Project, storage: StorageLocation): Promise<void>;
-  deleteProject(project: Project): Promise<void>;
+  /** On a full disk, where only purging can work, it offers `confirmPurge`. */
+  deleteProject(project: Project, confirmPurge: () => void): Promise<void>;
   restoreProject(project: Project): Promise<void>;
   purgeProject(project: Project): Promise<void>;
 }
@@ -48,12 +49,21 @@ export function useProjectActions(): ProjectActions {
     }
   }
 
-  async function deleteProject(project: Project): Promise<void> {
+  async function deleteProject(project: Project, confirmPurge: () => void): Promise<void> {
     const { id, name } = project;
-    const action = { label: t`Undo`, onPress: () => restoreProject(project) };
-    await repository
-      .deleteProject(id)
-      .then(() => showToast({ message: t`Deleted “${name}”`, action }), showDiskFailure);
+    try {
+      await repository.deleteProject(id);
+      const action = { label: t`Undo`, onPress: () => restoreProject(project) };
+      showToast({ message: t`Deleted “${name}”`, action });
+    } catch {
+      // Taking a project off the cloud drive also writes to the disk.
+      if (project.storage === 'cloud') return showDiskFailure();
+      showToast({
+        tone: 'error',
+        message: t`Your device is too full to keep it in Recently deleted.`,
+        action: { label: t`Delete forever`, onPress: confirmPurge },
+      });
+    }
   }
 
   /** Needs no project slot: the free limit never withholds existing work. */

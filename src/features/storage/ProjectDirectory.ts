@@ -16,6 +16,9 @@ export const ATTACHMENTS_DIRECTORY = 'attachments';
 export const METADATA_PATH = 'project.json';
 export const THUMBNAIL_PATH = 'thumbnail.png';
 
+/** Each read starts with blocking native calls, so starting all of them at once would hold the thread. */
+const READ_BATCH_SIZE = 32;
+
 /** One project on disk. Its directory appears and disappears by a single rename, so it is never partial. */
 export class ProjectDirectory {
   private readonly path: string;
@@ -46,8 +49,10 @@ export class ProjectDirectory {
   }
 
   async delete(): Promise<void> {
-    await this.fileStorage.moveEntry(this.path, TEMPORARY_DIRECTORY);
-    await this.fileStorage.deleteEntry(this.temporaryPath);
+    const { fileStorage, path } = this;
+    // The move creates a directory, which a full disk refuses. Deleting needs no space.
+    await fileStorage.moveEntry(path, TEMPORARY_DIRECTORY).catch(() => fileStorage.deleteEntry(path));
+    await fileStorage.deleteEntry(this.temporaryPath);
   }
 
   readFile(path: string): Promise<Uint8Array | undefined> {
@@ -62,8 +67,12 @@ export class ProjectDirectory {
       return [path, bytes];
     };
     return this.journal.runExclusive(async () => {
-      const paths = await listFilePaths(this.fileStorage, packPath);
-      return new Map(await Promise.all(paths.sort().map(readEntry)));
+      const paths = (await listFilePaths(this.fileStorage, packPath)).sort();
+      const entries: [string, Uint8Array][] = [];
+      for (let index = 0; index < paths.length; index += READ_BATCH_SIZE) {
+        entries.push(...(await Promise.all(paths.slice(index, index + READ_BATCH_SIZE).map(readEntry))));
+      }
+      return new Map(entries);
     });
   }
 

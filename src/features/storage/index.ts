@@ -1,6 +1,7 @@
 export { applyUndoableChanges } from './applyUndoableChanges';
 export type { CloudStatus } from './cloud/CloudSync';
 export { MAX_NAMESPACE_LENGTH, suggestNamespace } from './deriveMetadata';
+export { flushStorage } from './flushStorage';
 export { OpenProject, type ProjectListener, type SaveStatus } from './OpenProject';
 export { openStorage, type AppStorage, type StorageDependencies } from './openStorage';
 export {
@@ -13,6 +14,7 @@ export type { NewProject, ProjectRepository } from './ProjectRepository';
 export { ProjectLoader } from './ProjectLoader';
 export { SaveNotice } from './SaveNotice';
 export { SaveStatusText } from './SaveStatusText';
+export { StorageFailureListener } from './StorageFailureListener';
 export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';

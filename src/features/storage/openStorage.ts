@@ -2,7 +2,7 @@ import type { CloudDrive } from '../../services/cloud/CloudDrive';
 import type { CryptoProvider } from '../../services/crypto/CryptoProvider';
 import type { FileStorage } from '../../services/files/FileStorage';
 import type { AppStore } from '../../store';
-import { openStore } from '../../store/openStore';
+import { openStore, type PersistedStore } from '../../store/openStore';
 import { CloudSync } from './cloud/CloudSync';
 import { OpenProjectCache } from './OpenProjectCache';
 import { ProjectIndex } from './ProjectIndex';
@@ -18,6 +18,7 @@ export interface StorageDependencies {
 
 export interface AppStorage {
   readonly store: AppStore;
+  readonly persistedStore: PersistedStore;
   readonly repository: ProjectRepository;
   readonly openProjects: OpenProjectCache;
   readonly cloudSync: CloudSync;
@@ -26,12 +27,14 @@ export interface AppStorage {
 /** Loads the store and recovers interrupted writes, without waiting for the cloud drive. */
 export async function openStorage(dependencies: StorageDependencies): Promise<AppStorage> {
   const { fileStorage, cloudDrive, cryptoProvider, onError } = dependencies;
-  const store = await openStore(fileStorage, onError);
+  const persistedStore = await openStore(fileStorage, onError);
+  const { store } = persistedStore;
   const index = new ProjectIndex(fileStorage, store);
   await index.rebuildTable(onError);
   const openProjects = new OpenProjectCache(index);
   return {
     store,
+    persistedStore,
     openProjects,
     repository: new ProjectRepository(index, openProjects, cryptoProvider.createUuid),
     cloudSync: new CloudSync({ cloudDrive, cryptoProvider, index, openProjects }, onError),

@@ -12,13 +12,14 @@ export interface StorageStatus {
 }
 
 export function useStorageStatus(): StorageStatus {
-  const { cloudSync, openProjects } = useStorage();
+  const { cloudSync, openProjects, persistedStore } = useStorage();
+  const hasFailedStoreSave = useObservableValue(persistedStore.hasFailedSave);
   const cloudStatus = useObservableValue(cloudSync.status);
   return {
     cloudStatus,
     isCloudOffline: cloudStatus === 'unavailable' || cloudStatus === 'needsAccess',
     hasFailedSync: useObservableValue(cloudSync.hasFailedSync),
-    hasFailedSave: useObservableValue(openProjects.hasFailedSave),
+    hasFailedSave: useObservableValue(openProjects.hasFailedSave) || hasFailedStoreSave,
   };
 }
 

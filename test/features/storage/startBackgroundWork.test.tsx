@@ -22,6 +22,15 @@ it('saves at once when the app goes to the background', async () => {
   expect(project.saveStatus).toBe('saved');
 });
 
+it('retries a failed save within 30 seconds', async () => {
+  const { phone, projectId } = await startPhone();
+  phone.disk.faults.isDiskFull = true;
+  await phone.saveFunction(projectId, 'main', 'say new');
+  phone.disk.faults.isDiskFull = false;
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(phone.openProjects.hasFailedSave.getValue()).toBe(false);
+});
+
 it('synchronizes two seconds after a save', async () => {
   const { phone, projectId } = await startPhone();
   const syncProjects = jest.spyOn(phone.cloudSync, 'syncProjects');

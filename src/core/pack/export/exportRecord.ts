@@ -5,6 +5,8 @@ import { findManifest } from '../manifest';
 import type { PackFiles } from '../packFiles';
 import { selectExportedFiles } from './selectExportedFiles';
 
+const CHECKSUM_BLOCK_SIZE = 128 * 1024;
+
 /** Identifies the copy of a pack that the game may already have. */
 export interface ExportRecord {
   /** Such as `1.0.0`, or '' when the manifest has no valid version. */
@@ -15,8 +17,12 @@ export interface ExportRecord {
 export function* createExportRecord(files: PackFiles): Task<ExportRecord> {
   const fileHashes: string[] = [];
   for (const [path, bytes] of selectExportedFiles(files)) {
-    fileHashes.push(`${path}:${crc32.buf(bytes)}`);
-    yield;
+    let checksum = 0;
+    for (let offset = 0; offset < bytes.length; offset += CHECKSUM_BLOCK_SIZE) {
+      checksum = crc32.buf(bytes.subarray(offset, offset + CHECKSUM_BLOCK_SIZE), checksum);
+      yield;
+    }
+    fileHashes.push(`${path}:${checksum}`);
   }
   const version = findManifest(files)?.version;
   return {

@@ -31,7 +31,7 @@ export class ArchiveReader {
   }
 
   /** Lists the files of an archive without inflating them. The outermost archive has `depth` 1. */
-  async listEntries(bytes: Uint8Array, depth: number): Promise<ArchiveEntry[]> {
+  async *listEntries(bytes: Uint8Array, depth: number): AsyncTask<ArchiveEntry[]> {
     const directory = readZipDirectory(bytes);
     if (directory?.isEncrypted) throw new ImportError({ kind: 'encryptedArchive' });
     if (directory?.isTruncated) throw new ImportError({ kind: 'corruptArchive' });
@@ -40,6 +40,7 @@ export class ArchiveReader {
     this.checkLimit('entryCount', this.entryCount + (directory?.entryCount ?? 0));
     this.checkLimit('inflatedSize', this.inflatedSize + (directory?.inflatedSize ?? 0));
 
+    yield;
     const zip = await JSZip.loadAsync(bytes, { decodeFileName: decodeEntryName }).catch(() => {
       throw new ImportError({ kind: 'corruptArchive' });
     });
@@ -49,14 +50,15 @@ export class ArchiveReader {
     // JSZip keeps only the last of several entries that decode to one name.
     if (zipObjects.length < (directory?.entryCount ?? 0)) throw new ImportError({ kind: 'duplicateEntry' });
 
-    return zipObjects
-      .filter(({ dir, name }) => !dir && !/[/\\]$/.test(name))
-      .map((zipObject) => ({
-        path: normalizeEntryPath(zipObject.unsafeOriginalName ?? zipObject.name),
-        zipObject,
-        declaredChecksums: directory?.checksums,
-      }))
-      .filter(({ path }) => path !== '' && !isSystemFile(path));
+    const entries: ArchiveEntry[] = [];
+    for (const zipObject of zipObjects) {
+      yield;
+      if (zipObject.dir || /[/\\]$/.test(zipObject.name)) continue;
+      const path = normalizeEntryPath(zipObject.unsafeOriginalName ?? zipObject.name);
+      if (path !== '' && !isSystemFile(path))
+        entries.push({ path, zipObject, declaredChecksums: directory?.checksums });
+    }
+    return yield* this.omitDirectoryEntries(entries);
   }
 
   async *readEntry({ path, zipObject, declaredChecksums }: ArchiveEntry): AsyncTask<Uint8Array> {
@@ -78,6 +80,20 @@ export class ArchiveReader {
       throw new ImportError({ kind: 'corruptEntry', entryPath: path });
     }
     return joinChunks(chunks);
+  }
+
+  /** Some tools write a directory as an empty file, and no file system holds both under one path. */
+  private async *omitDirectoryEntries(entries: readonly ArchiveEntry[]): AsyncTask<ArchiveEntry[]> {
+    const directoryPaths = new Set<string>();
+    for (const { path } of entries) {
+      for (const separator of path.matchAll(/\//g)) directoryPaths.add(path.slice(0, separator.index));
+      yield;
+    }
+    for (const entry of entries.filter(({ path }) => directoryPaths.has(path))) {
+      const bytes = yield* this.readEntry(entry);
+      if (bytes.length > 0) throw new ImportError({ kind: 'duplicateEntry' });
+    }
+    return entries.filter(({ path }) => !directoryPaths.has(path));
   }
 
   private checkLimit(limit: ImportLimit, value: number): void {

@@ -40,7 +40,7 @@ export async function* scanArchive(
   depth = 1,
 ): AsyncTask<ArchiveContent[]> {
   const archiveName = getFileStem(archive.name);
-  const entries = await reader.listEntries(archive.bytes, depth);
+  const entries = yield* reader.listEntries(archive.bytes, depth);
   const { entriesByPackPrefix, looseEntries } = groupEntriesByPack(entries);
   const contents: ArchiveContent[] = [];
 

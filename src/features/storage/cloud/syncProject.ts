@@ -49,7 +49,9 @@ export async function syncProject(context: SyncContext, projectId: string): Prom
 
   // A file that the user edited in the meantime waits for the next sync.
   const plans = allPlans.filter(([path]) => project.readBytes(path) === files.get(path));
-  project.applyChanges(plans.flatMap(([path, plan]) => getLocalChanges(project, path, plan)));
+  const remotePaths = new Set(mirrorIndex?.versions.map(([path]) => path));
+  const incomingPaths = new Set(differingPaths.filter((path) => remotePaths.has(path)));
+  project.applyChanges(plans.flatMap(([path, plan]) => getLocalChanges(project, path, plan, incomingPaths)));
   if (!(await project.flush())) throw new Error(`Project "${projectId}" could not be saved`);
 
   const plannedVersions = plans.map(([path, { version }]) => [path, version] as const);
@@ -71,16 +73,20 @@ export async function syncProject(context: SyncContext, projectId: string): Prom
   return plans.length === differingPaths.length ? 'synchronized' : 'waiting';
 }
 
-/** Follows a deletion or restoration on another device, unless this device has one of its own to publish. */
+/**
+ * Follows a deletion or restoration on another device, unless this device has one of its own to publish,
+ * or saved the project after the deletion.
+ */
 async function adoptRemoteDeletion(
   { index }: SyncContext,
   projectId: string,
   { metadata: { deletedAt } }: MirrorIndex,
   lastSyncedDeletedAt: number | undefined,
 ): Promise<void> {
-  const isUnchangedLocally = index.getProject(projectId).deletedAt === lastSyncedDeletedAt;
-  if (isUnchangedLocally && deletedAt !== lastSyncedDeletedAt)
-    await index.updateProject(projectId, { deletedAt });
+  const project = index.getProject(projectId);
+  const isSavedAfterDeletion = deletedAt !== undefined && project.modifiedAt > deletedAt;
+  if (project.deletedAt !== lastSyncedDeletedAt || isSavedAfterDeletion) return;
+  if (deletedAt !== lastSyncedDeletedAt) await index.updateProject(projectId, { deletedAt });
 }
 
 function listDifferingPaths(versions: FileVersions, mirrorIndex: MirrorIndex | undefined): string[] {
@@ -125,12 +131,13 @@ function getLocalChanges(
   project: OpenProject,
   path: string,
   { transfer, conflictBytes }: FileSyncPlan,
+  incomingPaths: ReadonlySet<string>,
 ): FileChange[] {
   const changes: FileChange[] = [];
   if (conflictBytes) {
-    // A copy that an interrupted sync already made is reused.
+    // A copy that an interrupted sync already made is reused. A download could overwrite an incoming path.
     const holdsOtherContent = (copyPath: string): boolean =>
-      !startsWithBytes(conflictBytes, project.readBytes(copyPath));
+      incomingPaths.has(copyPath) || !startsWithBytes(conflictBytes, project.readBytes(copyPath));
     changes.push({
       kind: 'writeBytes',
       path: getConflictCopyPath(path, holdsOtherContent),

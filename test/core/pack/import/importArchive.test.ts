@@ -44,6 +44,14 @@ const getFiles = (result: ImportResult) => getPacks(result)[0]!.files;
 const getNames = (result: ImportResult) => getPacks(result).map(({ name }) => name);
 
 describe('layouts', () => {
+  it('skips a directory that is written as an empty file', async () => {
+    expect(getFiles(await importZip(createPackContents({ functions: '' })))).toEqual(createTestPack());
+  });
+
+  it('refuses a file that has the path of a directory', async () => {
+    expect(await importZip(createPackContents({ functions: 'say hi' }))).toEqual({ kind: 'duplicateEntry' });
+  });
+
   it.each(['', 'Castle/', 'download/Castle/', './', '/'])('finds a manifest under %j', async (prefix) => {
     expect(getFiles(await importZip(addPathPrefix(prefix, createPackContents())))).toEqual(createTestPack());
   });

@@ -87,6 +87,19 @@ describe('conflicts', () => {
     expect(await tablet.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
   });
 
+  it("keeps a conflict copy apart from another device's copy of the same name", async () => {
+    const { phone, tablet, projectId } = await editOnBothDevices();
+    await syncInOrder(phone, tablet, tablet);
+    jest.advanceTimersByTime(1000);
+    await phone.saveFunction(projectId, 'main', 'say again');
+    await syncInOrder(phone, phone, tablet);
+    expect(await tablet.readFunctions(projectId)).toEqual({
+      main: 'say again',
+      'main.conflict-1': 'say older',
+      'main.conflict-2': 'say newer',
+    });
+  });
+
   it('counts the conflict copy on the project', async () => {
     const { phone, tablet, projectId } = await editOnBothDevices();
     await syncInOrder(phone, tablet);
@@ -257,6 +270,16 @@ describe('moving and deleting', () => {
     await phone.repository.deleteProject(projectId);
     await syncInOrder(phone, tablet);
     expect(tablet.repository.listProjects()).toEqual([]);
+  });
+
+  it('keeps a project that was edited after another device deleted it', async () => {
+    const { phone, tablet, projectId } = await launchPairedDevices();
+    await phone.repository.deleteProject(projectId);
+    await syncInOrder(phone);
+    jest.advanceTimersByTime(31 * 24 * HOUR_MS);
+    await tablet.saveFunction(projectId, 'main', 'say new');
+    await syncInOrder(tablet);
+    expect(tablet.repository.listProjects()).toMatchObject([{ name: 'Castle' }]);
   });
 
   it('restores a project that another device deleted', async () => {
