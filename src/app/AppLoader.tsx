@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { createErrorEvent } from '../core/api/createErrorEvent';
 import { EntitlementProvider, ProjectLockListener } from '../features/purchases';
-import { openStorage, StorageProvider, type AppStorage } from '../features/storage';
+import { openStorage, StorageFailureListener, StorageProvider, type AppStorage } from '../features/storage';
 import { TelemetryListener } from '../features/telemetry';
 import { useServices, type Services } from '../services/Services';
 import { createAppStore, StoreProvider } from '../store';
@@ -45,6 +46,7 @@ export function AppLoader({ children }: { readonly children: ReactNode }): React
     <StorageProvider storage={storage}>
       <TelemetryListener />
       <InterfaceProviders>
+        <StorageFailureListener />
         <EntitlementProvider>
           <ProjectLockListener />
           <FailureBoundary>{children}</FailureBoundary>
@@ -55,6 +57,8 @@ export function AppLoader({ children }: { readonly children: ReactNode }): React
 }
 
 async function loadApp(services: Services): Promise<AppStorage> {
-  const [storage] = await Promise.all([openStorage(services), loadFonts()]);
+  const onError = (error: unknown): void =>
+    void services.recorder.recordEvent(createErrorEvent(error, 'handled'));
+  const [storage] = await Promise.all([openStorage({ ...services, onError }), loadFonts()]);
   return storage;
 }
