@@ -106,6 +106,7 @@ export function ProjectsScreen({ header, footer }: ProjectsScreenProps): ReactNo
       ) : (
         <ScrollPage isFullWidth>
           <PageTitle title={t`Projects`} />
+          <StorageNotices />
           <FirstPackCard>
             {newButton}
             {importButton}

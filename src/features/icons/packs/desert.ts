@@ -51,20 +51,20 @@ export const DESERT: IconPack = {
       name: msg`Pharaoh`,
       grid: `
         .....yyttyy.....
-        ...bbbbttbbbb...
-        ..yyyyyrryyyyy..
-        ..bbyYYYYYYybb..
-        .yyyyfyyyyfyyyy.
-        .bbbkkkyykkkbbb.
-        yyyyywkyykwyyyyy
-        bbbbyyyyyyyybbbb
-        yyyyyyyYYyyyyyyy
-        bbbbyyyyyyyybbbb
-        .yyyyyOOOOyyyyy.
-        ..bbByyyyyyBbb..
-        ..yyyttbbttyyy..
-        ..bbbrrbbrrbbb..
-        ...yy..bb..yy...
+        ....bbbttbbb....
+        ...yyyyrryyyy...
+        ...bbBBBBBBbb...
+        ..yyBaaaaaaByy..
+        ..bbBkkaakkBbb..
+        .yyyBwkaakwByyy.
+        .bbbBaaaaaaBbbb.
+        yyyyBaaAAaaByyyy
+        bbbbBaaaaaaBbbbb
+        .yyyyBannaByyyy.
+        ..bbbBaaaaBbbb..
+        ...yyttBBttyy...
+        ...bbyyBByybb...
+        ...yy..BB..yy...
       `,
     },
     {
@@ -112,19 +112,19 @@ export const DESERT: IconPack = {
       key: 'scorpion',
       name: msg`Scorpion`,
       grid: `
-        ........RRRR..
-        .......RrrrrR.
-        ......ff...rrR
-        ......f.....rr
-        ............RR
-        .rr.........rr
-        r..r.......rrR
-        .rrr..rrRrrRrr
-        ..rrrrkrRrrRr.
-        .....rrrRrrR..
-        .rrrrr.R..R.R.
-        r..r..R..R...R
-        .rr...........
+        ........rRrR...
+        .......RrrrrrR.
+        ......ff....rr.
+        ......f......RR
+        .............rr
+        .rrr.........RR
+        rr..........rrr
+        rrrr..rrRrrRrr.
+        ..rr.rwkRhrRrr.
+        ...rrrkkRrrRr..
+        .rrrrrrrRrrR...
+        rr..r..r..r.r..
+        .rrr..r..r...r.
       `,
     },
     {

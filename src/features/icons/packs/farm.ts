@@ -148,19 +148,19 @@ export const FARM: IconPack = {
       key: 'sunflower',
       name: msg`Sunflower`,
       grid: `
-        ...y.y.y...
-        .y.yyyyy.y.
-        .yyyYYYyyy.
-        yyYnnnnnYyy
-        .YnnNnNnnY.
-        yYnNnNnNnYy
-        .YnnNnNnnY.
-        yyYnnnnnYyy
-        .yyyYYYyyy.
-        .y.yyyyy.y.
-        ...y.G.y...
-        gg...G...gg
-        gggg.G.gggg
+        ....yyy....
+        .yy.yyy.yy.
+        .yyYYYYYyy.
+        ..YnnnnnY..
+        yyYnAnAnYyy
+        yyYnnNnnYyy
+        yyYnNnNnYyy
+        ..YnnnnnY..
+        .yyYYYYYyy.
+        .yy.yyy.yy.
+        ....yyy....
+        ll...G...ll
+        lggg.G.gggl
         .ggggGgggg.
         .....G.....
       `,

@@ -35,14 +35,14 @@ export const MONSTERS: IconPack = {
         ..oooOoGGoOoo..
         .oyyoOooooOooo.
         oyoooOooooOoooo
-        ooooNoooooNoooo
-        oooNNNoooNNNooo
-        oooooooooooooOo
-        oOoooooNoooooOo
-        oOoNoooooooNoOo
-        oOoNNoNNNoNNoOo
-        ooOoNNNNNNNoOoo
-        .oooooNoNooooo.
+        ooookoooookoooo
+        oookkkoookkkooo
+        oooyyyoooyyyoOo
+        oOoooookoooooOo
+        oOokoooooookoOo
+        oOokkokkkokkoOo
+        ooOykkkkkkkyOoo
+        .oooyykokyyooo.
         ..oooOoooOooo..
       `,
     },

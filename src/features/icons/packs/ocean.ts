@@ -72,14 +72,14 @@ export const OCEAN: IconPack = {
         .rr..........rr.
         rr..r......r..rr
         rr.rr......rr.rr
-        rrrr.ww..ww.rrrr
-        .rr..wk..kw..rr.
-        .r...r....r...r.
+        rrrr........rrrr
+        .rr..ww..ww..rr.
+        .r...wk..kw...r.
         .rr.rrrrrrrr.rr.
         ..rrhhrrrrhhrr..
-        ...rhrrrrrrhr...
-        .rrrrrkrrkrrrrr.
-        r..rrrrkkrrrr..r
+        ...rhrRrrRrhr...
+        .rrrrrrRRrrrrrr.
+        r..rrrrrrrrrr..r
         ..r.rrrrrrrr.r..
         .r...r....r...r.
       `,

@@ -74,18 +74,18 @@ export const SPORTS: IconPack = {
       grid: `
         bbwr....rwbb
         bbwrr..rrwbb
-        .bbwrrrrwbb.
-        ..bbwrrwbb..
-        ...bbwwbb...
+        .bbwrrRRwbb.
+        ..bbwrrWBB..
+        ...bbwrrB...
         .....YY.....
         ...yyyyyy...
-        ..yffffffy..
-        .yfyyyyyyfy.
-        .yfyyOOyyfy.
-        .yyyOOOOyyy.
-        .yyyyOOyyyy.
-        .yyyyyyyyyy.
-        ..yyYYYYyy..
+        ..yffyyyyy..
+        .yfyyOOyyyy.
+        .yfyOOOyyyy.
+        .yyyyOOyyYy.
+        .yyyyOOyyYy.
+        .yyyOOOOYYy.
+        ..yyyyyYYy..
         ...yyyyyy...
       `,
     },

@@ -16,6 +16,8 @@ interface IconPackSheetProps {
 
 /** In a shorter window, the enlarged icon would push the others out of view. */
 const MIN_HEIGHT_FOR_ENLARGED_ICON = 560;
+/** Both rows of icons then fit a phone in landscape. */
+const COMPACT_OPTIONS_WIDTH = 340;
 
 /** The detail view of an icon pack: every icon, and the button that buys them or uses the selected one. */
 export function IconPackSheet({ sheet, onUse }: IconPackSheetProps): ReactNode {
@@ -49,13 +51,16 @@ export function IconPackSheet({ sheet, onUse }: IconPackSheetProps): ReactNode {
           </View>
         </View>
       )}
-      <IconOptions iconPack={iconPack} selectedIcon={icon} onSelect={sheet.openDialog} />
+      <View style={!hasEnlargedIcon && styles.compactOptions}>
+        <IconOptions iconPack={iconPack} selectedIcon={icon} onSelect={sheet.openDialog} />
+      </View>
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   enlargedIcon: { aspectRatio: 2, borderRadius: radius.card },
+  compactOptions: { width: '100%', maxWidth: COMPACT_OPTIONS_WIDTH, alignSelf: 'center' },
   nameTag: {
     position: 'absolute',
     bottom: 0,

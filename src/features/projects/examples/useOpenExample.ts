@@ -49,7 +49,6 @@ export function useOpenExample(): ExampleOpener {
       recordEvent({ name: 'project_created' });
       navigation.navigate('Editor', { projectId });
       navigation.navigate('Preview', { projectId, entryFunction: 'main' });
-      showToast({ message: t`Tap a block to find the command that placed it.` });
     },
     onError: () => showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) }),
   });
