@@ -12,7 +12,7 @@ test.beforeEach(async ({ page }) => {
 
 async function appendHouseToMain(page) {
   await openBuilder(page, 'House');
-  await page.getByRole('radio', { name: 'Add to one' }).tap();
+  await page.getByRole('radio', { name: 'Existing' }).tap();
   await saveBuild(page);
   await tapButton(page, 'Back');
   await tapButton(page, 'Back');
@@ -60,4 +60,11 @@ test('takes the region of a demolition from a build', async ({ page }) => {
   await tapButton(page, 'Use a build from this pack');
   await tapButton(page.getByRole('dialog'), 'main');
   await expect(getField(page, 'To Z')).toHaveValue('6');
+});
+
+test('previews a staged house as finished', async ({ page }) => {
+  await openBuilder(page, 'House');
+  await getField(page, 'Width').fill('64');
+  await saveBuild(page);
+  await expect(page.getByText('64 × 19 × 15')).toBeVisible();
 });

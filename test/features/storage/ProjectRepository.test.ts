@@ -183,3 +183,10 @@ describe('recovering', () => {
     expect((await relaunchDevice(device)).repository.findLastExport(projectId)).toEqual(exportRecord);
   });
 });
+
+it('keeps an attachment across a relaunch', async () => {
+  const { device, repository, projectId } = await launchWithProject();
+  await repository.saveAttachment(projectId, 'run.json', Uint8Array.of(1));
+  const relaunchedDevice = await relaunchDevice(device);
+  expect(await relaunchedDevice.repository.readAttachment(projectId, 'run.json')).toEqual(Uint8Array.of(1));
+});

@@ -5,13 +5,14 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import type { Builder } from '../../../core/builders';
 import { useRootNavigation } from '../../../navigation/routes';
 import { Button, DiscardGuard, Screen, ScreenHeader, useToast } from '../../../ui';
+import { SceneView } from '../../preview';
 import { SaveNotice, useProjectValue } from '../../storage';
 import type { BuilderProps } from '../BuilderProps';
 import { OutputFields } from '../output/OutputFields';
 import { OverwriteDialog } from '../output/OverwriteDialog';
 import { useBuildOutput } from '../output/useBuildOutput';
 import { useSaveBuild } from '../output/useSaveBuild';
-import { BuildPreview } from '../preview/BuildPreview';
+import { describeCounts } from '../preview/describeCounts';
 import { useBuildPreview, type PreviewAdditions } from '../preview/useBuildPreview';
 import { BuilderLayout } from './BuilderLayout';
 import { CurrentSyntaxGate } from './CurrentSyntaxGate';
@@ -38,7 +39,7 @@ export function BuilderForm<Parameters extends FieldValues>({
   getPreviewAdditions,
   children,
 }: BuilderFormProps<Parameters>): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const navigation = useRootNavigation();
   const showToast = useToast();
   const isReadOnly = useProjectValue(project, 'isReadOnly');
@@ -62,10 +63,21 @@ export function BuilderForm<Parameters extends FieldValues>({
 
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={navigation.goBack} />
+      <ScreenHeader
+        title={title}
+        subtitle={content && describeCounts(i18n, content)}
+        onBack={navigation.goBack}
+      />
       <CurrentSyntaxGate project={project}>
         <BuilderLayout
-          preview={<BuildPreview content={content} progress={progress} />}
+          preview={
+            <SceneView
+              result={content?.result}
+              progress={progress}
+              highlightedBoxes={content?.highlightedBoxes}
+              hasLayerSlider
+            />
+          }
           action={
             <>
               {content && <EngineVersionNotice project={project} program={content.program} />}

@@ -29,16 +29,16 @@ export function OutputFields({ project, output: { control, runFunction } }: Outp
 
   const modeOptions: SegmentOption<OutputValues['mode']>[] = [
     ...(runFunction ? [{ value: 'update' as const, label: t`Replace` }] : []),
-    { value: 'new', label: t`New function` },
-    { value: 'append', label: t`Add to one` },
+    { value: 'new', label: t({ message: 'New', context: 'function' }) },
+    { value: 'append', label: t({ message: 'Existing', context: 'function' }) },
   ];
   const functionNames = { update: runFunction, new: newFunction.trim(), append: existingFunction.value };
   const command = `/function ${functionNames[mode.value]}`;
 
   return (
-    <Section title={t`Save to`} footnote={t`In the game, type ${command}`} isPadded>
+    <Section title={t`Save to a function`} footnote={t`In the game, type ${command}`} isPadded>
       <SegmentedControl
-        label={t`Save to`}
+        label={t`Save to a function`}
         options={modeOptions}
         value={mode.value}
         onChange={mode.onChange}
