@@ -15,10 +15,9 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { resolveBlock } from '../../../../core/catalog';
+import { hasIdentifier, resolveBlock, resolveItem } from '../../../../core/catalog';
 import type { Completion, CompletionKind } from '../../../../core/language';
-import { type ColorName, Icon, size, spacing } from '../../../../ui';
-import { BlockThumbnail } from '../../../../ui/BlockThumbnail';
+import { BlockThumbnail, type ColorName, Icon, ItemThumbnail, size, spacing } from '../../../../ui';
 
 const THUMBNAIL_SIZE = size.iconLarge + spacing.xs;
 
@@ -39,20 +38,18 @@ const ICONS: Readonly<Record<CompletionKind, { icon: LucideIcon; color: ColorNam
   snippet: { icon: Puzzle, color: 'accent' },
 };
 
-export const CompletionIcon = memo(function CompletionIcon({
-  kind,
-  label,
-}: Pick<Completion, 'kind' | 'label'>): ReactNode {
-  const blockId = kind === 'block' || kind === 'item' ? resolveBlock(label)?.id : undefined;
-  return (
-    <View style={styles.container}>
-      {blockId === undefined || blockId === 'air' ? (
-        <Icon {...ICONS[kind]} />
-      ) : (
-        <BlockThumbnail id={blockId} size={THUMBNAIL_SIZE} />
-      )}
-    </View>
-  );
+type CompletionIconProps = Pick<Completion, 'kind' | 'label'>;
+
+export const CompletionIcon = memo(function CompletionIcon(props: CompletionIconProps): ReactNode {
+  return <View style={styles.container}>{renderIcon(props)}</View>;
 });
+
+function renderIcon({ kind, label }: CompletionIconProps): ReactNode {
+  if (kind === 'item' && label !== 'air' && hasIdentifier('item', label))
+    return <ItemThumbnail {...resolveItem(label)} size={THUMBNAIL_SIZE} />;
+  const blockId = kind === 'block' ? resolveBlock(label)?.id : undefined;
+  if (blockId === undefined || blockId === 'air') return <Icon {...ICONS[kind]} />;
+  return <BlockThumbnail id={blockId} size={THUMBNAIL_SIZE} />;
+}
 
 const styles = StyleSheet.create({ container: { width: THUMBNAIL_SIZE, alignItems: 'center' } });
