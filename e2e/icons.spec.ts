@@ -1,6 +1,6 @@
+import { decode } from 'fast-png';
 import { exportArchive, readArchive } from './support/archives';
 import { runPanelAction } from './support/developerPanel';
-import { getPixelShare } from './support/preview';
 import { createProject, getProjectCard } from './support/projects';
 import { expect, tapButton, test } from './support/test';
 import { runMenuAction } from './support/workspace';
@@ -34,7 +34,9 @@ async function getRedShareOfExportedIcon(page) {
   await getProjectCard(page, 'Garden').tap();
   await runMenuAction(page, 'Export');
   const files = await readArchive(await exportArchive(page));
-  return getPixelShare(files['pack_icon.png'], (red, green) => red > 220 && green < 90);
+  const { data, palette } = decode(files['pack_icon.png']);
+  const colors = Array.from(data, (paletteIndex) => palette[paletteIndex]);
+  return colors.filter(([red, green]) => red > 220 && green < 90).length / colors.length;
 }
 
 test('an icon from the store becomes the exported pack_icon.png', async ({ page }) => {

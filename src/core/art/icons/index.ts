@@ -1,3 +1,4 @@
 export { MAX_GRID_SIZE, splitGrid, type IconGrid } from './createSprite';
 export { drawCover, drawIcon } from './drawIcon';
-export { rasterizeDrawing, type Drawing, type PixelSize, type Rectangle } from './drawing';
+export type { Drawing, PixelSize, Rectangle } from './drawing';
+export { encodeDrawing } from './encodeDrawing';

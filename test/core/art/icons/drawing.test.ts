@@ -1,5 +1,6 @@
-import { getPixel } from '../../../../src/core/art';
-import { drawCover, drawIcon, rasterizeDrawing } from '../../../../src/core/art/icons';
+import { decode } from 'fast-png';
+import { createColor } from '../../../../src/core/art/color';
+import { drawCover, drawIcon, encodeDrawing } from '../../../../src/core/art/icons';
 
 const BLUE = 0x0000ff;
 const GREEN = 0x00ff00;
@@ -10,8 +11,9 @@ function rasterizeOnBlueSquare(rectangle) {
     { color: BLUE, rectangles: [{ x: 0, y: 0, ...size }] },
     { color: GREEN, rectangles: [rectangle] },
   ];
-  const image = rasterizeDrawing({ ...size, layers });
-  return [0, 1].map((y) => [0, 1].map((x) => getPixel(image, x, y)));
+  const { data, palette } = decode(encodeDrawing({ ...size, layers }));
+  const colors = palette.map(([red, green, blue]) => createColor(red, green, blue));
+  return [0, 1].map((y) => [0, 1].map((x) => colors[data[y * size.width + x]]));
 }
 
 function listFractionalCoordinates({ layers }) {
