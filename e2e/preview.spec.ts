@@ -127,6 +127,15 @@ test.describe('on its own screen', () => {
     }).toPass();
   });
 
+  test('a preview in the background draws no frames', async ({ page }) => {
+    await previewRedCube(page);
+    await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+    const { drawCallCount } = await getWebGlUsage(page);
+    await dragFingers(page, [[0, 60]]);
+    await waitForFrames(page, 2);
+    expect(await getWebGlUsage(page)).toMatchObject({ drawCallCount });
+  });
+
   test('closing the preview frees its GL objects', async ({ page }) => {
     await previewRedCube(page);
     await tapButton(page, 'Back');

@@ -12,4 +12,4 @@ export { getAverageColor } from './getAverageColor';
 export { encodeImageUri } from './encodeImageUri';
 export { findBlockArt, getBlockArt } from './getBlockArt';
 export { createImage, getPixel, setPixel, type RgbaImage } from './image';
-export { packTextures, TEXTURE_SIZE, type Texture } from './texture';
+export { TEXTURE_SIZE, type Texture } from './texture';

@@ -6,6 +6,15 @@ export function addVectors(first: Vector3, second: Vector3): Vector3 {
   return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
 }
 
+export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
+  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
+}
+
+/** Returns the position of the block that contains a point. */
+export function floorVector({ x, y, z }: Vector3): Vector3 {
+  return { x: Math.floor(x), y: Math.floor(y), z: Math.floor(z) };
+}
+
 export function scaleVector({ x, y, z }: Vector3, factor: number): Vector3 {
   return { x: x * factor, y: y * factor, z: z * factor };
 }

@@ -1,7 +1,7 @@
 import type { Block } from '../catalog/block';
 import type { Task } from '../scheduler';
-import { BlockModel } from './BlockModel';
-import { type QuadEncoder } from './QuadEncoder';
+import type { BlockModel } from './BlockModel';
+import type { MeshCache } from './MeshCache';
 
 /** What the mesher needs to know about each entry of a world's palette, by palette index. */
 export interface MeshPalette {
@@ -12,10 +12,10 @@ export interface MeshPalette {
   readonly occluderFlags: Uint8Array;
 }
 
-export function* createMeshPalette(blocks: readonly Block[], encoder: QuadEncoder): Task<MeshPalette> {
+export function* createMeshPalette(blocks: readonly Block[], cache: MeshCache): Task<MeshPalette> {
   const models: BlockModel[] = [];
   for (const block of blocks) {
-    const model = new BlockModel(block, encoder);
+    const model = cache.getModel(block);
     // Paints the block's textures here, between yields, instead of in the middle of a chunk.
     model.getTemplates(0);
     models.push(model);

@@ -1,3 +1,4 @@
+export { MeshCache } from './MeshCache';
 export { meshCharacter, meshEntityMarker } from './meshFigures';
 export { MAX_QUAD_COUNT, meshWorld, type MeshOptions } from './meshWorld';
 export * from './sceneMesh';

@@ -5,6 +5,10 @@ export function createOpaqueChunk(origin: Vector3, opaqueQuads: Int16Array): Chu
   return { origin, opaqueQuads, translucentQuads: new Int16Array(0), needsSorting: false };
 }
 
+export function countQuads({ opaqueQuads, translucentQuads }: ChunkMesh): number {
+  return (opaqueQuads.length + translucentQuads.length) / QUAD_STRIDE;
+}
+
 /** Returns a view of each quad in `quads`. */
 export function splitQuads(quads: Int16Array): Int16Array[] {
   return Array.from({ length: quads.length / QUAD_STRIDE }, (_, index) =>

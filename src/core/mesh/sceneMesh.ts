@@ -1,5 +1,6 @@
 import type { Texture } from '../art/texture';
 import type { Box, Vector3 } from '../geometry/box';
+import type { Chunk } from '../simulator/world/Chunk';
 
 export interface SceneMesh extends Mesh {
   /** The block positions of the ground under the build, for framing. Undefined without ground. */
@@ -7,11 +8,13 @@ export interface SceneMesh extends Mesh {
   readonly quadCount: number;
   /** True when the quad limit was reached, so that the highest chunks are missing. */
   readonly isCapped: boolean;
+  /** The chunks of the world that the quad limit left out. */
+  readonly omittedChunks: ReadonlySet<Chunk>;
 }
 
 export interface Mesh {
   readonly chunks: readonly ChunkMesh[];
-  /** Indexed by a quad's `textureLayer`. */
+  /** Indexed by a quad's `textureIndex`. */
   readonly textures: readonly Texture[];
 }
 
@@ -44,7 +47,7 @@ export const QUAD_STRIDE = 18;
 export const QUAD_OFFSETS = {
   /** x, y, z */
   corner: 0,
-  textureLayer: 3,
+  textureIndex: 3,
   /** x, y, z */
   edgeU: 4,
   textureWidth: 7,

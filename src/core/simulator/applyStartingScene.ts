@@ -1,7 +1,7 @@
+import { ZERO_VECTOR } from '../geometry/vector';
 import { createBox } from '../geometry/box';
 import type { Entity } from './entities/Entity';
 import { addItems } from './entities/inventory';
-import { ORIGIN } from './execution/coordinates';
 import type { SceneEntity, StartingScene } from './SimulationOptions';
 import type { Simulation } from './state/Simulation';
 
@@ -31,7 +31,7 @@ export function applyStartingScene(simulation: Simulation, scene: StartingScene)
 }
 
 function addSceneEntity(simulation: Simulation, sceneEntity: SceneEntity): Entity {
-  const { type, name, rotation, position = ORIGIN, tags = [], items = {} } = sceneEntity;
+  const { type, name, rotation, position = ZERO_VECTOR, tags = [], items = {} } = sceneEntity;
   const centeredPosition = { x: position.x + 0.5, y: position.y, z: position.z + 0.5 };
   const entity = simulation.entities.spawn({ type, name, rotation, position: centeredPosition });
   entity.gameMode = sceneEntity.gameMode ?? entity.gameMode;

@@ -51,67 +51,68 @@ export function PreviewOverlay({
   const isTall = layout === 'tall';
   const direction = layout === 'landscape' ? 'row' : 'column';
   return (
-    <>
-      {result && <TitleOverlay result={result} />}
-      <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
-        <View style={overlayStyles.topRow}>
-          <View style={overlayStyles.chips}>
-            {result && <BuildSummary result={result} />}
-            {finalResult && (
-              <WarningsButton warnings={finalResult.warnings} onPress={() => onOpenSheet('warnings')} />
-            )}
-            <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
-          </View>
-          <View style={[styles.tools, { flexDirection: direction }]}>
-            <SceneToolbar scene={scene} direction={direction} hasLayerButton>
-              <IconButton
-                icon={MountainSnow}
-                label={t`Backdrop and character`}
-                onPress={() => onOpenSheet('appearance')}
-              />
-              <IconButton
-                icon={ClipboardList}
-                label={t`Inspector`}
-                onPress={() => onOpenSheet('inspector')}
-              />
-            </SceneToolbar>
-            {layout !== 'compact' && <Compass scene={scene} />}
-          </View>
+    <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
+      <View style={overlayStyles.topRow}>
+        <View style={overlayStyles.chips}>
+          {result && <BuildSummary result={result} />}
+          {finalResult && (
+            <WarningsButton warnings={finalResult.warnings} onPress={() => onOpenSheet('warnings')} />
+          )}
+          <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
+          {result && direction === 'column' && (
+            <TitleOverlay result={result} isLarge={isTall} style={styles.titleBesideTools} />
+          )}
         </View>
-        <View style={overlayStyles.middle}>
-          {result && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
-        </View>
-        <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
-          {result && !selection && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
-          {finalResult && <EmptyNotice result={finalResult} />}
-          {!selection && <CappedNotice content={scene.content} />}
-          {selection && (
-            <SelectionCard
-              selection={selection}
-              source={source}
-              onOpenLine={onOpenLine}
-              onClose={clearSelection}
+        <View style={[styles.tools, { flexDirection: direction }]}>
+          <SceneToolbar scene={scene} direction={direction} hasLayerButton>
+            <IconButton
+              icon={MountainSnow}
+              label={t`Backdrop and character`}
+              onPress={() => onOpenSheet('appearance')}
             />
-          )}
-          {(isTall || !selection) && (
-            <>
-              <LayerSlider scene={scene} />
-              <TimelineBar
-                timeline={timeline}
-                source={source}
-                isMeshing={scene.isMeshing}
-                onOpenLine={onOpenLine}
-              />
-            </>
-          )}
+            <IconButton icon={ClipboardList} label={t`Inspector`} onPress={() => onOpenSheet('inspector')} />
+          </SceneToolbar>
+          {layout !== 'compact' && <Compass scene={scene} />}
         </View>
       </View>
-    </>
+      <View style={[overlayStyles.middle, layout === 'landscape' && styles.landscapeMiddle]}>
+        {result && direction === 'row' && <TitleOverlay result={result} />}
+        {result && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
+      </View>
+      <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
+        {result && !selection && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
+        {finalResult && <EmptyNotice result={finalResult} />}
+        {!selection && <CappedNotice content={scene.content} />}
+        {selection && (
+          <SelectionCard
+            selection={selection}
+            source={source}
+            onOpenLine={onOpenLine}
+            onClose={clearSelection}
+          />
+        )}
+        {(isTall || !selection) && (
+          <>
+            <LayerSlider scene={scene} />
+            <TimelineBar
+              timeline={timeline}
+              source={source}
+              isMeshing={scene.isMeshing}
+              onOpenLine={onOpenLine}
+            />
+          </>
+        )}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   cornerStack: { alignSelf: 'flex-start', maxWidth: CORNER_STACK_WIDTH },
+  /** A row of its own under the chips. The padding mirrors the tools, which centres it in the view. */
+  titleBesideTools: { width: '100%', paddingLeft: size.touchTarget + spacing.sm },
+  /** Lets the scores reach down beside the corner stack. */
+  landscapeMiddle: { overflow: 'visible' },
   tools: { gap: spacing.sm },
   bottomStack: {
     width: '100%',

@@ -51,7 +51,6 @@ export function SceneView({
   const scene = useScene(result, { viewAngles, framesEveryChange: true, getInsets: () => LABEL_INSETS });
   return (
     <SceneViewport scene={scene} highlightedBoxes={highlightedBoxes} style={style}>
-      {result && <TitleOverlay result={result} />}
       <View style={[overlayStyles.layer, { padding: spacing.sm, gap: spacing.xs }]}>
         <View style={overlayStyles.topRow}>
           <View style={overlayStyles.chips}>
@@ -68,6 +67,7 @@ export function SceneView({
           {hasCompass && <Compass scene={scene} />}
         </View>
         <View style={overlayStyles.middle}>
+          {result && <TitleOverlay result={result} />}
           {result && <SidebarScores result={result} maxRowCount={4} />}
         </View>
         {result && <ChatOverlay result={result} maxMessageCount={3} />}

@@ -2,6 +2,7 @@ import { createBox } from '../../../src/core/geometry/box';
 import { findTopQuad, getExtent, listQuads, meshCommands } from './meshFixtures';
 
 const ground = { surfaceId: 'grass_block', soilId: 'dirt' };
+const figurePositions = [{ x: 0.5, y: 0, z: 0.5 }];
 
 it('puts ground under the character in an empty world', () => {
   expect(findTopQuad(meshCommands([], { ground }), 0, 0, 0)).toBeDefined();
@@ -13,6 +14,16 @@ it('sets a pond into the surface', () => {
 
 it('moves the ground below a cellar', () => {
   expect(meshCommands(['setblock 0 -5 0 stone'], { ground }).groundBounds?.max.y).toBe(-6);
+});
+
+it('keeps a pillar of ground under a figure beside a cellar', () => {
+  const mesh = meshCommands(['setblock 2 -5 2 stone'], { ground, figurePositions });
+  expect(findTopQuad(mesh, 0, 0, 0)).toBeDefined();
+});
+
+it('puts no pillar into a cellar', () => {
+  const mesh = meshCommands(['setblock 0 -5 0 stone'], { ground, figurePositions });
+  expect(findTopQuad(mesh, 0, 0, 0)).toBeUndefined();
 });
 
 it('gives a distant build its own island', () => {
@@ -41,6 +52,11 @@ it('leaves a build that is too wide without an island', () => {
 it('darkens the ground beside a build', () => {
   const quad = findTopQuad(meshCommands(['fill 0 0 0 2 0 2 stone'], { ground }), 1, 0, 3);
   expect(quad?.brightness).toEqual([255, 255, 183, 183]);
+});
+
+it('lets blocks beyond the quad limit cast no shadow', () => {
+  const quad = findTopQuad(meshCommands(['fill 0 0 0 2 0 2 stone'], { ground, maxQuadCount: 0 }), 1, 0, 3);
+  expect(quad?.brightness).toEqual([255, 255, 255, 255]);
 });
 
 it('lets glass cast no shadow', () => {

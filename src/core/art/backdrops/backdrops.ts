@@ -1,14 +1,36 @@
 import type { Backdrop } from './backdrop';
+import { defineTowers, defineWindows } from './cityMotifs';
 import {
-  defineDashes,
   defineHills,
   defineMountains,
   definePines,
+  defineRipples,
   defineRoundTrees,
-  defineSkyline,
   defineStalactites,
 } from './landMotifs';
 import { defineClouds, defineDisc, defineSpecks } from './skyMotifs';
+import {
+  CACTUS,
+  defineSprites,
+  PALM_ISLAND,
+  RINGED_PLANET,
+  SAILBOAT,
+  type SpritePlacement,
+  VOLCANO,
+} from './spriteMotifs';
+
+const PALM_PLACEMENTS: readonly SpritePlacement[] = [
+  [0.17, 0.83, 1.4],
+  [0.9, 0.655, 0.8],
+];
+const BOAT_PLACEMENTS: readonly SpritePlacement[] = [[0.82, 0.81, 1.1]];
+const VOLCANO_PLACEMENTS: readonly SpritePlacement[] = [
+  [0.8, 0.8, 2.2],
+  [0.1, 0.8, 1.3],
+];
+const PLANET_PLACEMENTS: readonly SpritePlacement[] = [[0.22, 0.28, 1.5]];
+const MIDDLE_SKYLINE = { horizon: 0.82, maxHeight: 26 };
+const NEAR_SKYLINE = { horizon: 0.96, maxHeight: 24 };
 
 export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
   {
@@ -16,9 +38,11 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     name: 'meadow',
     skyColors: [0x58a8f0, 0x9ccdf5, 0xd4ebf6],
     layers: [
-      { motif: defineClouds(), color: 0xffffff, strength: 0.5 },
-      { motif: defineHills({ horizon: 0.68, amplitude: 6 }), color: 0x7cb0e0, strength: 0.5 },
-      { motif: defineHills({ horizon: 0.82, amplitude: 4 }), color: 0x68a8cc, strength: 0.7 },
+      { motif: defineClouds(), color: 0xffffff, strength: 0.65 },
+      { motif: defineMountains({ horizon: 0.7, maxHeight: 22 }), color: 0x80b0e4, strength: 0.45 },
+      { motif: defineHills({ horizon: 0.73, amplitude: 4 }), color: 0x70b8c4, strength: 0.6 },
+      { motif: defineRoundTrees({ horizon: 0.83, maxHeight: 10 }), color: 0x60b4a4, strength: 0.72 },
+      { motif: defineHills({ horizon: 0.9, amplitude: 3 }), color: 0x4ca888, strength: 0.85 },
     ],
     ground: { surfaceId: 'grass_block', soilId: 'dirt' },
   },
@@ -54,13 +78,13 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     skyColors: [0x38b4b8, 0x90dccc, 0xe4f6dc],
     layers: [
       { motif: defineClouds(), color: 0xffffff, strength: 0.5 },
-      { motif: defineHills({ horizon: 0.65, amplitude: 6 }), color: 0x48a898, strength: 0.5 },
+      { motif: defineMountains({ horizon: 0.66, maxHeight: 13 }), color: 0x48a898, strength: 0.4 },
       { motif: defineHills({ horizon: 0.64, amplitude: 0 }), color: 0x20a8c4, strength: 0.75 },
-      {
-        motif: defineDashes({ horizon: 0.64, dashWidth: 6, dashHeight: 0.8, coverage: 0.22 }),
-        color: 0xc8f4f0,
-        strength: 0.9,
-      },
+      { motif: defineRipples({ horizon: 0.64 }), color: 0x98e4e8, strength: 0.9 },
+      { motif: defineSprites(PALM_ISLAND, PALM_PLACEMENTS), color: 0x187860, strength: 0.9 },
+      { motif: defineSprites(PALM_ISLAND, PALM_PLACEMENTS, 'o'), color: 0xf4e4ac, strength: 1 },
+      { motif: defineSprites(SAILBOAT, BOAT_PLACEMENTS), color: 0xa85038, strength: 0.9 },
+      { motif: defineSprites(SAILBOAT, BOAT_PLACEMENTS, 'o'), color: 0xffffff, strength: 0.9 },
     ],
     ground: { surfaceId: 'sand', soilId: 'sandstone' },
   },
@@ -76,7 +100,17 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
         color: 0xc86c48,
         strength: 0.55,
       },
-      { motif: defineHills({ horizon: 0.84, amplitude: 3 }), color: 0xdc9c58, strength: 0.85 },
+      { motif: defineHills({ horizon: 0.84, amplitude: 3 }), color: 0xecb870, strength: 0.85 },
+      {
+        motif: defineSprites(CACTUS, [
+          [0.12, 0.88, 1.6],
+          [0.7, 0.86, 0.9],
+          [0.88, 0.9, 1.3],
+        ]),
+        color: 0x6c8c48,
+        strength: 0.9,
+      },
+      { motif: defineHills({ horizon: 0.94, amplitude: 2 }), color: 0xd89450, strength: 0.9 },
     ],
     ground: { surfaceId: 'sand', soilId: 'red_sandstone' },
   },
@@ -122,17 +156,11 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     skyColors: [0x24101c, 0x6c2024, 0xe0602c],
     layers: [
       { motif: defineClouds(), color: 0x180c14, strength: 0.35 },
-      {
-        motif: defineMountains({ horizon: 0.8, maxHeight: 48, plateauHeight: 38 }),
-        color: 0x381820,
-        strength: 0.75,
-      },
+      { motif: defineMountains({ horizon: 0.76, maxHeight: 30 }), color: 0x581c20, strength: 0.55 },
+      { motif: defineSprites(VOLCANO, VOLCANO_PLACEMENTS), color: 0x30141c, strength: 0.9 },
+      { motif: defineSprites(VOLCANO, VOLCANO_PLACEMENTS, 'o'), color: 0xfc9028, strength: 0.9 },
       { motif: defineHills({ horizon: 0.8, amplitude: 0 }), color: 0xfc9028, strength: 0.9 },
-      {
-        motif: defineDashes({ horizon: 0.8, dashWidth: 5, dashHeight: 0.9, coverage: 0.3 }),
-        color: 0xffdc60,
-        strength: 1,
-      },
+      { motif: defineRipples({ horizon: 0.8 }), color: 0xffdc60, strength: 1 },
       { motif: defineHills({ horizon: 0.95, amplitude: 4 }), color: 0x24121a, strength: 1 },
       { motif: defineSpecks({ density: 16, maxSize: 1.1 }), color: 0xffb040, strength: 0.9 },
     ],
@@ -144,10 +172,11 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     skyColors: [0x08081c, 0x241450, 0x54288c],
     layers: [
       { motif: defineSpecks({ density: 70, maxSize: 0.8 }), color: 0xffffff, strength: 0.75 },
-      { motif: defineDisc({ centerX: 0.18, centerY: 0.26, radius: 13 }), color: 0x78c8fc, strength: 0.15 },
-      { motif: defineDisc({ centerX: 0.18, centerY: 0.26, radius: 10 }), color: 0x5898e8, strength: 0.95 },
-      { motif: defineDisc({ centerX: 0.165, centerY: 0.245, radius: 4 }), color: 0x90e0c0, strength: 0.95 },
+      { motif: defineSprites(RINGED_PLANET, PLANET_PLACEMENTS), color: 0x68a8f0, strength: 1 },
+      { motif: defineSprites(RINGED_PLANET, PLANET_PLACEMENTS, 's'), color: 0x4068c4, strength: 1 },
+      { motif: defineSprites(RINGED_PLANET, PLANET_PLACEMENTS, 'o'), color: 0xf4dcb0, strength: 1 },
       { motif: defineDisc({ centerX: 0.86, centerY: 0.36, radius: 4 }), color: 0xf8b888, strength: 0.9 },
+      { motif: defineMountains({ horizon: 0.86, maxHeight: 20 }), color: 0x34186c, strength: 0.7 },
       { motif: defineMountains({ horizon: 0.94, maxHeight: 14 }), color: 0x1c1040, strength: 0.8 },
     ],
     ground: { surfaceId: 'end_stone', soilId: 'end_stone' },
@@ -171,13 +200,11 @@ export const BACKDROPS: readonly [Backdrop, ...Backdrop[]] = [
     skyColors: [0x28306c, 0x7c5ca8, 0xf4a4a0],
     layers: [
       { motif: defineSpecks({ density: 14, maxSize: 0.8 }), color: 0xffffff, strength: 0.5 },
-      { motif: defineSkyline({ horizon: 0.7, maxHeight: 28 }), color: 0x6c5ca0, strength: 0.6 },
-      { motif: defineSkyline({ horizon: 0.76, maxHeight: 16 }), color: 0x34346c, strength: 0.92 },
-      {
-        motif: defineDashes({ horizon: 0.75, dashWidth: 1.5, dashHeight: 1.8, coverage: 0.24 }),
-        color: 0xffdc88,
-        strength: 1,
-      },
+      { motif: defineTowers({ horizon: 0.7, maxHeight: 30 }), color: 0x7860a8, strength: 0.55 },
+      { motif: defineTowers(MIDDLE_SKYLINE), color: 0x484484, strength: 0.85 },
+      { motif: defineWindows(MIDDLE_SKYLINE), color: 0x9c84b4, strength: 0.8 },
+      { motif: defineTowers(NEAR_SKYLINE), color: 0x242450, strength: 1 },
+      { motif: defineWindows(NEAR_SKYLINE), color: 0xffdc88, strength: 1 },
     ],
     ground: { surfaceId: 'polished_deepslate', soilId: 'brick_block' },
   },

@@ -1,7 +1,7 @@
 import type { Rectangle } from '../patterns/pattern';
 import type { Motif, MotifCanvas } from './backdrop';
 
-interface Landform {
+export interface Landform {
   /** The distance of the ground line from the top, as a share of the canvas's height. */
   readonly horizon: number;
   readonly maxHeight: number;
@@ -37,10 +37,6 @@ export function defineMountains({
   };
 }
 
-export function defineSkyline({ horizon, maxHeight }: Landform): Motif {
-  return (canvas) => createColumns(canvas, horizon, 9, () => maxHeight * canvas.getRandom());
-}
-
 export function definePines(landform: Landform): Motif {
   return defineTrees(landform, 0.5, [0.08, 0.2, 0.34, 0.24, 0.46, 0.36, 0.58, 0.1]);
 }
@@ -62,22 +58,23 @@ export function defineStalactites({ maxLength }: { maxLength: number }): Motif {
     }).flat();
 }
 
-/** Marks a `coverage` share of a grid below the horizon: ripples or lit windows. */
-export function defineDashes(options: {
-  horizon: number;
-  dashWidth: number;
-  dashHeight: number;
-  coverage: number;
-}): Motif {
-  const { horizon, dashWidth, dashHeight, coverage } = options;
-  return ({ width, height, getRandom }) => {
-    const dashes: Rectangle[] = [];
-    for (let top = horizon * height + 2; top < height; top += 3.5) {
-      for (let left = dashWidth / 2; left < width; left += dashWidth * 2) {
-        if (getRandom() < coverage) dashes.push([left, top, dashWidth, dashHeight]);
-      }
+/** Ripples on a liquid below the horizon. They grow towards the viewer. */
+export function defineRipples({ horizon }: { horizon: number }): Motif {
+  return (canvas) => {
+    const ripples: Rectangle[] = [];
+    const horizonY = horizon * canvas.height;
+    for (let distance = 2; horizonY + distance < canvas.height; distance = distance * 1.15 + 2) {
+      const scale = 1 + distance / 40;
+      ripples.push(
+        ...createRow(canvas, 22 * scale, (x): Rectangle => [
+          x,
+          horizonY + distance + canvas.getRandom() * scale,
+          (2 + canvas.getRandom() * 3) * scale,
+          0.4 * scale,
+        ]),
+      );
     }
-    return dashes;
+    return ripples;
   };
 }
 

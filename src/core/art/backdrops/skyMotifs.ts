@@ -10,10 +10,13 @@ export function defineClouds(): Motif {
     return Array.from({ length: cloudCount }, (_, index): Rectangle[] => {
       const left = ((index + getRandom() * 0.5) / cloudCount) * width - 2;
       const top = (0.1 + ((index * GOLDEN_RATIO) % 1) * 0.3) * height;
-      const unit = 2 + getRandom() * 1.2;
+      const unit = 1.4 + getRandom() * 1.5;
+      const peakLeft = left + unit * (2 + getRandom() * 2);
       return [
-        [left, top, unit * 6, unit],
-        [left + unit * (1 + getRandom()), top - unit, unit * 3, unit * 1.5],
+        [left + unit, top + unit * 0.5, unit * 7, unit],
+        [left, top, unit * 9, unit],
+        [left + unit * 1.2, top - unit * 0.8, unit * 6.2, unit],
+        [peakLeft, top - unit * 1.6, unit * 2.8, unit],
       ];
     }).flat();
   };

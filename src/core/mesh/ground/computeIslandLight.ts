@@ -8,11 +8,20 @@ import { type World } from '../../simulator/world/World';
 import { SHADOW_DRIFT } from '../lighting';
 import type { Island } from './planIslands';
 
+export interface VisibleBuild {
+  readonly world: World;
+  readonly visibleChunks: readonly Chunk[];
+  readonly maxY: number;
+}
+
 const CAST_SHADOW_DARKNESS = 0.24;
 const CONTACT_SHADOW_DARKNESS = 0.56;
 
 /** Returns a brightness factor for each tile corner, in rows of `columnCount + 1`. */
-export function* computeIslandLight(island: Island, world: World, maxY: number): Task<Float32Array> {
+export function* computeIslandLight(
+  island: Island,
+  { world, visibleChunks, maxY }: VisibleBuild,
+): Task<Float32Array> {
   const { columnCount, rowCount } = island;
   const tileDarkness = new Float32Array(columnCount * rowCount);
   const contactY = island.bounds.max.y + 1;
@@ -22,7 +31,7 @@ export function* computeIslandLight(island: Island, world: World, maxY: number):
   ];
   const casterFlags = Uint8Array.from(world.palette, ({ id }) => Number(castsShadow(getBlockArt(id))));
   for (const pass of passes) {
-    for (const chunk of world.getChunks()) {
+    for (const chunk of visibleChunks) {
       projectChunk(chunk, island, { ...pass, casterFlags, tileDarkness });
       yield;
     }

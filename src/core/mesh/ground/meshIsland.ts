@@ -4,17 +4,14 @@ import { getBlockArt } from '../../art/getBlockArt';
 import { createFace, type Cuboid } from '../../art/shapes/cuboid';
 import type { Task } from '../../scheduler';
 import { AIR_PALETTE_INDEX } from '../../simulator/world/Chunk';
-import { type World } from '../../simulator/world/World';
 import { QuadBuffer } from '../QuadBuffer';
 import { type QuadEncoder } from '../QuadEncoder';
 import { createOpaqueChunk } from '../quads';
 import { type ChunkMesh, UNITS_PER_BLOCK } from '../sceneMesh';
-import { computeIslandLight } from './computeIslandLight';
+import { computeIslandLight, type VisibleBuild } from './computeIslandLight';
 import { hasTile, type Island } from './planIslands';
 
-interface IslandScene {
-  readonly world: World;
-  readonly maxY: number;
+interface IslandScene extends VisibleBuild {
   readonly ground: Ground;
   readonly encoder: QuadEncoder;
 }
@@ -33,7 +30,7 @@ export function* meshIsland(island: Island, scene: IslandScene): Task<ChunkMesh>
     minY: soilTop,
     maxY: soilTop + UNITS_PER_BLOCK,
   };
-  const cornerLight = yield* computeIslandLight(island, scene.world, scene.maxY);
+  const cornerLight = yield* computeIslandLight(island, scene);
   const tiles = yield* classifyTiles(island, scene);
   const quads = new QuadBuffer();
 

@@ -9,6 +9,9 @@ export interface Island {
   readonly rowCount: number;
 }
 
+/** The layer under the character's feet. */
+export const SURFACE_Y = -1;
+
 const CHARACTER_BOUNDS: Box = { min: { x: 0, y: 0, z: 0 }, max: { x: 0, y: 1, z: 0 } };
 
 /** A build further than this from the character gets an island of its own. */
@@ -46,8 +49,8 @@ function createIsland(
   const rowCount = Math.ceil((size.z + 2 * margin) / tileSize);
   // A floor or a pond just under the character's feet is set into the surface. Anything deeper would be
   // hidden there, so the island moves below it.
-  const isInlaid = footprint.min.y === -1 && tileSize === 1;
-  const topY = isInlaid ? -1 : footprint.min.y - 1;
+  const isInlaid = footprint.min.y === SURFACE_Y && tileSize === 1;
+  const topY = isInlaid ? SURFACE_Y : footprint.min.y - 1;
   const soilDepth = Math.max(1, Math.round(longerSide / 22));
   const min = { x: footprint.min.x - margin, y: topY - soilDepth, z: footprint.min.z - margin };
   const max = { x: min.x + columnCount * tileSize - 1, y: topY, z: min.z + rowCount * tileSize - 1 };

@@ -62,7 +62,7 @@ export function* renderScene(meshes: readonly PlacedMesh[], options: RenderOptio
         edgeU: scaleVector(projection.edgeU, scale),
         edgeV: scaleVector(projection.edgeV, scale),
       };
-      const texture = textures[quad[QUAD_OFFSETS.textureLayer]!]!;
+      const texture = textures[quad[QUAD_OFFSETS.textureIndex]!]!;
       yield* drawQuad(target, pixelProjection, { quad, texture, isTranslucent });
     }
   }

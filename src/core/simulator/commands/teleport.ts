@@ -1,9 +1,9 @@
+import { floorVector } from '../../geometry/vector';
 import type { Vector3 } from '../../geometry/box';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
 import { findBoolean, findPosition } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
-import { getBlockPosition } from '../execution/coordinates';
 import { createRotationResolver } from '../execution/createRotationResolver';
 import { requireSingleTarget, requireTargets } from '../selectors/targets';
 import { isInsideWorld, isWithinWorldBorder } from '../world/boxRelations';
@@ -40,7 +40,7 @@ function findDestination(command: CommandNode, context: CommandContext): Destina
 
 /** Any block at the feet or the head counts as an obstruction. */
 function isObstructed(position: Vector3, { simulation: { world } }: CommandContext): boolean {
-  const feet = getBlockPosition(position);
+  const feet = floorVector(position);
   const head = { ...feet, y: feet.y + 1 };
   return (
     isInsideWorld({ min: feet, max: head }) && (world.getBlock(feet) !== AIR || world.getBlock(head) !== AIR)

@@ -1,9 +1,10 @@
 import { getBoxVolume, type Box, type Vector3 } from '../../geometry/box';
+import { addVectors, subtractVectors } from '../../geometry/vector';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
 import { MAX_BLOCK_COUNT } from '../previewLimits';
 import type { Simulation } from '../state/Simulation';
-import { addVectors, isInsideWorld, subtractVectors } from '../world/boxRelations';
+import { isInsideWorld } from '../world/boxRelations';
 import { requireBlockPosition, requireRegion } from './commandArguments';
 import type { CommandContext } from './CommandContext';
 

@@ -1,8 +1,9 @@
 import { createBox, type Box, type Vector3 } from '../../geometry/box';
+import { floorVector } from '../../geometry/vector';
 import { findArgument, getArgument, type ValueOfKind } from '../../language/getArgument';
 import type { CommandNode, ValueNode } from '../../language/syntaxTree';
 import type { CommandContext } from './CommandContext';
-import { getBlockPosition, resolvePosition } from './coordinates';
+import { resolvePosition } from './coordinates';
 
 /** For arguments that the overload requires. Only lines without syntax errors run, so they are present. */
 export function requireArgument<Kind extends ValueNode['kind']>(
@@ -54,7 +55,7 @@ export function requireNumber(command: CommandNode, name: string): number {
 }
 
 export function requireBlockPosition(command: CommandNode, name: string, context: CommandContext): Vector3 {
-  return getBlockPosition(resolvePosition(requireArgument(command, name, 'position'), context));
+  return floorVector(resolvePosition(requireArgument(command, name, 'position'), context));
 }
 
 /** Returns the box between the arguments `from` and `to`. */

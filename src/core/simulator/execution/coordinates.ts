@@ -3,8 +3,6 @@ import type { CoordinateNode, PositionNode } from '../../language/syntaxTree';
 import type { Rotation } from '../entities/Entity';
 import type { CommandContext } from './CommandContext';
 
-export const ORIGIN: Vector3 = { x: 0, y: 0, z: 0 };
-
 /** A standing player's, in blocks. Used for every entity. */
 export const EYE_HEIGHT = 1.62;
 
@@ -18,10 +16,6 @@ export function resolvePosition(node: PositionNode, { position, rotation }: Comm
     y: resolveCoordinate(node.y, position.y),
     z: resolveHorizontalCoordinate(node.z, position.z),
   };
-}
-
-export function getBlockPosition({ x, y, z }: Vector3): Vector3 {
-  return { x: Math.floor(x), y: Math.floor(y), z: Math.floor(z) };
 }
 
 /** An absent coordinate keeps `baseValue`. */

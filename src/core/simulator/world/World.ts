@@ -172,11 +172,11 @@ export class World {
 }
 
 /** Packs 22 bits of x, 22 bits of z and 6 bits of y into a safe integer. */
-function getChunkKey(chunkX: number, chunkY: number, chunkZ: number): number {
+export function getChunkKey(chunkX: number, chunkY: number, chunkZ: number): number {
   return (chunkX * 0x400000 + chunkZ) * 0x40 + chunkY;
 }
 
-function getBlockKey({ id, states }: Block): string {
+export function getBlockKey({ id, states }: Block): string {
   const stateTexts = Object.entries(states).map(([name, value]) => `${name}=${value}`);
   return `${id}[${stateTexts.sort().join(',')}]`;
 }

@@ -1,5 +1,6 @@
+import { subtractVectors } from '../../../core/geometry/vector';
 import { DEFAULT_CAMERA, type OrbitCamera } from './orbitCamera';
-import { addScaledVector, subtractVectors } from './vectorMath';
+import { addScaledVector } from './vectorMath';
 
 /** Holds the camera outside React state, so that a gesture re-renders only the components that subscribe. */
 export class CameraController {

@@ -1,6 +1,6 @@
 import type { Box, Vector3 } from '../../../core/geometry/box';
-import { getDotProduct } from '../../../core/geometry/vector';
-import { addScaledVector, clampValue, subtractVectors } from './vectorMath';
+import { getDotProduct, subtractVectors } from '../../../core/geometry/vector';
+import { addScaledVector, clampValue } from './vectorMath';
 
 /** An orthographic camera that circles `target`. Immutable. */
 export interface OrbitCamera {

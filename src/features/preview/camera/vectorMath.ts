@@ -7,14 +7,6 @@ export function addScaledVector(vector: Vector3, offset: Vector3, scale: number)
   return addVectors(vector, scaleVector(offset, scale));
 }
 
-export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
-  return addScaledVector(first, second, -1);
-}
-
-export function floorVector({ x, y, z }: Vector3): Vector3 {
-  return { x: Math.floor(x), y: Math.floor(y), z: Math.floor(z) };
-}
-
 export function clampValue(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }

@@ -6,7 +6,15 @@ export const overlayStyles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, padding: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
   topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
-  middle: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   chip: {
     minHeight: size.touchTarget,
     maxWidth: '100%',

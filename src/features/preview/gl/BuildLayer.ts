@@ -30,7 +30,7 @@ export class BuildLayer {
     this.replaceMeshes(this.materials.translucent, []);
   }
 
-  /** Sorts the translucent quads for a view along `forward`, in slices. Resolves to whether they changed. */
+  /** Sorts the translucent quads for a view along `forward`, in slices. Resolves to whether it replaced them. */
   async sortTranslucentQuads(forward: Vector3): Promise<boolean> {
     const octant = getViewOctant(forward);
     if (AXES.every((axis) => octant[axis] === this.sort?.octant[axis])) return false;
@@ -40,7 +40,7 @@ export class BuildLayer {
     const outcome = await runTask(batchTranslucentQuads(this.chunks, octant), { signal });
     if (outcome.kind === 'cancelled' || signal.aborted) return false;
     this.replaceMeshes(this.materials.translucent, outcome.result);
-    return outcome.result.length > 0;
+    return true;
   }
 
   dispose(): void {

@@ -1,13 +1,6 @@
-import {
-  type Color,
-  DataArrayTexture,
-  GLSL3,
-  NearestMipmapLinearFilter,
-  RawShaderMaterial,
-  RepeatWrapping,
-  Uniform,
-} from 'three';
-import { packTextures, TEXTURE_SIZE, type Texture } from '../../../core/art/texture';
+import { type Color, type DataArrayTexture, GLSL3, RawShaderMaterial, Uniform } from 'three';
+import type { Texture } from '../../../core/art/texture';
+import { createTextureArray } from './createTextureArray';
 import { QUAD_FRAGMENT_SHADER, QUAD_VERTEX_SHADER } from './quadShaders';
 
 /** The two materials of a mesh. They outlive its textures, so that an edit compiles no shader. */
@@ -36,17 +29,9 @@ export class QuadMaterials {
   }
 
   setTextures(textures: readonly Texture[]): void {
-    if (textures.every((texture, layer) => texture === this.textures[layer])) return;
-    const data = packTextures(textures);
-    premultiplyAlpha(data);
-    const textureArray = new DataArrayTexture(data, TEXTURE_SIZE, TEXTURE_SIZE, textures.length);
-    textureArray.wrapS = RepeatWrapping;
-    textureArray.wrapT = RepeatWrapping;
-    textureArray.minFilter = NearestMipmapLinearFilter;
-    textureArray.generateMipmaps = true;
-    textureArray.needsUpdate = true;
+    if (textures.every((texture, index) => texture === this.textures[index])) return;
     this.textureArray.value?.dispose();
-    this.textureArray.value = textureArray;
+    this.textureArray.value = createTextureArray(textures);
     this.textures = textures;
   }
 
@@ -54,16 +39,5 @@ export class QuadMaterials {
     this.textureArray.value?.dispose();
     this.opaque.dispose();
     this.translucent.dispose();
-  }
-}
-
-/** Keeps the colour of transparent texels out of the mipmaps. expo-gl lacks UNPACK_PREMULTIPLY_ALPHA_WEBGL. */
-function premultiplyAlpha(data: Uint8Array): void {
-  for (let index = 0; index < data.length; index += 4) {
-    if (data[index + 3] === 255) continue;
-    const alpha = data[index + 3]! / 255;
-    data[index]! *= alpha;
-    data[index + 1]! *= alpha;
-    data[index + 2]! *= alpha;
   }
 }

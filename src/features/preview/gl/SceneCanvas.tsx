@@ -1,12 +1,12 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
-import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { AppState } from 'react-native';
 import { paintBackdrop } from '../../../core/art';
 import type { Box } from '../../../core/geometry/box';
 import { useAppearance } from '../appearance/useAppearance';
 import type { Viewport } from '../camera/orbitCamera';
 import type { Scene } from '../scene/useScene';
+import { isAppActive, subscribeToAppActivity } from './appActivity';
 import { SceneRenderer } from './SceneRenderer';
 
 export interface SceneCanvasProps {
@@ -26,10 +26,12 @@ const SURFACE_SIZE_STEP = 64;
  */
 export function SceneCanvas(props: SceneCanvasProps): ReactNode {
   const { viewport } = props;
-  const [surfaceSize, setSurfaceSize] = useState(() => getSurfaceSize(viewport));
-  if (viewport.width > surfaceSize.width || viewport.height > surfaceSize.height) {
-    setSurfaceSize(getSurfaceSize(viewport));
-  }
+  const isActive = useSyncExternalStore(subscribeToAppActivity, isAppActive);
+  const [surfaceSize, setSurfaceSize] = useState<Viewport>();
+  const needsSurface =
+    !surfaceSize || viewport.width > surfaceSize.width || viewport.height > surfaceSize.height;
+  if (needsSurface && isActive) setSurfaceSize(getSurfaceSize(viewport));
+  if (surfaceSize === undefined) return null;
   return <Surface key={`${surfaceSize.width}x${surfaceSize.height}`} surfaceSize={surfaceSize} {...props} />;
 }
 
@@ -74,16 +76,13 @@ function Surface({
     if (content) renderer?.setContent(content, look);
   }, [renderer, content, look]);
 
+  // The outline of a capped build shows its full size.
+  const outlinedBox = selectedBox ?? (content?.mesh.isCapped ? content.result.bounds : undefined);
   useEffect(() => {
-    renderer?.setOutlines(highlightedBoxes ?? [], selectedBox ? [selectedBox] : []);
-  }, [renderer, highlightedBoxes, selectedBox]);
+    renderer?.setOutlines(highlightedBoxes ?? [], outlinedBox ? [outlinedBox] : []);
+  }, [renderer, highlightedBoxes, outlinedBox]);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') renderer?.requestFrame();
-    });
-    return () => subscription.remove();
-  }, [renderer]);
+  useEffect(() => subscribeToAppActivity(() => renderer?.requestFrame()), [renderer]);
 
   return <GLView style={surfaceSize} onContextCreate={handleContextCreate} />;
 }

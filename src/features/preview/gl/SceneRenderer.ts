@@ -3,7 +3,7 @@ import { Color, OrthographicCamera, Scene, type WebGLRenderer } from 'three';
 import type { CharacterLook } from '../../../core/art';
 import type { RgbaImage } from '../../../core/art/image';
 import type { Box, Vector3 } from '../../../core/geometry/box';
-import { getDotProduct } from '../../../core/geometry/vector';
+import { getDotProduct, subtractVectors } from '../../../core/geometry/vector';
 import { COLORS } from '../../../ui';
 import {
   DEFAULT_CAMERA,
@@ -12,9 +12,9 @@ import {
   type OrbitCamera,
   type Viewport,
 } from '../camera/orbitCamera';
-import { subtractVectors } from '../camera/vectorMath';
 import type { SceneContent } from '../scene/buildSceneContent';
 import { getAtmosphere } from '../scene/getAtmosphere';
+import { isAppActive } from './appActivity';
 import { applyCamera } from './applyCamera';
 import { BuildLayer } from './BuildLayer';
 import { createWebGlRenderer } from './createWebGlRenderer';
@@ -71,7 +71,8 @@ export class SceneRenderer {
     this.layers.build.setContent(content);
     this.layers.figures.setEntities(content.entityGroups, look);
     this.sceneCorners = content.framedBoxes.flatMap(getBoxCorners);
-    this.requestSortedFrame();
+    // A frame before the sort would show the build without its glass.
+    this.requestFrameAfterSort();
   }
 
   setOutlines(highlightedBoxes: readonly Box[], selectedBoxes: readonly Box[]): void {
@@ -84,7 +85,8 @@ export class SceneRenderer {
   setView(camera: OrbitCamera, viewport: Viewport): void {
     this.camera = camera;
     this.viewport = viewport;
-    this.requestSortedFrame();
+    this.requestFrame();
+    this.requestFrameAfterSort();
   }
 
   requestFrame(): void {
@@ -92,7 +94,7 @@ export class SceneRenderer {
     this.frameId ??= requestAnimationFrame(() => {
       this.frameId = undefined;
       try {
-        this.drawFrame();
+        if (isAppActive()) this.drawFrame();
       } catch (error) {
         this.onError(error);
       }
@@ -106,11 +108,10 @@ export class SceneRenderer {
     this.renderer.dispose();
   }
 
-  private requestSortedFrame(): void {
+  private requestFrameAfterSort(): void {
     this.layers.build.sortTranslucentQuads(getCameraAxes(this.camera).forward).then((hasChanged) => {
       if (hasChanged) this.requestFrame();
     }, this.onError);
-    this.requestFrame();
   }
 
   private drawFrame(): void {

@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../../core/geometry/box';
+import { subtractVectors } from '../../../core/geometry/vector';
 import { QUAD_OFFSETS, QUAD_STRIDE, UNITS_PER_BLOCK } from '../../../core/mesh/sceneMesh';
 import type { Task } from '../../../core/scheduler';
-import { subtractVectors } from '../camera/vectorMath';
 
 /** Quads in the layout of QUAD_OFFSETS, relative to `origin`. */
 export interface QuadBatch {

@@ -20,7 +20,7 @@ export function createQuadMesh({ origin, quads }: QuadBatch, material: Material)
   geometry
     .setIndex(UNIT_SQUARE_INDEXES)
     .setAttribute('position', new BufferAttribute(new Float32Array(UNIT_SQUARE_VERTICES), 3))
-    .setAttribute('cornerAndLayer', new InterleavedBufferAttribute(buffer, 4, QUAD_OFFSETS.corner))
+    .setAttribute('cornerAndTextureIndex', new InterleavedBufferAttribute(buffer, 4, QUAD_OFFSETS.corner))
     .setAttribute('edgeUAndWidth', new InterleavedBufferAttribute(buffer, 4, QUAD_OFFSETS.edgeU))
     .setAttribute('edgeVAndHeight', new InterleavedBufferAttribute(buffer, 4, QUAD_OFFSETS.edgeV))
     .setAttribute('brightness', new InterleavedBufferAttribute(buffer, 4, QUAD_OFFSETS.brightness))

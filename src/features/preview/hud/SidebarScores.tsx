@@ -29,7 +29,6 @@ export function SidebarScores({ result: { sidebar }, maxRowCount }: SidebarScore
 
 const styles = StyleSheet.create({
   panel: {
-    alignSelf: 'flex-end',
     maxWidth: '60%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

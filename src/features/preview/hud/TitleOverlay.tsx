@@ -1,37 +1,35 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { SimulationResult } from '../../../core/simulator';
-import { createStyles, spacing } from '../../../ui';
+import { spacing } from '../../../ui';
+import { OverlayPanel } from '../controls/OverlayPanel';
 import { FormattedText } from './FormattedText';
 
-/** The title and subtitle, with the game's hard drop shadow. They sit above the centre, clear of the build. */
-export function TitleOverlay({ result: { screenText } }: { readonly result: SimulationResult }): ReactNode {
-  const styles = useStyles();
-  const textProps = { align: 'center', numberOfLines: 3, style: styles.text } as const;
+export interface TitleOverlayProps {
+  readonly result: SimulationResult;
+  readonly isLarge?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function TitleOverlay({ result, isLarge = false, style }: TitleOverlayProps): ReactNode {
+  const { title, subtitle } = result.screenText;
+  if (!title && !subtitle) return null;
+  const textProps = { align: 'center', numberOfLines: isLarge ? 3 : 2 } as const;
   return (
-    <View style={styles.layer}>
-      {screenText.title !== undefined && (
-        <FormattedText {...textProps} variant="display" text={screenText.title} />
-      )}
-      {screenText.subtitle !== undefined && (
-        <FormattedText {...textProps} variant="title" text={screenText.subtitle} />
-      )}
+    <View style={[styles.container, style]}>
+      <OverlayPanel style={styles.panel}>
+        {title !== undefined && (
+          <FormattedText {...textProps} variant={isLarge ? 'display' : 'title'} text={title} />
+        )}
+        {subtitle !== undefined && (
+          <FormattedText {...textProps} variant={isLarge ? 'heading' : 'captionStrong'} text={subtitle} />
+        )}
+      </OverlayPanel>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  layer: {
-    position: 'absolute',
-    inset: 0,
-    bottom: '44%',
-    justifyContent: 'center',
-    padding: spacing.xl,
-    pointerEvents: 'none',
-  },
-  text: {
-    textShadowColor: colors.overlay,
-    textShadowOffset: { width: spacing.xxs, height: spacing.xxs },
-    textShadowRadius: 1,
-  },
-}));
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexShrink: 1, alignItems: 'center', pointerEvents: 'none' },
+  panel: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+});

@@ -1,7 +1,9 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useMemo, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Vector3 } from '../../../core/geometry/box';
 import { AIR } from '../../../core/simulator';
-import { COLORS, radius, spacing } from '../../../ui';
+import { stripFormatting } from '../../../core/text';
+import { COLORS, radius, spacing, typography } from '../../../ui';
 import type { CameraController } from '../camera/CameraController';
 import { projectPosition, type Viewport } from '../camera/orbitCamera';
 import { FormattedText } from '../hud/FormattedText';
@@ -9,59 +11,76 @@ import { getEntityName } from '../inspector/displayNames';
 import type { SceneContent } from './buildSceneContent';
 import { getFigureHeight } from './getFigureHeight';
 import { getEntityBox, type EntityGroup } from './groupEntities';
+import { placeLabels, type LabelFrame } from './placeLabels';
 
-interface ViewProps {
+export interface EntityLabelsProps {
+  readonly content: SceneContent;
   readonly controller: CameraController;
   readonly viewport: Viewport;
 }
 
-/** Each label is a native view that moves on every frame of a gesture. */
-const MAX_LABEL_COUNT = 12;
+interface EntityLabel extends Pick<LabelFrame, 'width' | 'height'> {
+  readonly entityId: number;
+  readonly text: string;
+  readonly position: Vector3;
+}
+
 /** In blocks above the figure. */
 const LABEL_GAP = 0.35;
 const ANCHOR_SIZE = { width: 160, height: 48 };
+/** As a share of the font size. Labels are placed before their text is measured. */
+const ESTIMATED_CHARACTER_WIDTH = 0.62;
 
 /** Name tags above the figures. */
-export function EntityLabels({
-  content,
-  ...viewProps
-}: ViewProps & { readonly content: SceneContent }): ReactNode {
+export function EntityLabels({ content, controller, viewport }: EntityLabelsProps): ReactNode {
+  const camera = useSyncExternalStore(controller.subscribe, controller.getCamera);
+  const { fontScale } = useWindowDimensions();
+  const labels = useMemo(
+    () => getLabelledGroups(content).map((group) => createLabel(group, fontScale)),
+    [content, fontScale],
+  );
+  const projectedLabels = labels.map((label) => ({
+    ...label,
+    ...projectPosition(camera, viewport, label.position),
+  }));
   return (
     <View style={styles.layer}>
-      {getLabelledGroups(content).map((group) => (
-        <LabelAnchor key={group.entity.id} group={group} {...viewProps}>
-          <View style={styles.label}>
-            <FormattedText variant="tab" numberOfLines={1} text={getLabelText(group)} />
-          </View>
-        </LabelAnchor>
+      {placeLabels(projectedLabels, viewport).map(({ entityId, text, x, y }) => (
+        <View key={entityId} style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>
+          <NameTag text={text} />
+        </View>
       ))}
     </View>
   );
 }
 
+const NameTag = memo(function NameTag({ text }: { readonly text: string }): ReactNode {
+  return (
+    <View style={styles.nameTag}>
+      <FormattedText variant="tab" numberOfLines={1} text={text} />
+    </View>
+  );
+});
+
 /** A player who is alone needs a label only when blocks hide the figure. */
 function getLabelledGroups({ result, entityGroups }: SceneContent): readonly EntityGroup[] {
+  const isPlayerAlone = entityGroups.every(({ entity }) => entity === result.player);
   const isPlayerHidden = result.world.getBlock(getEntityBox(result.player).max) !== AIR;
-  return entityGroups.length > 1 || isPlayerHidden ? entityGroups.slice(0, MAX_LABEL_COUNT) : [];
+  return isPlayerAlone && !isPlayerHidden ? [] : entityGroups;
 }
 
-function getLabelText({ entity, count }: EntityGroup): string {
-  return count > 1 ? `${getEntityName(entity)} ×${count}` : getEntityName(entity);
-}
-
-function LabelAnchor({
-  group,
-  controller,
-  viewport,
-  children,
-}: ViewProps & { readonly group: EntityGroup; readonly children: ReactNode }): ReactNode {
-  const camera = useSyncExternalStore(controller.subscribe, controller.getCamera);
-  const { position, type } = group.entity;
-  const labelPosition = { ...position, y: position.y + getFigureHeight(type) + LABEL_GAP };
-  const { x, y } = projectPosition(camera, viewport, labelPosition);
-  return (
-    <View style={[styles.anchor, { transform: [{ translateX: x }, { translateY: y }] }]}>{children}</View>
-  );
+function createLabel({ entity, count }: EntityGroup, fontScale: number): EntityLabel {
+  const { id, position, type } = entity;
+  const { fontSize, lineHeight } = typography.tab;
+  const text = count > 1 ? `${getEntityName(entity)} ×${count}` : getEntityName(entity);
+  const textWidth = stripFormatting(text).length * ESTIMATED_CHARACTER_WIDTH * fontSize * fontScale;
+  return {
+    entityId: id,
+    text,
+    position: { ...position, y: position.y + getFigureHeight(type) + LABEL_GAP },
+    width: Math.min(ANCHOR_SIZE.width, textWidth + 2 * spacing.sm),
+    height: lineHeight * fontScale + 3 * spacing.xxs,
+  };
 }
 
 const styles = StyleSheet.create({
@@ -74,7 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  label: {
+  nameTag: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,

@@ -1,6 +1,6 @@
 import type { Backdrop } from '../../../core/art';
 import type { Box } from '../../../core/geometry/box';
-import { meshWorld, type SceneMesh } from '../../../core/mesh';
+import { meshWorld, type MeshCache, type SceneMesh } from '../../../core/mesh';
 import type { Task } from '../../../core/scheduler';
 import type { SimulationResult } from '../../../core/simulator';
 import { batchQuads, type QuadBatch } from '../gl/batchQuads';
@@ -23,24 +23,33 @@ export interface SceneContent {
 export interface SceneInput extends Pick<SceneContent, 'result' | 'backdrop' | 'maxY'> {
   /** The end of the run that `result` is a step of. It sizes the ground, which then stays put during playback. */
   readonly finalResult: SimulationResult;
+  readonly cache?: MeshCache;
 }
 
-export function* buildSceneContent({ result, finalResult, backdrop, maxY }: SceneInput): Task<SceneContent> {
+export function* buildSceneContent({
+  result,
+  finalResult,
+  backdrop,
+  maxY,
+  cache,
+}: SceneInput): Task<SceneContent> {
   const focusBounds = getFocusBounds(finalResult);
-  const mesh = yield* meshWorld(result.world, { maxY, ground: backdrop.ground, groundFor: focusBounds });
+  // A figure is cut away with the layer that it stands on.
+  const entityGroups = groupEntities(
+    result.entities.filter(({ position }) => maxY === undefined || Math.floor(position.y) - 1 <= maxY),
+  );
+  const mesh = yield* meshWorld(result.world, {
+    maxY,
+    ground: backdrop.ground,
+    groundFor: focusBounds,
+    figurePositions: entityGroups.map(({ entity }) => entity.position),
+    cache,
+  });
   const opaqueBatches = yield* batchQuads(
     mesh.chunks.map(({ origin, opaqueQuads }) => ({ origin, quads: opaqueQuads })),
   );
   const framedBoxes = mesh.groundBounds ? [focusBounds, trimCorners(mesh.groundBounds)] : [focusBounds];
-  return {
-    result,
-    backdrop,
-    maxY,
-    mesh,
-    opaqueBatches,
-    entityGroups: groupEntities(result.entities),
-    framedBoxes,
-  };
+  return { result, backdrop, maxY, mesh, opaqueBatches, entityGroups, framedBoxes };
 }
 
 /** The island's corners are rounded off, so framing its whole box would waste space. */

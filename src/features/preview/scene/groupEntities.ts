@@ -1,6 +1,6 @@
 import type { Box } from '../../../core/geometry/box';
+import { floorVector } from '../../../core/geometry/vector';
 import type { Entity } from '../../../core/simulator';
-import { floorVector } from '../camera/vectorMath';
 
 /** Entities of one type and name in one block, drawn as one figure. */
 export interface EntityGroup {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Backdrop } from '../../../core/art';
 import type { Box } from '../../../core/geometry/box';
+import { MeshCache } from '../../../core/mesh';
 import type { SimulationResult } from '../../../core/simulator';
 import { useAppearance } from '../appearance/useAppearance';
 import { useSceneCamera, type CameraOptions, type SceneCamera } from '../camera/useSceneCamera';
@@ -37,9 +38,12 @@ export function useScene(
     buildBounds && requestedMaxY !== undefined
       ? clampValue(requestedMaxY, buildBounds.min.y, buildBounds.max.y)
       : undefined;
+  const [cache] = useState(() => new MeshCache());
   const createTask = useMemo(
-    () => result && (() => buildSceneContent({ result, finalResult: finalResult ?? result, backdrop, maxY })),
-    [result, finalResult, backdrop, maxY],
+    () =>
+      result &&
+      (() => buildSceneContent({ result, finalResult: finalResult ?? result, backdrop, maxY, cache })),
+    [result, finalResult, backdrop, maxY, cache],
   );
   const meshing = useTaskWithProgress(createTask);
   const camera = useSceneCamera(meshing.result, cameraOptions);

@@ -23,7 +23,7 @@ export type Selection = { readonly box: Box; readonly items: readonly ItemStack[
   | { readonly kind: 'entity'; readonly entity: Entity }
 );
 
-type VisibleContent = Pick<SceneContent, 'result' | 'maxY' | 'entityGroups'>;
+type VisibleContent = Pick<SceneContent, 'result' | 'mesh' | 'maxY' | 'entityGroups'>;
 
 /** Returns the first block or figure on `ray`. Every block counts as a full cube, and the ground does not count. */
 export function pickTarget(content: VisibleContent, ray: Ray): SelectionTarget | undefined {
@@ -67,8 +67,13 @@ export function resolveSelection(content: VisibleContent, target: SelectionTarge
   };
 }
 
-function hasVisibleBlock({ result, maxY = Infinity }: VisibleContent, position: Vector3): boolean {
-  return position.y <= maxY && result.world.getBlock(position) !== AIR;
+function hasVisibleBlock(
+  { result: { world }, mesh, maxY = Infinity }: VisibleContent,
+  position: Vector3,
+): boolean {
+  const { x, y, z } = position;
+  if (y > maxY || world.getBlock(position) === AIR) return false;
+  return !mesh.omittedChunks.has(world.getChunk(x >> 4, y >> 4, z >> 4)!);
 }
 
 function getCellKey({ x, y, z }: Vector3): string {
