@@ -69,6 +69,13 @@ test('the suggestions do not cover the last line of a long file', async ({ page 
   }).toPass();
 });
 
+test('a phone in landscape with the keyboard open still shows the caret line', async ({ page }) => {
+  await typeCode(page, 'give @s dia');
+  await page.setViewportSize({ width: 844, height: 200 });
+  await expect(page.getByRole('menu', { name: 'Suggestions' })).toBeHidden();
+  await expect(getTextArea(page).locator('.cm-activeLine')).toBeInViewport({ ratio: 1 });
+});
+
 test('Japanese composition commits its text once', async ({ page, context }) => {
   await typeCode(page, 'say ');
   const session = await context.newCDPSession(page);

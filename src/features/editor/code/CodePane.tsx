@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ReactNode, useEffect, useImperativeHandle, useSyncExternalStore } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getFunctionName } from '../../../core/pack/packPaths';
 import { createStyles, LoadingState } from '../../../ui';
@@ -26,6 +26,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
   const styles = useStyles();
   const connection = usePageConnection(project, path, openPaths);
   const isLoaded = useSyncExternalStore(connection.subscribe, () => connection.status !== undefined);
+  const [paneHeight, setPaneHeight] = useState(Infinity);
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const tools = usePaneTools(connection, onPackFix);
   usePageEvents(connection, tools, props);
@@ -49,7 +50,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
   }));
 
   return (
-    <View style={styles.pane}>
+    <View onLayout={({ nativeEvent }) => setPaneHeight(nativeEvent.layout.height)} style={styles.pane}>
       <LanguageContextSync connection={connection} project={project} />
       {tools.findRequest && (
         <FindBar
@@ -84,6 +85,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
         <Dock
           connection={connection}
           tools={tools}
+          paneHeight={paneHeight}
           isCompact={isCompact}
           isFunction={getFunctionName(path) !== undefined}
           isReadOnly={isReadOnly}

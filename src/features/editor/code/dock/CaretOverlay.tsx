@@ -17,6 +17,9 @@ interface CaretOverlayProps {
   readonly onApplyFix: (problem: CaretProblem, fix: Fix) => void;
 }
 
+/** Room for the caret's line. */
+const MIN_UNCOVERED_HEIGHT = 40;
+
 /**
  * The completion list, the problem card and the message preview. They come and go with each keystroke, so
  * they lie over the page instead of resizing it, and the page keeps the caret above them.
@@ -31,9 +34,13 @@ export function CaretOverlay({
   const status = useEditorStatus(connection);
   const isWide = useIsWide();
   const [area, setArea] = useState({ width: 0, height: 0 });
+  const [dockedHeight, setDockedHeight] = useState(0);
+  const hasRoom = area.height - dockedHeight >= MIN_UNCOVERED_HEIGHT;
+  const bottomInset = hasRoom ? dockedHeight : 0;
   const { completion, problem, formattedText, find, isFocused } = status ?? {};
   const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area) : undefined;
 
+  useEffect(() => connection.configurePage({ bottomInset }), [connection, bottomInset]);
   useEffect(() => () => connection.configurePage({ bottomInset: 0 }), [connection]);
 
   const acceptCompletion = useCallback(
@@ -69,7 +76,9 @@ export function CaretOverlay({
   return (
     <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={layoutStyles.overlay}>
       <View
-        onLayout={({ nativeEvent }) => connection.configurePage({ bottomInset: nativeEvent.layout.height })}
+        aria-hidden={!hasRoom}
+        onLayout={({ nativeEvent }) => setDockedHeight(nativeEvent.layout.height)}
+        style={!hasRoom && layoutStyles.offScreen}
       >
         {renderDockedContent()}
       </View>
@@ -84,6 +93,8 @@ export function CaretOverlay({
 
 const layoutStyles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // The content stays mounted, so that it is measured again when it changes.
+  offScreen: { position: 'absolute', top: '100%', width: '100%' },
 });
 
 const useStyles = createStyles(({ colors, colorScheme }) => ({

@@ -18,16 +18,22 @@ import { SignatureBar } from './SignatureBar';
 interface DockProps {
   readonly connection: PageConnection;
   readonly tools: PaneTools;
+  readonly paneHeight: number;
   readonly isCompact: boolean;
   readonly isFunction: boolean;
   readonly isReadOnly: boolean;
   readonly onShowSymbol?: (symbol: PackSymbol) => void;
 }
 
+// A short pane, such as half a phone with the keyboard open, gives up its bars before its text.
+const MIN_HEIGHT_FOR_SIGNATURE_BAR = 220;
+const MIN_HEIGHT_FOR_KEYS = 104;
+
 /** The bars between the text and the keyboard. */
 export function Dock({
   connection,
   tools,
+  paneHeight,
   isCompact,
   isFunction,
   isReadOnly,
@@ -42,6 +48,8 @@ export function Dock({
 
   const { signatureHelp, symbol, isInMessage, canUndo, canRedo } = status;
   const isEditing = status.isFocused && !isReadOnly;
+  const hasSignatureBar = (isFunction || isEditing) && paneHeight >= MIN_HEIGHT_FOR_SIGNATURE_BAR;
+  const hasKeys = isEditing && paneHeight >= MIN_HEIGHT_FOR_KEYS;
 
   function insertFormattingCode(text: string): void {
     connection.sendCommand({ kind: 'typeText', text });
@@ -50,7 +58,7 @@ export function Dock({
 
   return (
     <View>
-      {(isFunction || isEditing) && (
+      {hasSignatureBar && (
         <View style={styles.bar}>
           {signatureHelp && <SignatureBar help={signatureHelp} onPress={tools.openHelp} />}
           {!signatureHelp && isFunction && (
@@ -83,10 +91,10 @@ export function Dock({
           )}
         </View>
       )}
-      {isEditing && isFormattingOpen && (
+      {hasKeys && isFormattingOpen && (
         <FormattingKeyRow onSelect={insertFormattingCode} onClose={() => setIsFormattingOpen(false)} />
       )}
-      {isEditing && !isFormattingOpen && (
+      {hasKeys && !isFormattingOpen && (
         <KeyRow
           connection={connection}
           canUndo={canUndo}

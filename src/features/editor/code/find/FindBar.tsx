@@ -147,7 +147,7 @@ function formatMatchCount({ matchCount, matchNumber }: FindStatus): string {
 }
 
 /** Below this width, the buttons wrap to their own row. */
-const MIN_INPUT_WIDTH = 140;
+const MIN_INPUT_WIDTH = 104;
 
 const useStyles = createStyles(({ colors }) => ({
   bar: {

@@ -5,6 +5,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import Palette from 'lucide-react-native/icons/palette';
 import Redo2 from 'lucide-react-native/icons/redo-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -66,6 +67,9 @@ export const KeyRow = memo(function KeyRow({
         <Icon icon={Palette} />
       </Key>
       {renderActionKey('redo', Redo2, t`Redo`, canRedo)}
+      <Key label={t`Hide keyboard`} onPress={() => connection.sendCommand({ kind: 'blur' })}>
+        <Icon icon={KeyboardOff} />
+      </Key>
     </KeyStrip>
   );
 });

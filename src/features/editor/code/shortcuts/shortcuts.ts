@@ -26,7 +26,7 @@ const SHORTCUT_LABELS: Readonly<Record<ShortcutId, MessageDescriptor>> = {
   help: msg`Command help`,
   find: msg`Find`,
   findInPack: msg`Find in pack`,
-  quickOpen: msg`Go to file`,
+  quickOpen: msg`Quick open`,
   newTab: msg`New tab`,
   closeTab: msg`Close tab`,
   save: msg`Save`,
