@@ -4,9 +4,12 @@ import type { BuilderProps } from '../BuilderProps';
 import { BuilderForm } from '../form/BuilderForm';
 import { ChestFields } from './ChestFields';
 
+/** Smaller than usual, so that a phone shows the grid and the selected stack without scrolling. */
+const PREVIEW_HEIGHT_RATIO = 0.22;
+
 export function ChestBuilder(props: BuilderProps): ReactNode {
   return (
-    <BuilderForm {...props} builder={chestBuilder}>
+    <BuilderForm {...props} builder={chestBuilder} previewHeightRatio={PREVIEW_HEIGHT_RATIO}>
       <ChestFields />
     </BuilderForm>
   );

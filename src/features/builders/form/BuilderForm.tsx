@@ -5,7 +5,7 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import type { Builder } from '../../../core/builders';
 import { useRootNavigation } from '../../../navigation/routes';
 import { Button, DiscardGuard, Screen, ScreenHeader, useToast } from '../../../ui';
-import { SceneView } from '../../preview';
+import { SceneView, type SceneViewProps } from '../../preview';
 import { SaveNotice, useProjectValue } from '../../storage';
 import type { BuilderProps } from '../BuilderProps';
 import { OutputFields } from '../output/OutputFields';
@@ -25,6 +25,8 @@ interface BuilderFormProps<Parameters extends FieldValues> extends BuilderProps 
   readonly initialParameters?: object;
   /** Must keep its identity between renders. */
   readonly getPreviewAdditions?: (parameters: Parameters) => PreviewAdditions;
+  readonly viewAngles?: SceneViewProps['viewAngles'];
+  readonly previewHeightRatio?: number;
   /** The fields. They reach the form through `useFormContext`. */
   readonly children: ReactNode;
 }
@@ -37,6 +39,8 @@ export function BuilderForm<Parameters extends FieldValues>({
   builder,
   initialParameters = run?.parameters,
   getPreviewAdditions,
+  viewAngles,
+  previewHeightRatio,
   children,
 }: BuilderFormProps<Parameters>): ReactNode {
   const { t, i18n } = useLingui();
@@ -70,11 +74,13 @@ export function BuilderForm<Parameters extends FieldValues>({
       />
       <CurrentSyntaxGate project={project}>
         <BuilderLayout
+          previewHeightRatio={previewHeightRatio}
           preview={
             <SceneView
               result={content?.result}
               progress={progress}
               highlightedBoxes={content?.highlightedBoxes}
+              viewAngles={viewAngles}
               hasLayerSlider
             />
           }

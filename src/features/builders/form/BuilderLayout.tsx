@@ -6,21 +6,28 @@ import { spacing } from '../../../ui';
 
 interface BuilderLayoutProps {
   readonly preview: ReactNode;
+  /** The share of the window's height that the preview takes in portrait. */
+  readonly previewHeightRatio?: number;
   /** Pinned below the fields. */
   readonly action: ReactNode;
   readonly children: ReactNode;
 }
 
-const PREVIEW_HEIGHT_RATIO = 0.36;
+const DEFAULT_PREVIEW_HEIGHT_RATIO = 0.36;
 const MAX_FORM_WIDTH = 420;
 
 /** Keeps the preview in view: beside the scrolling fields in landscape, and above them in portrait. */
-export function BuilderLayout({ preview, action, children }: BuilderLayoutProps): ReactNode {
+export function BuilderLayout({
+  preview,
+  previewHeightRatio = DEFAULT_PREVIEW_HEIGHT_RATIO,
+  action,
+  children,
+}: BuilderLayoutProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isLandscape = width > height;
-  const previewHeight = Math.round(height * PREVIEW_HEIGHT_RATIO);
+  const previewHeight = Math.round(height * previewHeightRatio);
   return (
     <View style={[styles.layout, isLandscape && styles.row, { paddingBottom: Math.max(bottom, spacing.md) }]}>
       {/* The keyboard clips the preview instead of resizing it, which would recreate its GL context. */}
