@@ -16,7 +16,7 @@ export function BuilderCard({ entry, isLocked, onPress }: BuilderCardProps): Rea
   const { t } = useLingui();
   return (
     <Card style={styles.growing}>
-      <Touchable onPress={() => onPress()} style={styles.growing}>
+      <Touchable onPress={onPress} style={styles.growing}>
         <Image source={entry.cover} alt="" contentFit="cover" style={styles.cover} />
         <View style={styles.texts}>
           <Text variant="heading">{t(entry.title)}</Text>

@@ -37,11 +37,11 @@ export function BuildersScreen({ navigation, route }: ScreenProps<'Builders'>): 
             <View style={styles.grid}>
               {BUILDER_ENTRIES.map((entry) => (
                 <View key={entry.kind} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-                  <BuilderCard entry={entry} isLocked={!isPro} onPress={() => openBuilder(entry.kind)} />
+                  <BuilderCard entry={entry} isLocked={!isPro} onPress={() => void openBuilder(entry.kind)} />
                 </View>
               ))}
             </View>
-            <RunList project={project} onOpenRun={({ kind, id }) => openBuilder(kind, id)} />
+            <RunList project={project} onOpenRun={({ kind, id }) => void openBuilder(kind, id)} />
           </ScrollPage>
         </Screen>
       )}
