@@ -24,12 +24,16 @@ const AMBIGUOUS_CODES: readonly DiagnosticCode[] = [
 export function getFixes(text: string, diagnostic: Diagnostic, context: LineContext): Fix[] {
   const target = { text, line: parseLine(text, context.engineVersion), context };
   const seenTexts = new Set([text]);
+  const seenTitles = new Set<string>();
   const fixes = listCandidates(target, diagnostic).flatMap((fix): Fix[] => {
     if (fix.kind !== 'replaceLine') return [fix];
-    if (seenTexts.has(fix.text)) return [];
+    const title = JSON.stringify(fix.title);
+    if (seenTexts.has(fix.text) || seenTitles.has(title)) return [];
     seenTexts.add(fix.text);
     const verifiedFix = verifyFix(target, fix, diagnostic);
-    return verifiedFix ? [verifiedFix] : [];
+    if (!verifiedFix) return [];
+    seenTitles.add(title);
+    return [verifiedFix];
   });
   return [...fixes.filter(isAutomaticFix), ...fixes.filter((fix) => !isAutomaticFix(fix))].slice(
     0,

@@ -164,3 +164,7 @@ it('repeats the execute clauses on each part of a split fill', () => {
 it('does not split a fill whose first part could change its own condition', () => {
   expect(listFixes('execute if block ~ ~ ~ stone run fill ~ ~ ~ ~63 ~31 ~31 air')).toEqual([]);
 });
+
+it('offers one of two fixes that have the same title', () => {
+  expect(listFixes('gamerule keep inventory true')).toMatchObject([{ text: 'gamerule keepinventory true' }]);
+});

@@ -1,4 +1,4 @@
-import { applyBestFix } from './checkLine';
+import { applyBestFix, listFixes } from './checkLine';
 
 it.each([
   ['kill @ p', 'kill @p'],
@@ -60,4 +60,8 @@ it.each([
   ['execute if entity @p then say hi', 'execute if entity @p run say hi'],
 ])('changes %j to %j', (line, expected) => {
   expect(applyBestFix(line)).toBe(expected);
+});
+
+it('does not read a closed range as an open one', () => {
+  expect(listFixes('kill @e[r=2..9]')).toMatchObject([{ text: 'kill @e[rm=2,r=9]' }]);
 });

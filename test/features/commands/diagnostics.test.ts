@@ -25,6 +25,12 @@ it.each([
   expect(getMessage(text)).toBe(expected);
 });
 
+it('shortens a long list of choices', () => {
+  expect(getMessage('gamerule x')).toBe(
+    'Use one of these here: commandblockoutput, commandblocksenabled, dodaylightcycle, doentitydrops, …',
+  );
+});
+
 it('shortens a long name', () => {
   expect(getMessage('a'.repeat(500))).toBe(`There is no command called ${'a'.repeat(40)}….`);
 });

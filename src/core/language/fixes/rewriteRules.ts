@@ -30,7 +30,7 @@ export const AUTOMATIC_REWRITE_RULES: readonly RewriteRule[] = [
   [/\b(gamerule \w+) ?= ?/g, '$1 '],
 
   [new RegExp(String.raw`${UPPER_BOUND_KEY}=(${NUMBER})\.\.(${NUMBER})`, 'g'), '$1m=$2,$1=$3'],
-  [new RegExp(String.raw`${UPPER_BOUND_KEY}=(${NUMBER})\.\.`, 'g'), '$1m=$2'],
+  [new RegExp(String.raw`${UPPER_BOUND_KEY}=(${NUMBER})\.\.(?![-\d])`, 'g'), '$1m=$2'],
   [new RegExp(String.raw`${UPPER_BOUND_KEY}=\.\.(${NUMBER})`, 'g'), '$1=$2'],
   [/\b(give \S+ [a-z_]+)(\d+)/g, '$1 $2'],
   [/([~^]-?\d+),(\d+)/g, '$1.$2'],

@@ -52,7 +52,7 @@ const CONVERSIONS = [
   [`ride ${TARGET} mount `, 'ride $1 start_riding '],
   [`ride ${TARGET} dismount$`, 'ride $1 stop_riding'],
   [String.raw`spreadplayers (\S+ \S+ \S+ \S+) false `, 'spreadplayers $1 '],
-  [`((?:tp|teleport) .{1,200}facing) entity ${TARGET}(?: eyes| feet)?$`, '$1 $2'],
+  [String.raw`((?:tp|teleport) \S.*facing) entity ${TARGET}(?: eyes| feet)?$`, '$1 $2'],
   ['locatebiome ', 'locate biome '],
 ] as const;
 
