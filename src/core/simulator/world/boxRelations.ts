@@ -25,11 +25,3 @@ export function hasOverlap(first: Box, second: Box): boolean {
     (axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis],
   );
 }
-
-export function addVectors(first: Vector3, second: Vector3): Vector3 {
-  return { x: first.x + second.x, y: first.y + second.y, z: first.z + second.z };
-}
-
-export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
-  return { x: first.x - second.x, y: first.y - second.y, z: first.z - second.z };
-}
