@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { Fragment, type ReactNode } from 'react';
-import { Divider, Section } from '../../../ui';
+import { Divider, EmptyState, Section } from '../../../ui';
 import { useProjectValue, type OpenProject } from '../../storage';
 import type { BuilderRun } from '../runs/BuilderRun';
 import { findRunFunction } from '../runs/findRunFunction';
@@ -16,7 +16,14 @@ export function RunList({ project, onOpenRun }: RunListProps): ReactNode {
   const { t } = useLingui();
   const runs = useBuilderRuns(project.id);
   const source = useProjectValue(project, 'source');
-  if (runs.length === 0) return null;
+  if (runs.length === 0) {
+    return (
+      <EmptyState
+        title={t`No builds yet`}
+        description={t`Builds you add are listed here, so you can change them later.`}
+      />
+    );
+  }
   return (
     <Section title={t`In this pack`} footnote={t`Tap a build to change it.`}>
       {runs.map((run, index) => (
