@@ -69,6 +69,13 @@ test('a pack can be deleted forever when the disk is full', async ({ page }) => 
   await expect(page.getByText('Create your first pack')).toBeVisible();
 });
 
+test('a setting that cannot be saved is reported', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await runPanelAction(page, 'Disk', 'Full');
+  await page.getByRole('radio', { name: 'Dark' }).tap();
+  await expect(page.getByRole('alert')).toContainText('aren’t saved yet');
+});
+
 test('a pack moves to the cloud drive', async ({ page }) => {
   await addProjectCard(page);
   await runProjectAction(page, 'Castle', 'Move to cloud drive');

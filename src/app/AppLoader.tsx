@@ -3,7 +3,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { useEffect, type ReactNode } from 'react';
 import { createErrorEvent } from '../core/api/createErrorEvent';
 import { EntitlementProvider, ProjectLockListener } from '../features/purchases';
-import { openStorage, StorageFailureListener, StorageProvider, type AppStorage } from '../features/storage';
+import { openStorage, StorageProvider, type AppStorage } from '../features/storage';
 import { TelemetryListener } from '../features/telemetry';
 import { useServices, type Services } from '../services/Services';
 import { createAppStore, StoreProvider } from '../store';
@@ -46,7 +46,6 @@ export function AppLoader({ children }: { readonly children: ReactNode }): React
     <StorageProvider storage={storage}>
       <TelemetryListener />
       <InterfaceProviders>
-        <StorageFailureListener />
         <EntitlementProvider>
           <ProjectLockListener />
           <FailureBoundary>{children}</FailureBoundary>

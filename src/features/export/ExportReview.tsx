@@ -8,6 +8,7 @@ import { getExportFix } from '../../core/pack/export/exportFixes';
 import type { ExportFormat } from '../../core/pack/export/exportPack';
 import type { ExportReport } from '../../core/pack/export/exportReport';
 import { fixFailingChecks } from '../../core/pack/export/fixFailingChecks';
+import type { FileChange } from '../../core/pack/packFiles';
 import { runTask } from '../../core/scheduler';
 import { useRootNavigation } from '../../navigation/routes';
 import { Card, Notice, playHaptic, ScrollPage, spacing, useIsWide } from '../../ui';
@@ -44,17 +45,23 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   // A project beyond the free limit is read-only too, but it must stay exportable, so it can be fixed.
   const isOffline = useProjectValue(project, 'readOnlyReason') === 'cloudOffline';
   const isWide = useIsWide();
-  const applyChanges = useUndoableChanges(project);
+  const applyUndoableChanges = useUndoableChanges(project);
   const version = format === 'mcpack' && report.nextVersion ? formatVersion(report.nextVersion) : undefined;
 
+  function applyFix(changes: readonly FileChange[]): void {
+    const overwritesFile = changes.some(({ path }) => report.files.has(path));
+    if (overwritesFile) applyUndoableChanges(changes, t`Your pack was fixed.`);
+    else project.applyChanges(changes);
+  }
+
   function fixProblem(problem: ExportProblem): void {
-    applyChanges(getExportFix(problem, project.readFiles(), { name, createUuid }), t`Your pack was fixed.`);
+    applyFix(getExportFix(problem, project.readFiles(), { name, createUuid }));
     playHaptic('selection');
   }
 
   async function fixAllProblems(): Promise<void> {
     const outcome = await runTask(fixFailingChecks(project.readFiles(), { name, createUuid }));
-    if (outcome.kind === 'completed') applyChanges(outcome.result, t`Your pack was fixed.`);
+    if (outcome.kind === 'completed') applyFix(outcome.result);
   }
 
   const summary = (

@@ -5,8 +5,9 @@ import { isConflictCopyPath } from '../../core/pack/conflictCopy';
 import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
 import { flushStorage, useProjects, useStorage, useStorageStatus } from '../storage';
-import { CLOUD_FAILURE_MESSAGE } from './failureMessages';
+import { CLOUD_FAILURE_MESSAGE, UNSAVED_CHANGES_MESSAGE } from './failureMessages';
 import { useCloudConnection } from './useCloudConnection';
+import { useStoreFailureToast } from './useStoreFailureToast';
 
 /** Tells the user about unsaved edits, an unreachable cloud drive and conflicts, for as long as they last. */
 export function StorageNotices(): ReactNode {
@@ -18,6 +19,7 @@ export function StorageNotices(): ReactNode {
   const hasCloudProjects = projects.some((project) => project.storage === 'cloud');
   const conflictedProjects = projects.filter((project) => project.conflictCopyCount > 0);
   const reconnectAction = { label: t`Try again`, onPress: useCloudConnection() };
+  useStoreFailureToast();
 
   async function openConflictCopy(projectId: string): Promise<void> {
     // The editor explains a project that cannot be opened.
@@ -29,7 +31,12 @@ export function StorageNotices(): ReactNode {
     <>
       {hasFailedSave && (
         <Notice tone="error" action={{ label: t`Try again`, onPress: () => flushStorage(storage) }}>
-          <Trans>Your latest changes aren’t saved yet. Free up some space, then try again.</Trans>
+          {t(UNSAVED_CHANGES_MESSAGE)}
+        </Notice>
+      )}
+      {storage.persistedStore.wasReset && (
+        <Notice tone="warning">
+          <Trans>Your settings and Lab progress couldn’t be read. Your packs are safe.</Trans>
         </Notice>
       )}
       {hasCloudProjects && isCloudOffline && (

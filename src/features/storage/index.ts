@@ -14,7 +14,6 @@ export type { NewProject, ProjectRepository } from './ProjectRepository';
 export { ProjectLoader } from './ProjectLoader';
 export { SaveNotice } from './SaveNotice';
 export { SaveStatusText } from './SaveStatusText';
-export { StorageFailureListener } from './StorageFailureListener';
 export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';

@@ -41,6 +41,14 @@ it('exports once the failed checks are fixed', async () => {
   expect((await exportFile(services)).name).toBe('Castle.mcpack');
 });
 
+it('undoes a fix that overwrote a file', async () => {
+  await openExport({ 'pack_icon.png': 'not a picture' });
+  await pressButton('Fix');
+  await screen.findByText(/goes up to/);
+  await pressButton('Undo');
+  expect(await screen.findByText('The icon is not a PNG picture.')).toBeOnTheScreen();
+});
+
 it('announces the version increment of a changed pack', async () => {
   await openExportOfChangedPack();
   expect(await screen.findByText(/goes up to 1\.0\.1/)).toBeOnTheScreen();
