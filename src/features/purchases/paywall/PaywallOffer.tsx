@@ -21,10 +21,10 @@ interface PaywallOfferProps {
   readonly purchase: Purchase;
 }
 
-/** What Pro includes and what it costs: two columns on a wide window, one on a narrow one. */
+/** What Pro includes and what it costs: two columns on a wide landscape window, and otherwise one. */
 export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode {
   const isWide = useIsWide();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const choice = usePlanChoice(purchase);
 
   const controls = <SubscribeControls choice={choice} purchase={purchase} />;
@@ -35,7 +35,7 @@ export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode
     </View>
   );
 
-  if (isWide) {
+  if (isWide && width > height) {
     return (
       <ScrollPage isFullWidth>
         <View style={styles.columns}>
