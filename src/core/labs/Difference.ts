@@ -11,7 +11,10 @@ export type Difference = (CodeDifference | BlockDifference | StateDifference | M
 export type Axis = keyof Vector3;
 
 export type CodeDifference =
-  | { readonly kind: 'noCommand' | 'commentedOut' | 'dependsOnPosition' | 'dependsOnRotation' }
+  | {
+      readonly kind:
+        'noCommand' | 'commentedOut' | 'dependsOnPosition' | 'dependsOnRotation' | 'dependsOnName';
+    }
   | { readonly kind: 'invalidLine'; readonly diagnostic: PackDiagnostic }
   | { readonly kind: 'commandFailed'; readonly warning: SimulationWarning }
   | { readonly kind: 'missingCommand' | 'missingLine' | 'extraCommand'; readonly commandName: string }
@@ -35,7 +38,7 @@ export type BlockSummary =
   | { readonly kind: 'unchanged' | 'unexpectedChange' | 'state' }
   | { readonly kind: 'material'; readonly expectedId: string; readonly actualId: string }
   | { readonly kind: 'size' | 'position'; readonly axis: Axis; readonly offset: number }
-  | { readonly kind: 'overwritten'; readonly id: string }
+  | { readonly kind: 'overwritten' | 'missingMaterial'; readonly id: string }
   | { readonly kind: 'extra' | 'missing' | 'mismatched'; readonly blockCount: number };
 
 export type StateDifference =

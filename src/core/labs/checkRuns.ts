@@ -1,6 +1,6 @@
 import type { Vector3 } from '../geometry/box';
 import { addVectors } from '../geometry/vector';
-import type { SimulationOptions, StartingScene } from '../simulator';
+import { DEFAULT_PLAYER_NAME, type SimulationOptions, type StartingScene } from '../simulator';
 import type { StepDefinition } from './StepDefinition';
 
 const SCENE_OFFSET: Vector3 = { x: 160, y: 32, z: -96 };
@@ -35,6 +35,25 @@ export function translateScene(scene: StartingScene = {}): StartingScene {
 /** Turns the player away from south, where `^1 ^2 ^3` and `~1 ~2 ~3` are the same position. */
 export function rotatePlayer(scene: StartingScene = {}): StartingScene {
   return { ...scene, player: { ...scene.player, rotation: FACING_WEST } };
+}
+
+/** Renames every player, because an answer that names one would find nobody in the learner's own world. */
+export function renamePlayers(scene: StartingScene = {}): StartingScene {
+  const { player, entities = [], scores = {} } = scene;
+  const playerName = player?.name ?? DEFAULT_PLAYER_NAME;
+  const playerNames = [
+    playerName,
+    ...entities.filter(({ type }) => type === 'player').map(({ name }) => name),
+  ];
+  const getNewName = (name: string): string => (playerNames.includes(name) ? `${name}2` : name);
+  const renameHolders = (values: Readonly<Record<string, number>>): Record<string, number> =>
+    Object.fromEntries(Object.entries(values).map(([name, value]) => [getNewName(name), value]));
+  return {
+    ...scene,
+    player: { ...player, name: getNewName(playerName) },
+    entities: entities.map((entity) => ({ ...entity, name: entity.name && getNewName(entity.name) })),
+    scores: Object.fromEntries(Object.entries(scores).map(([name, values]) => [name, renameHolders(values)])),
+  };
 }
 
 function translatePosition(position: Vector3 | undefined): Vector3 {

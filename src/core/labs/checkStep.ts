@@ -29,14 +29,24 @@ export function* checkStep(context: StepContext): Task<Difference | undefined> {
   return (yield* checkSection(context)) ?? (yield* findBrokenStep(context, packDifference));
 }
 
-/** Checks the step's own lines on top of the solutions of the earlier steps. */
+/** Whether the cause of `difference` is in the step's own lines, the only ones that a fix may change. */
+export function isFixable(context: StepContext, difference: Difference): boolean {
+  if (difference.kind === 'invalidLine') return createSectionPredicate(context)(difference.diagnostic);
+  return difference.kind !== 'earlierStep';
+}
+
+/** Checks `code` as the step's lines, on top of the solutions of the earlier steps. */
+export function* checkStepCode(context: StepContext, code: string): Task<Difference | undefined> {
+  const source = createReferenceSource(context.steps, context.stepIndex, code);
+  return yield* compareAttempt({ ...context, source }, code);
+}
+
 function* checkSection(context: StepContext): Task<Difference | undefined> {
   const code = readStepCode(context) ?? '';
   if (listCommandLines(code).length === 0) {
     return { kind: code.split('\n').some(isCommentedCommand) ? 'commentedOut' : 'noCommand' };
   }
-  const source = createReferenceSource(context.steps, context.stepIndex, code);
-  return yield* compareAttempt({ ...context, source }, code);
+  return yield* checkStepCode(context, code);
 }
 
 /** Finds an earlier step that was deleted, or changed so that a command of the pack fails. */

@@ -1,9 +1,11 @@
 export { getDisplayedRunOptions } from './checkRuns';
-export { checkStep } from './checkStep';
+export { checkStep, isFixable } from './checkStep';
 export { createReferenceSource } from './createReferenceSource';
 export type * from './Difference';
 export { getSolutionPrefix } from './getSolutionPrefix';
 export { listStateChanges, type StateChange } from './listStateChanges';
+export { planStepFix, type StepFix } from './planStepFix';
+export { repairCode } from './repairCode';
 export { listCommandLines, type Section } from './sections';
-export * from './stepCode';
+export { findStepSection, planStepSetup, readFunctionText, readStepCode, type StepContext } from './stepCode';
 export * from './StepDefinition';

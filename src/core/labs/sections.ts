@@ -30,12 +30,10 @@ export function insertSection(text: string, stepIndex: number, title: string, co
   return lines.join('\n');
 }
 
-/** Replaces the commands of `section` with `code`. The learner's comments stay. */
 export function replaceSection(text: string, { start, end }: Section, code: string): string {
   const lines = text.split('\n');
-  const comments = lines.slice(start, end).filter(isCommentLine);
   const isBlankSection = start === end && lines[start]?.trim() === '';
-  lines.splice(start, isBlankSection ? 1 : end - start, ...comments, code);
+  lines.splice(start, isBlankSection ? 1 : end - start, code);
   return lines.join('\n');
 }
 
@@ -45,6 +43,10 @@ export function isCommentLine(line: string): boolean {
 
 export function listCommandLines(code: string): string[] {
   return code.split('\n').filter((line) => line.trim() !== '' && !isCommentLine(line));
+}
+
+export function normalizeSpaces(line: string): string {
+  return line.trim().replace(/\s+/g, ' ');
 }
 
 function readHeadingIndex(line: string): number | undefined {

@@ -2,7 +2,7 @@ import type { FileChange } from '../pack/packFiles';
 import { getFunctionPath, TICK_JSON_PATH } from '../pack/packPaths';
 import type { PackSource } from '../pack/packSource';
 import { addTickFunction } from '../pack/tickJson';
-import { findSection, insertSection, listCommandLines, replaceSection, type Section } from './sections';
+import { findSection, insertSection, type Section } from './sections';
 import { getStep, type StepDefinition } from './StepDefinition';
 
 /** One step of a Lab, in the learner's pack. */
@@ -10,12 +10,6 @@ export interface StepContext {
   readonly source: PackSource;
   readonly steps: readonly StepDefinition[];
   readonly stepIndex: number;
-}
-
-export interface StepFix {
-  readonly changes: readonly FileChange[];
-  readonly removedLines: readonly string[];
-  readonly addedLines: readonly string[];
 }
 
 export function findStepSection(context: StepContext): Section | undefined {
@@ -45,23 +39,8 @@ export function planStepSetup(context: StepContext, title: string): FileChange[]
   return [...supportChanges, createFunctionChange(functionName, text)];
 }
 
-/** Writes the solution in place of the step's own commands. */
-export function planStepFix(context: StepContext, title: string): StepFix {
-  const { functionName, solution } = getStep(context.steps, context.stepIndex);
-  const section = findStepSection(context);
-  const oldText = readFunctionText(context);
-  const newText = section
-    ? replaceSection(oldText, section, solution)
-    : insertSection(oldText, context.stepIndex, title, solution);
-  const oldLines = listCommandLines(readStepCode(context) ?? '');
-  return {
-    changes: [...planSupportFiles(context), createFunctionChange(functionName, newText)],
-    removedLines: oldLines,
-    addedLines: listCommandLines(solution),
-  };
-}
-
-function planSupportFiles({ source, steps, stepIndex }: StepContext): FileChange[] {
+/** Adds the provided functions and the tick.json entry that the pack lacks. */
+export function planSupportFiles({ source, steps, stepIndex }: StepContext): FileChange[] {
   const { functionName, providedFunctions = {}, runsEveryTick } = getStep(steps, stepIndex);
   const changes = Object.entries(providedFunctions)
     .filter(([name]) => !source.functions.has(name))
@@ -71,6 +50,6 @@ function planSupportFiles({ source, steps, stepIndex }: StepContext): FileChange
   return [...changes, { kind: 'writeText', path: TICK_JSON_PATH, text: tickText }];
 }
 
-function createFunctionChange(functionName: string, text: string): FileChange {
+export function createFunctionChange(functionName: string, text: string): FileChange {
   return { kind: 'writeText', path: getFunctionPath(functionName), text };
 }

@@ -1,4 +1,10 @@
-import { checkStep, type StepDefinition } from '../../../src/core/labs';
+import {
+  checkStep,
+  planStepFix,
+  repairCode,
+  type StepContext,
+  type StepDefinition,
+} from '../../../src/core/labs';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { runTaskSync } from '../../../src/core/scheduler';
 
@@ -20,4 +26,9 @@ export function checkFunction(solutions: string[], stepIndex: number, text: stri
 /** Checks `code` as the answer to a Lab of one step. */
 export function checkCode(solution: string, code: string, options?: Partial<StepDefinition>) {
   return runTaskSync(checkStep(createContext([solution], 0, `# [1] Title\n${code}`, options)));
+}
+
+export function planFix(context: StepContext) {
+  const code = runTaskSync(repairCode(context));
+  return planStepFix(context, { code, title: 'Title', formatAttempt: (line) => `Try: ${line}` });
 }

@@ -70,3 +70,15 @@ it('names the later run in which an answer fails', () => {
   const runs = [{}, { scene: { entities: [{ type: 'player', name: 'Mia' }] } }];
   expect(checkCode('give @a cake', 'give @s cake', { runs })).toMatchObject({ subject: 'Mia', runIndex: 1 });
 });
+
+it.each(['give Player cake\ngive @a[rm=1] cake', 'give @s cake\ngive Mia cake'])(
+  'fails %j, which names a player of the scene',
+  (code) => {
+    const runs = [{ scene: { entities: [{ type: 'player', name: 'Mia', position: { x: 3, y: 0, z: 0 } }] } }];
+    expect(checkCode('give @a cake', code, { runs })).toEqual({ kind: 'dependsOnName' });
+  },
+);
+
+it('asks for the missing line of an answer that is right so far', () => {
+  expect(checkCode(`${STONE}\n${GLASS}`, STONE)).toEqual({ kind: 'missingLine', commandName: 'setblock' });
+});

@@ -15,6 +15,15 @@ describe('blocks', () => {
     expect(checkCode(CUBE, code)).toMatchObject({ summary });
   });
 
+  it.each([
+    ['fill ~2 ~ ~1 ~2 ~2 ~1 glass', { kind: 'size', axis: 'y', offset: 1 }],
+    ['fill ~3 ~ ~1 ~3 ~1 ~1 glass', { kind: 'position', axis: 'x', offset: 1 }],
+    ['fill ~2 ~ ~1 ~2 ~1 ~1 glass keep', { kind: 'missingMaterial', id: 'glass' }],
+  ])('summarizes only the material that %s gets wrong', (line, summary) => {
+    const solution = `${CUBE}\nfill ~2 ~ ~1 ~2 ~1 ~1 glass`;
+    expect(checkCode(solution, `${CUBE}\n${line}`)).toMatchObject({ summary });
+  });
+
   it('accepts a legacy block name', () => {
     expect(checkCode('setblock ~ ~ ~1 red_wool', 'setblock ~ ~ ~1 wool ["color"="red"]')).toBeUndefined();
   });

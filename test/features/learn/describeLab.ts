@@ -1,5 +1,5 @@
 import { setupI18n, type MessageDescriptor } from '@lingui/core';
-import { checkStep, planStepFix, planStepSetup } from '../../../src/core/labs';
+import { checkStep, planStepSetup } from '../../../src/core/labs';
 import { createLineContext, validateLine, validatePack } from '../../../src/core/language';
 import { applyFileChanges } from '../../../src/core/pack/applyFileChanges';
 import type { PackFiles } from '../../../src/core/pack/packFiles';
@@ -7,6 +7,7 @@ import { readPackSource } from '../../../src/core/pack/readPackSource';
 import { runTaskSync } from '../../../src/core/scheduler';
 import type { Lab } from '../../../src/features/learn/content/Lab';
 import { getHint } from '../../../src/features/learn/hints/getHint';
+import { planFix } from '../../core/labs/checkCode';
 
 // The preview's index also exports screens, which cannot load without React Native.
 jest.mock('../../../src/features/preview', () =>
@@ -63,6 +64,13 @@ export function describeLab(lab: Lab, answers: readonly StepAnswers[] = []) {
         expect(formatPlainText(message)).toContain(hint);
       });
 
+      it('passes after a fix of the typical mistake', () => {
+        const files = writeAnswers(lab, stepIndex, answers[stepIndex]!.mistake);
+        const context = { source: readPackSource(files), steps: lab.steps, stepIndex };
+        const source = readPackSource(applyFileChanges(files, planFix(context).changes));
+        expect(runTaskSync(checkStep({ ...context, source }))).toBeUndefined();
+      });
+
       it('shows no invalid example', () => {
         const context = createLineContext(createSource(step.solution));
         const diagnostics = (step.example ?? '').split('\n').flatMap((line) => validateLine(line, context));
@@ -78,17 +86,14 @@ export function formatPlainText(message: MessageDescriptor) {
 
 /** Returns `files` after a learner solved the steps before `lastStepIndex` and answered that one with `code`. */
 export function writeAnswers(lab: Lab, lastStepIndex: number, code: string, files: PackFiles = new Map()) {
-  const steps = lab.steps.map((step, stepIndex) =>
-    stepIndex === lastStepIndex ? { ...step, solution: code } : step,
-  );
+  const steps = lab.steps.map((step, stepIndex) => ({
+    ...step,
+    starter: stepIndex === lastStepIndex ? code : step.solution,
+  }));
   for (let stepIndex = 0; stepIndex <= lastStepIndex; stepIndex++) {
     files = applyFileChanges(
       files,
       planStepSetup({ source: readPackSource(files), steps, stepIndex }, 'Title'),
-    );
-    files = applyFileChanges(
-      files,
-      planStepFix({ source: readPackSource(files), steps, stepIndex }, 'Title').changes,
     );
   }
   return files;

@@ -1,10 +1,11 @@
 import type { PackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
 import { isPreviewNotice, simulate, type SimulationOptions, type SimulationWarning } from '../../simulator';
-import { listRunOptions, rotatePlayer, translateScene } from '../checkRuns';
+import { listRunOptions, renamePlayers, rotatePlayer, translateScene } from '../checkRuns';
 import { createReferenceSource } from '../createReferenceSource';
 import type { Difference } from '../Difference';
 import { listCommandNames } from '../parseCommands';
+import { listCommandLines, normalizeSpaces } from '../sections';
 import type { StepContext } from '../stepCode';
 import { getStep, type StepDefinition } from '../StepDefinition';
 import { compareArguments } from './compareArguments';
@@ -37,7 +38,18 @@ export function* compareAttempt(context: StepContext, code: string): Task<Differ
   if (difference === undefined) return undefined;
 
   const commandName = listCommandNames(step.solution).find((name) => !commandNames.includes(name));
-  return commandName === undefined ? difference : { kind: 'missingCommand', commandName };
+  if (commandName !== undefined) return { kind: 'missingCommand', commandName };
+  return findMissingLine(step.solution, code) ?? difference;
+}
+
+/** Recognizes an unfinished answer, which the difference in outcome would describe as a wrong one. */
+function findMissingLine(solution: string, code: string): Difference | undefined {
+  const solutionLines = listCommandLines(solution).map(normalizeSpaces);
+  const attemptLines = listCommandLines(code).map(normalizeSpaces);
+  if (!attemptLines.every((line) => solutionLines.includes(line))) return undefined;
+  const missingLine = solutionLines.find((line) => !attemptLines.includes(line));
+  const commandName = listCommandNames(missingLine ?? '').at(-1);
+  return commandName === undefined ? undefined : { kind: 'missingLine', commandName };
 }
 
 function* compareRuns(attempt: Attempt): Task<Difference | undefined> {
@@ -53,6 +65,8 @@ function* compareRuns(attempt: Attempt): Task<Difference | undefined> {
     // `tp Mia @s` also copies the player's rotation. `tp Mia ~ ~ ~` does not, and is as correct.
     const isCopiedRotation = difference?.kind === 'property' && difference.property === 'rotation';
     if (difference && !isCopiedRotation) return { kind: 'dependsOnRotation' };
+    if (yield* compareRun(attempt, { ...options, scene: renamePlayers(options.scene) }))
+      return { kind: 'dependsOnName' };
   }
   return undefined;
 }

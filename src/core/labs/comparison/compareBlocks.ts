@@ -1,4 +1,4 @@
-import { getBoxSize, type Vector3 } from '../../geometry/box';
+import { getBoxSize, type Box, type Vector3 } from '../../geometry/box';
 import type { Task } from '../../scheduler';
 import { AIR } from '../../simulator';
 import type { Axis, BlockDifference, BlockSummary } from '../Difference';
@@ -30,13 +30,24 @@ function compareChanges(
   if (actual === undefined) return { kind: 'unchanged' };
   if (expected === undefined) return { kind: 'unexpectedChange' };
 
-  const expectedId = [...expected.newIds].find((id) => !actual.newIds.has(id));
-  const actualId = [...actual.newIds].find((id) => !expected.newIds.has(id));
+  const expectedId = [...expected.boundsById.keys()].find((id) => !actual.boundsById.has(id));
+  const actualId = [...actual.boundsById.keys()].find((id) => !expected.boundsById.has(id));
   if (expectedId !== undefined && actualId !== undefined) return { kind: 'material', expectedId, actualId };
+  if (expectedId !== undefined && expectedId !== AIR.id) return { kind: 'missingMaterial', id: expectedId };
 
+  // When a single material is off, such as the trunk of a tree, its bounds say more than those of the build.
+  const materialSummaries = [...expected.boundsById].flatMap(
+    ([id, bounds]) => compareBounds(bounds, actual.boundsById.get(id) ?? bounds) ?? [],
+  );
+  return materialSummaries.length === 1
+    ? materialSummaries[0]
+    : compareBounds(expected.bounds, actual.bounds);
+}
+
+function compareBounds(expected: Box, actual: Box): BlockSummary | undefined {
   return (
-    compareVectors('size', getBoxSize(expected.bounds), getBoxSize(actual.bounds)) ??
-    compareVectors('position', expected.bounds.min, actual.bounds.min)
+    compareVectors('size', getBoxSize(expected), getBoxSize(actual)) ??
+    compareVectors('position', expected.min, actual.min)
   );
 }
 

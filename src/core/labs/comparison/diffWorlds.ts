@@ -7,8 +7,8 @@ export interface WorldDiff {
   blockCount: number;
   bounds: Box;
   readonly firstPosition: Vector3;
-  /** What the second world has at those positions. */
-  readonly newIds: Set<string>;
+  /** The bounds of those positions, by the block that the second world has there. */
+  readonly boundsById: Map<string, Box>;
 }
 
 /** Returns undefined when the worlds are equal. */
@@ -21,10 +21,11 @@ export function* diffWorlds(oldWorld: World, newWorld: World): Task<WorldDiff | 
   let diff: WorldDiff | undefined;
   const recordPosition = (position: Vector3): void => {
     const bounds = createBox(position, position);
-    diff ??= { blockCount: 0, bounds, firstPosition: position, newIds: new Set() };
+    diff ??= { blockCount: 0, bounds, firstPosition: position, boundsById: new Map() };
     diff.blockCount++;
     diff.bounds = getBoxUnion(diff.bounds, bounds);
-    diff.newIds.add(newWorld.getBlock(position).id);
+    const { id } = newWorld.getBlock(position);
+    diff.boundsById.set(id, getBoxUnion(diff.boundsById.get(id) ?? bounds, bounds));
   };
 
   for (const { chunkX, chunkY, chunkZ } of listChunksOfEither(oldWorld, newWorld)) {

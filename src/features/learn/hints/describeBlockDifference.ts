@@ -35,6 +35,10 @@ function describeSummary(summary: BlockSummary): MessageDescriptor {
       const { id } = summary;
       return msg`Nearly! Your code also replaces <code>${id}</code> that should stay.`;
     }
+    case 'missingMaterial': {
+      const { id } = summary;
+      return msg`Your build is still missing its <code>${id}</code>.`;
+    }
     case 'extra':
       return msg`The size is right, but you have ${plural(count, { one: '# block', other: '# blocks' })} too many.`;
     case 'missing':

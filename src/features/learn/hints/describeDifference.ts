@@ -1,6 +1,8 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
+import { hasIdentifier } from '../../../core/catalog';
 import type { Difference, MessageLocation } from '../../../core/labs';
+import { DEFAULT_PLAYER_NAME } from '../../../core/simulator';
 import { describeBlockDifference, describeOffset } from './describeBlockDifference';
 import { describePropertyDifference } from './describePropertyDifference';
 
@@ -9,7 +11,6 @@ export type GoalDifference = Exclude<Difference, { kind: 'invalidLine' | 'comman
 
 /** Returns one or two sentences about the attempt, the gentler one first. */
 export function describeDifference(difference: GoalDifference): MessageDescriptor[] {
-  const subject = 'subject' in difference ? difference.subject : '';
   const commandName = 'commandName' in difference ? difference.commandName : '';
   switch (difference.kind) {
     case 'noCommand':
@@ -22,10 +23,14 @@ export function describeDifference(difference: GoalDifference): MessageDescripto
       return [
         msg`That only works while you face south. <code>^</code> turns with you, and <code>~</code> doesn’t.`,
       ];
+    case 'dependsOnName':
+      return [
+        msg`That only works for players with these names. Use a selector, so that it works in any world.`,
+      ];
     case 'missingCommand':
       return [msg`This step needs the <code>${commandName}</code> command.`];
     case 'missingLine':
-      return [msg`Good so far. You need one more <code>${commandName}</code> line.`];
+      return [msg`Good so far. You need another <code>${commandName}</code> line.`];
     case 'extraCommand':
       return [msg`You have a <code>${commandName}</code> line that this step doesn’t need.`];
     case 'earlierStep': {
@@ -44,9 +49,9 @@ export function describeDifference(difference: GoalDifference): MessageDescripto
     case 'blocks':
       return describeBlockDifference(difference);
     case 'missedTarget':
-      return [msg`Your command should reach <code>${subject}</code>, but it doesn’t yet.`];
+      return [describeMissedTarget(difference.subject)];
     case 'extraTarget':
-      return [msg`Your command reaches <code>${subject}</code>, but it shouldn’t.`];
+      return [describeExtraTarget(difference.subject)];
     case 'entityPosition':
       return [describeOffset(difference.axis, difference.offset)];
     case 'property':
@@ -68,6 +73,20 @@ export function describeDifference(difference: GoalDifference): MessageDescripto
     case 'messageStyle':
       return [msg`The colour or style is different from the goal. Check your <code>§</code> codes.`];
   }
+}
+
+function describeMissedTarget(subject: string): MessageDescriptor {
+  if (subject === DEFAULT_PLAYER_NAME) return msg`Your command should reach you, but it doesn’t yet.`;
+  return hasIdentifier('entity', subject)
+    ? msg`Your command misses at least one <code>${subject}</code>.`
+    : msg`Your command should reach <code>${subject}</code>, but it doesn’t yet.`;
+}
+
+function describeExtraTarget(subject: string): MessageDescriptor {
+  if (subject === DEFAULT_PLAYER_NAME) return msg`Your command reaches you, but it shouldn’t.`;
+  return hasIdentifier('entity', subject)
+    ? msg`Your command reaches one <code>${subject}</code> that it should leave alone.`
+    : msg`Your command reaches <code>${subject}</code>, but it shouldn’t.`;
 }
 
 function describeMessageCount(

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import type { PropertyDifference } from '../../../core/labs';
+import { DEFAULT_PLAYER_NAME } from '../../../core/simulator';
 
 export function describePropertyDifference(difference: PropertyDifference): MessageDescriptor {
   const { property, subject, name, expected = 0, actual = 0 } = difference;
@@ -18,15 +19,13 @@ export function describePropertyDifference(difference: PropertyDifference): Mess
       return msg`<code>${subject}</code> is facing the wrong way.`;
     case 'tag':
     case 'effect':
-      return msg`<code>${subject}</code> should have <code>${name}</code>.`;
+      return describeMissingValue(difference);
     case 'itemCount':
-      return isAbsent
-        ? msg`<code>${subject}</code> should have <code>${name}</code>.`
-        : msg`<code>${subject}</code> ends up with ${actual} <code>${name}</code>, and the goal is ${expected}.`;
+      return isAbsent ? describeMissingValue(difference) : describeAmount(difference);
     case 'score':
       return isAbsent
         ? msg`<code>${subject}</code> has no <code>${name}</code> score yet.`
-        : msg`<code>${subject}</code> ends up with ${actual} <code>${name}</code>, and the goal is ${expected}.`;
+        : describeAmount(difference);
     case 'slot':
       return msg`<code>${name}</code> should hold <code>${expected}</code>.`;
     case 'effectDuration':
@@ -46,6 +45,18 @@ export function describePropertyDifference(difference: PropertyDifference): Mess
         ? msg`Your code doesn’t set <code>${name}</code> yet.`
         : msg`<code>${name}</code> ends up as <code>${actual}</code>, and the goal is <code>${expected}</code>.`;
   }
+}
+
+function describeMissingValue({ subject, name }: PropertyDifference): MessageDescriptor {
+  return subject === DEFAULT_PLAYER_NAME
+    ? msg`You should have <code>${name}</code>.`
+    : msg`<code>${subject}</code> should have <code>${name}</code>.`;
+}
+
+function describeAmount({ subject, name, expected = 0, actual = 0 }: PropertyDifference): MessageDescriptor {
+  return subject === DEFAULT_PLAYER_NAME
+    ? msg`You end up with ${actual} <code>${name}</code>, and the goal is ${expected}.`
+    : msg`<code>${subject}</code> ends up with ${actual} <code>${name}</code>, and the goal is ${expected}.`;
 }
 
 function describeUnexpectedValue(name: string): MessageDescriptor {

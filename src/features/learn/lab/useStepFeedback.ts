@@ -4,15 +4,17 @@ import { useErrorBoundary } from 'react-error-boundary';
 import {
   checkStep,
   getStep,
+  isFixable,
   planStepFix,
   readFunctionText,
   readStepCode,
+  repairCode,
   type Difference,
   type StepContext,
 } from '../../../core/labs';
 import { getFunctionPath } from '../../../core/pack/packPaths';
 import type { PackSource } from '../../../core/pack/packSource';
-import { runTask } from '../../../core/scheduler';
+import { runTask, type Task } from '../../../core/scheduler';
 import { playHaptic, useTaskControl } from '../../../ui';
 import { useRecordEvent } from '../../telemetry';
 import { createHintFeedback, type Feedback } from '../hints/feedback';
@@ -53,16 +55,16 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
   const showFeedback = (value: Feedback): void =>
     setState({ feedback: value, stepIndex, source: project.source });
 
-  function startCheck(onChecked: (difference: Difference | undefined) => void): void {
+  function startTask<Result>(task: Task<Result>, onCompleted: (result: Result) => void): void {
     cancelTask();
-    runTask(checkStep(getContext()), { signal: createTaskOptions().signal })
-      .then((outcome) => outcome.kind === 'completed' && onChecked(outcome.result))
+    runTask(task, { signal: createTaskOptions().signal })
+      .then((outcome) => outcome.kind === 'completed' && onCompleted(outcome.result))
       .catch(showBoundary);
   }
 
   const restorePass = useEffectEvent(() => {
     if (stepIndex < passedStepCount)
-      startCheck((difference) => difference ?? showFeedback({ kind: 'passed' }));
+      startTask(checkStep(getContext()), (difference) => difference ?? showFeedback({ kind: 'passed' }));
   });
   useEffect(() => restorePass(), [stepIndex]);
 
@@ -78,9 +80,17 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
     showFeedback(createHintFeedback(step, { code: readStepCode(getContext()) ?? '', difference }, feedback));
   }
 
-  function applyFix(): void {
+  function applyFix(code: string): void {
     const previousText = readFunctionText(getContext());
-    const fix = planStepFix(getContext(), t(step.title));
+    const fix = planStepFix(getContext(), {
+      code,
+      title: t(step.title),
+      formatAttempt: (line) =>
+        t({
+          message: `Your try: ${line}`,
+          comment: 'A one-line code comment that keeps the command that a learner wrote.',
+        }),
+    });
     project.applyChanges(fix.changes);
     recordProgress({ kind: 'stepFixed', stepIndex });
     showFeedback({ kind: 'fixed', fix, previousText });
@@ -88,10 +98,11 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
   }
 
   function runAction(action: StepAction): void {
-    startCheck((difference) => {
+    startTask(checkStep(getContext()), (difference) => {
       if (action === 'check') recordEvent({ name: 'lab_step_checked', labId: lab.id, passed: !difference });
       if (difference === undefined) return passStep();
-      if (action === 'fix' && difference.kind !== 'earlierStep') return applyFix();
+      if (action === 'fix' && isFixable(getContext(), difference))
+        return startTask(repairCode(getContext()), applyFix);
       showHint(difference);
     });
   }

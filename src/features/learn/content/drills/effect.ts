@@ -25,12 +25,15 @@ export const EFFECT_DRILL = defineDrill({
       mistakes: [{ pattern: /speed\s+20\s+3$/, hint: msg`That is level 4, because strength counts from 0.` }],
     },
     {
-      instruction: msg`Give yourself <code>invisibility</code> at level 1 for 2 minutes. Hide the bubbles too, or they will give you away.`,
+      instruction: msg`Give yourself <code>invisibility</code> at level 1 for 2 minutes. A <code>true</code> at the end hides the bubbles that would give you away.`,
       example: 'effect @s strength 30 1 true',
       solution: 'effect @s invisibility 120 0 true',
       explanation: msg`<code>true</code> hides the bubbles. It comes after the seconds and the strength, so you need both.`,
       runs: [{ scene: FRIENDS_SCENE }],
       comparesArguments: true,
+      mistakes: [
+        { pattern: /invisibility\s+\d+\s+1\b/, hint: msg`That is level 2, because strength counts from 0.` },
+      ],
     },
   ],
 });

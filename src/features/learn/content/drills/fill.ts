@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import { defineDrill } from '../defineDrill';
+import { createSwappedBlocksMistake } from '../mistakes';
 import { createBlocks } from '../scenes';
 
 export const FILL_DRILL = defineDrill({
@@ -35,6 +36,7 @@ export const FILL_DRILL = defineDrill({
           },
         },
       ],
+      mistakes: [createSwappedBlocksMistake('glass')],
     },
   ],
 });

@@ -21,7 +21,7 @@ export const GAMERULE_DRILL = defineDrill({
       explanation: msg`Name the rule, then its new value. It stays that way until you change it again.`,
     },
     {
-      instruction: msg`Make a perfect day last forever: stop the daylight cycle and the weather cycle. Both rules start with <code>do</code>, so look in the suggestions.`,
+      instruction: msg`Keep the sky just as it is: stop the daylight cycle and the weather cycle. Both rules start with <code>do</code>, so look in the suggestions.`,
       solution: 'gamerule dodaylightcycle false\ngamerule doweathercycle false',
       explanation: msg`<code>dodaylightcycle</code> and <code>doweathercycle</code> each need a line that turns them off.`,
     },

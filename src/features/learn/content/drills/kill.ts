@@ -39,7 +39,7 @@ export const KILL_DRILL = defineDrill({
     },
     {
       instruction: msg`The zombie named <code>Bob</code> is your friend. Remove every other <code>zombie</code>. In a filter, <code>!</code> means “not”.`,
-      example: 'kill @e[type=slime,tag=!pet]',
+      example: 'kill @e[type=slime,name=!Wobble]',
       solution: 'kill @e[type=zombie,name=!Bob]',
       explanation: msg`Join <code>type=</code> and <code>name=!</code> with a comma. A target has to match both.`,
       runs: [

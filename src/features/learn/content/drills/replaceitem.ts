@@ -22,6 +22,12 @@ export const REPLACEITEM_DRILL = defineDrill({
       solution: 'replaceitem entity @a slot.weapon.offhand 0 shield',
       explanation: msg`A slot always needs a number. When there is only one of its kind, that number is 0.`,
       runs: [{ scene: FRIENDS_SCENE }],
+      mistakes: [
+        {
+          pattern: /offhand\s+shield/,
+          hint: msg`Put a <code>0</code> after the slot’s name, as in the example.`,
+        },
+      ],
     },
     {
       instruction: msg`The chest at <code>~2 ~ ~</code> has 27 slots. Hide 5 of <code>diamond</code> in the very last one. The example fills the first.`,

@@ -39,6 +39,7 @@ export const RIDE_DRILL = defineDrill({
     },
     {
       instruction: msg`<code>summon_rider</code> works the other way round: it makes the passenger. Put a new <code>skeleton</code> on every <code>spider</code>.`,
+      example: 'ride @e[type=chicken] summon_rider zombie',
       solution: 'ride @e[type=spider] summon_rider skeleton',
       explanation: msg`Here the selector picks the rides. The new rider goes after <code>summon_rider</code>.`,
       runs: [

@@ -25,7 +25,7 @@ export const SPAWNPOINT_DRILL = defineDrill({
       comparesArguments: true,
     },
     {
-      instruction: msg`Set up two bases. Players with the tag <code>red</code> spawn 5 blocks east of you, and everyone else spawns 5 blocks west.`,
+      instruction: msg`Set up two bases. Players with the tag <code>red</code> spawn 5 blocks east of you. Pick everyone else with <code>!</code>, and let them spawn 5 blocks west.`,
       example: 'spawnpoint @a[tag=!winner] ~ ~ ~-8',
       solution: 'spawnpoint @a[tag=red] ~5 ~ ~\nspawnpoint @a[tag=!red] ~-5 ~ ~',
       explanation: msg`Write one line for each base. <code>tag=!red</code> picks everyone without the tag, and west needs a minus.`,

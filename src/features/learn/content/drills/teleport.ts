@@ -26,7 +26,7 @@ export const TELEPORT_DRILL = defineDrill({
       ],
     },
     {
-      instruction: msg`The flock has wandered off. Send every <code>sheep</code> to the hay at <code>~4 ~ ~</code>. You can write <code>tp</code> for short.`,
+      instruction: msg`The flock has wandered off. Send every <code>sheep</code> to <code>~4 ~ ~</code>, next to the hay. You can write <code>tp</code> for short.`,
       example: 'tp @e[type=cow] ~ ~ ~6',
       starter: 'tp ',
       solution: 'tp @e[type=sheep] ~4 ~ ~',

@@ -27,6 +27,7 @@ export const TIME_DRILL = defineDrill({
       explanation: msg`One hour in the game is 1000 ticks. <code>add</code> counts on from the time it is now.`,
       runs: [{ scene: { timeOfDay: 9000 } }, { scene: { timeOfDay: 1000 } }],
       mistakes: [
+        { pattern: /add\s+3$/, hint: msg`That is 3 ticks, not 3 hours. How many ticks make one hour?` },
         {
           pattern: /^time\s+set/,
           hint: msg`<code>set</code> always lands on the same time. You need to move forward from now.`,

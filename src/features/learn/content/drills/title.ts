@@ -9,7 +9,7 @@ export const TITLE_DRILL = defineDrill({
   tasks: [
     {
       instruction: msg`This tip covers the middle of the screen. Move it to the <code>actionbar</code>, the small line near the bottom.`,
-      example: 'title @a actionbar Keep going!',
+      example: 'title @s actionbar Keep going!',
       starter: 'title @s title Look up!',
       solution: 'title @s actionbar Look up!',
       explanation: msg`The word after the target picks the spot: <code>title</code>, <code>subtitle</code> or <code>actionbar</code>.`,

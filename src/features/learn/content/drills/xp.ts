@@ -26,7 +26,7 @@ export const XP_DRILL = defineDrill({
       ],
     },
     {
-      instruction: msg`The arena costs 5 levels. Take them from every player who has enough. The filter <code>lm</code> is the lowest level that counts.`,
+      instruction: msg`The arena costs 5 levels. Use a minus to take them from every player who has enough. The filter <code>lm</code> is the lowest level that counts.`,
       example: 'xp 1L @a[lm=20]',
       solution: 'xp -5L @a[lm=5]',
       explanation: msg`A minus takes levels away. <code>lm=5</code> picks players at level 5 or higher.`,

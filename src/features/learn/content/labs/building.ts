@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { createSwappedBlocksMistake } from '../mistakes';
 
 const functionName = 'museum';
 
@@ -22,7 +23,7 @@ export const BUILDING_LAB: Lab = {
     },
     {
       title: msg`Float the treasure`,
-      instruction: msg`Make a floating bar of <code>gold_block</code>, 2 blocks tall. Its bottom corner is already there.`,
+      instruction: msg`Make a floating pillar of <code>gold_block</code>, 1 block wide and 2 tall. The line has its bottom corner. Add the top corner, then the block.`,
       functionName,
       starter: 'fill ~3 ~2 ~3 ',
       solution: 'fill ~3 ~2 ~3 ~3 ~3 ~3 gold_block',
@@ -42,29 +43,30 @@ export const BUILDING_LAB: Lab = {
           hint: msg`Nearly! But the gold is gone. Which mode leaves the inside alone?`,
         },
         {
-          pattern: /glass$/,
+          pattern: /\d\s+glass$/,
           hint: msg`That is solid glass all the way through. Add a mode after the block.`,
         },
       ],
     },
     {
       title: msg`Paint a stripe`,
-      instruction: msg`<code>replace</code> swaps just one kind of block. In the layer at height <code>~2</code>, turn only the <code>glass</code> into <code>cyan_stained_glass</code>.`,
+      instruction: msg`<code>replace</code> swaps just one kind of block: the example turns water into ice. In this layer, turn only the <code>glass</code> into <code>cyan_stained_glass</code>.`,
       example: 'fill ~ ~ ~ ~3 ~ ~3 ice replace water',
       functionName,
-      starter: 'fill ~1 ~2 ~1 ',
+      starter: 'fill ~1 ~2 ~1 ~5 ~2 ~5 ',
       solution: 'fill ~1 ~2 ~1 ~5 ~2 ~5 cyan_stained_glass replace glass',
       explanation: msg`The block after <code>replace</code> is the only one that changes.`,
       mistakes: [
+        createSwappedBlocksMistake('cyan_stained_glass'),
         {
-          pattern: /stained_glass(\s+replace)?$/,
+          pattern: /\d\s+cyan_stained_glass(\s+replace)?$/,
           hint: msg`That fills the whole layer. Say which block to replace.`,
         },
       ],
     },
     {
       title: msg`Make a copy`,
-      instruction: msg`<code>clone</code> takes two corners, then the spot where the copy starts. Copy the case and its floor to <code>~8 ~ ~1</code>.`,
+      instruction: msg`<code>clone</code> takes two corners, then the spot where the copy starts. Your build runs from <code>~1 ~ ~1</code> to <code>~5 ~5 ~5</code>. Copy it to <code>~8 ~ ~1</code>.`,
       example: 'clone ~ ~ ~ ~2 ~2 ~2 ~9 ~ ~',
       functionName,
       solution: 'clone ~1 ~ ~1 ~5 ~5 ~5 ~8 ~ ~1',
@@ -72,10 +74,17 @@ export const BUILDING_LAB: Lab = {
     },
     {
       title: msg`Swap the treasure`,
-      instruction: msg`The copy runs from <code>~8 ~ ~1</code> to <code>~12 ~5 ~5</code>. Turn its <code>gold_block</code> into <code>diamond_block</code>.`,
+      instruction: msg`The copy runs from <code>~8 ~ ~1</code> to <code>~12 ~5 ~5</code>. Use <code>fill</code> to turn only its <code>gold_block</code> into <code>diamond_block</code>.`,
       functionName,
       solution: 'fill ~8 ~ ~1 ~12 ~5 ~5 diamond_block replace gold_block',
       explanation: msg`With <code>replace</code>, a big box finds the gold for you.`,
+      mistakes: [
+        createSwappedBlocksMistake('diamond_block'),
+        {
+          pattern: /~5\s+diamond_block$/,
+          hint: msg`That fills the whole box. Use <code>replace</code> to change only the gold.`,
+        },
+      ],
     },
   ],
 };

@@ -32,6 +32,7 @@ export const COORDINATES_LAB: Lab = {
       starter: 'setblock ~ ~ ~ emerald_block',
       solution: 'setblock ~-3 ~ ~ emerald_block',
       explanation: msg`West is the opposite of east, so x is <code>~-3</code>.`,
+      mistakes: [{ pattern: /-~/, hint: msg`The <code>~</code> comes first, then the minus sign.` }],
     },
     {
       title: msg`South and north`,
@@ -51,7 +52,7 @@ export const COORDINATES_LAB: Lab = {
     },
     {
       title: msg`Add a lookout`,
-      instruction: msg`Positions work for animals too. Summon a <code>parrot</code> on top of the gold block.`,
+      instruction: msg`<code>summon</code> makes an animal appear at a position. Summon a <code>parrot</code> on top of the gold block, which is 3 blocks east.`,
       example: 'summon cat ~ ~2 ~5',
       functionName,
       solution: 'summon parrot ~3 ~1 ~',

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { BARE_ENTITY_TYPE_MISTAKE } from '../mistakes';
 import { createBlocks, createMob, createRun } from '../scenes';
 
 const functionName = 'magic';
@@ -27,10 +28,11 @@ export const EXECUTE_LAB: Lab = {
       solution: 'execute as @e[type=pig] run say Oink!',
       explanation: msg`The command runs once for each entity that <code>as</code> picks.`,
       runs: [PIG_RUN],
+      mistakes: [BARE_ENTITY_TYPE_MISTAKE],
     },
     {
       title: msg`A lamp for every pig`,
-      instruction: msg`This lamp appears above you, because <code>as</code> only changes who. Use <code>at</code> to put one above each pig.`,
+      instruction: msg`This lamp appears above you, because <code>as</code> only changes who. <code>at</code> changes where. Use it instead, to put a lamp above each pig.`,
       functionName,
       starter: 'execute as @e[type=pig] run setblock ~ ~3 ~ glowstone',
       solution: 'execute at @e[type=pig] run setblock ~ ~3 ~ glowstone',
@@ -45,7 +47,7 @@ export const EXECUTE_LAB: Lab = {
     },
     {
       title: msg`Chickens, lift off`,
-      instruction: msg`After <code>as</code>, <code>@s</code> means that entity. Add <code>at @s</code>, so that each chicken goes 4 blocks up from its own spot.`,
+      instruction: msg`After <code>as</code>, <code>@s</code> means that entity. Add <code>at @s</code> just before <code>run</code>, so that each chicken goes 4 blocks up from its own spot.`,
       functionName,
       starter: 'execute as @e[type=chicken] run tp @s ~ ~4 ~',
       solution: 'execute as @e[type=chicken] at @s run tp @s ~ ~4 ~',
@@ -101,6 +103,16 @@ export const EXECUTE_LAB: Lab = {
       solution: 'execute unless entity @e[type=wolf] run summon wolf',
       explanation: msg`<code>unless entity</code> goes on only when the selector finds nobody.`,
       runs: [{}, createRun(createMob('wolf', [3, 0, 0]))],
+      mistakes: [
+        {
+          pattern: /unless\s+@/,
+          hint: msg`Write <code>entity</code> before the selector, as in the example.`,
+        },
+        {
+          pattern: /\bif\s+entity/,
+          hint: msg`That needs a wolf to be there already. Which word is the opposite of <code>if</code>?`,
+        },
+      ],
     },
   ],
 };

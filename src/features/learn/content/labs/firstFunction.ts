@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { AMOUNT_POSITION_MISTAKE } from '../mistakes';
 
 const functionName = 'hello';
 
@@ -23,12 +24,13 @@ export const FIRST_FUNCTION_LAB: Lab = {
     },
     {
       title: msg`Pack a snack`,
-      instruction: msg`<code>give</code> hands out items, and <code>@s</code> means you. Finish the line to give yourself <code>bread</code>.`,
+      instruction: msg`<code>give</code> hands out items, and <code>@s</code> means you. Finish the line to give yourself one <code>bread</code>.`,
       example: 'give @s apple',
       functionName,
       starter: 'give @s ',
       solution: 'give @s bread',
       explanation: msg`<code>give</code> needs to know who gets the item, then which item.`,
+      mistakes: [{ pattern: /@s\w/, hint: msg`Put a space after <code>@s</code>.` }],
     },
     {
       title: msg`Ask for more`,
@@ -38,10 +40,11 @@ export const FIRST_FUNCTION_LAB: Lab = {
       starter: 'give @s torch',
       solution: 'give @s torch 16',
       explanation: msg`The amount goes after the item, with a space between them.`,
+      mistakes: [AMOUNT_POSITION_MISTAKE],
     },
     {
       title: msg`Wake up a line`,
-      instruction: msg`A line that starts with <code>#</code> is a comment: a note for people. Turn this one into a command, so that the sun comes out.`,
+      instruction: msg`A line that starts with <code>#</code> is a comment: a note that the game skips. Turn the tinted line into a command, so that the sun comes out.`,
       functionName,
       starter: '# time set noon',
       solution: 'time set noon',
@@ -55,13 +58,26 @@ export const FIRST_FUNCTION_LAB: Lab = {
       starter: 'title ',
       solution: 'title @s title Adventure time!',
       explanation: msg`The second <code>title</code> picks the big text in the middle. Your words follow it.`,
+      mistakes: [
+        {
+          pattern: /^title\s+(?!\S+\s+title\b)/,
+          hint: msg`Before your words, say who sees them and where: <code>@s title</code>.`,
+        },
+      ],
     },
     {
       title: msg`Finish your kit`,
-      instruction: msg`Now on your own: give yourself an <code>iron_sword</code> and 5 of <code>cookie</code>.`,
+      instruction: msg`Now on your own, with one line for each: give yourself an <code>iron_sword</code> and 5 of <code>cookie</code>.`,
       functionName,
       solution: 'give @s iron_sword\ngive @s cookie 5',
       explanation: msg`Each command needs a line of its own.`,
+      mistakes: [
+        {
+          pattern: /sword.*cookie|cookie.*sword/,
+          hint: msg`One <code>give</code> hands out one kind of item. Start a new line for the other.`,
+        },
+        AMOUNT_POSITION_MISTAKE,
+      ],
     },
   ],
 };

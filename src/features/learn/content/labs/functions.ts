@@ -20,7 +20,7 @@ export const FUNCTIONS_LAB: Lab = {
   steps: [
     {
       title: msg`Call a function`,
-      instruction: msg`One function can run another. This pack already has one called <code>parts/pond</code>. Call it to start your park.`,
+      instruction: msg`One function can run another. That is a call. This pack already has <code>parts/pond</code>. Call it to start your park.`,
       example: 'function parts/bench',
       functionName: 'park',
       providedFunctions: { 'parts/pond': POND },
@@ -46,6 +46,12 @@ export const FUNCTIONS_LAB: Lab = {
       solution: 'execute positioned ~4 ~ ~-4 run function parts/tree',
       requiredCommand: 'function',
       explanation: msg`Inside the called function, <code>~ ~ ~</code> is the spot that <code>positioned</code> chose.`,
+      mistakes: [
+        {
+          pattern: /^function\s+\S+\s+~|\bat\s+~/,
+          hint: msg`To call it from a position, start with <code>execute positioned</code>.`,
+        },
+      ],
     },
     {
       title: msg`Grow a grove`,
@@ -58,7 +64,7 @@ export const FUNCTIONS_LAB: Lab = {
     },
     {
       title: msg`Change them all at once`,
-      instruction: msg`Add one line to the tree: a <code>shroomlight</code> block, 1 east and 2 up from the foot of the trunk.`,
+      instruction: msg`Here, <code>~ ~ ~</code> is the foot of the trunk. Add one line that puts a <code>shroomlight</code> block 1 east and 2 up.`,
       functionName: 'parts/tree',
       solution: 'setblock ~1 ~2 ~ shroomlight',
       explanation: msg`Every tree comes from this function, so one <code>setblock</code> lights them all.`,

@@ -24,6 +24,8 @@ const WIN_RUN: CheckRun = {
   scene: { player: { tags: ['playing'] }, entities: [createPlayer('Mia', [3, 0, 1], { tags: ['playing'] })] },
 };
 
+const HIGH_SCORE_RUN: CheckRun = { scene: { ...WIN_RUN.scene, scores: { points: { Mia: 250 } } } };
+
 export const MINIGAME_LAB: Lab = {
   id: 'minigame',
   kind: 'lab',
@@ -35,7 +37,7 @@ export const MINIGAME_LAB: Lab = {
   steps: [
     {
       title: msg`Raise the hill`,
-      instruction: msg`In this game, players fight to stand on a gold block. Call <code>hill/build</code>, then put a <code>gold_block</code> on top: 5 east and 3 up.`,
+      instruction: msg`In this game, players fight to stand on a gold block. Call <code>hill/build</code>. On a new line, put a <code>gold_block</code> on top: 5 east of you and 3 up.`,
       functionName: START_FUNCTION,
       providedFunctions: { 'hill/build': HILL },
       starter: 'function ',
@@ -50,7 +52,7 @@ export const MINIGAME_LAB: Lab = {
       solution:
         'scoreboard objectives add points dummy\nscoreboard objectives setdisplay sidebar points\nscoreboard players set @a points 0',
       explanation: msg`It takes three lines: <code>objectives add</code>, <code>objectives setdisplay</code> and <code>players set</code>.`,
-      runs: [{ scene: FRIENDS_SCENE }],
+      runs: [{ scene: FRIENDS_SCENE }, HIGH_SCORE_RUN],
     },
     {
       title: msg`Choose the players`,
@@ -94,11 +96,15 @@ export const MINIGAME_LAB: Lab = {
       functionName: LOOP_FUNCTION,
       solution: 'execute as @a[tag=playing,scores={points=200..}] run function hill/win',
       explanation: msg`The winner keeps their points, so the <code>tag</code> filter is what makes them win only once.`,
-      runs: [205, 199].map(createMatchRun),
+      runs: [createMatchRun(205), createMatchRun(199), HIGH_SCORE_RUN],
       mistakes: [
         {
           pattern: /@a\[scores=\{points=200(\.\.)?\}\]/,
           hint: msg`The winner now wins again on every tick. Who is still playing?`,
+        },
+        {
+          pattern: /points\s*=\s*200\s*\}/,
+          hint: msg`That means exactly 200. Two dots after the number mean “or more”.`,
         },
       ],
     },

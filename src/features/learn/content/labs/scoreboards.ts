@@ -21,7 +21,7 @@ export const SCOREBOARDS_LAB: Lab = {
   steps: [
     {
       title: msg`Invent money`,
-      instruction: msg`An objective keeps a number for each player. Add one called <code>coins</code>.`,
+      instruction: msg`An objective keeps a number for each player. Add one called <code>coins</code>. End with <code>dummy</code>, the kind that only commands change.`,
       example: 'scoreboard objectives add lives dummy',
       functionName: 'shop/open',
       starter: 'scoreboard objectives add ',
@@ -36,7 +36,7 @@ export const SCOREBOARDS_LAB: Lab = {
       starter: 'scoreboard players set ',
       solution: 'scoreboard players set @a coins 10',
       explanation: msg`<code>set</code> takes who, then the objective, then the number.`,
-      runs: [{ scene: FRIENDS_SCENE }],
+      runs: [{ scene: FRIENDS_SCENE }, createCoinRun(5)],
     },
     {
       title: msg`Show the scores`,
@@ -56,11 +56,12 @@ export const SCOREBOARDS_LAB: Lab = {
       solution: 'scoreboard players add @s coins 5',
       explanation: msg`<code>add</code> is written like <code>set</code>, but it counts on from the old score.`,
       runs: [10, 25].map(createCoinRun),
+      mistakes: [{ pattern: /\d\s+coins/, hint: msg`The objective comes first, then the number.` }],
     },
     {
       title: msg`Sell a diamond`,
       instruction: msg`The <code>scores</code> filter tests a score, and <code>3..</code> means 3 or more. Give yourself a <code>diamond</code> if you have at least 20 <code>coins</code>.`,
-      example: 'give @a[scores={lives=3..}] apple',
+      example: 'give @s[scores={lives=3..}] apple',
       functionName: 'shop/buy',
       solution: 'give @s[scores={coins=20..}] diamond',
       explanation: msg`With too few coins the selector picks nobody, so nothing happens.`,
@@ -70,12 +71,18 @@ export const SCOREBOARDS_LAB: Lab = {
     {
       title: msg`Time to pay`,
       instruction: msg`<code>remove</code> is the opposite of <code>add</code>. Take 20 <code>coins</code> from yourself, but only if you have that many.`,
-      example: 'scoreboard players remove @a lives 1',
+      example: 'scoreboard players remove @s lives 1',
       functionName: 'shop/buy',
       solution: 'scoreboard players remove @s[scores={coins=20..}] coins 20',
       explanation: msg`The same <code>scores</code> filter keeps your coins from going below zero.`,
       runs: SHOP_RUNS,
-      mistakes: [EXACT_SCORE_MISTAKE],
+      mistakes: [
+        {
+          pattern: /@s\s+coins/,
+          hint: msg`That takes coins even when you have too few. Use the same filter as for the diamond.`,
+        },
+        EXACT_SCORE_MISTAKE,
+      ],
     },
   ],
 };

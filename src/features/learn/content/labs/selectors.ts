@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { BARE_ENTITY_TYPE_MISTAKE } from '../mistakes';
 import { createMob, createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 
 const functionName = 'party';
@@ -15,7 +16,7 @@ export const SELECTORS_LAB: Lab = {
   steps: [
     {
       title: msg`Cake for everyone`,
-      instruction: msg`A selector picks who a command is for. <code>@s</code> is you, and <code>@a</code> is all players. Give Mia and Leo cake too.`,
+      instruction: msg`A selector picks who a command is for. <code>@s</code> is you, and <code>@a</code> is all players. Change this line so that everyone gets cake.`,
       functionName,
       starter: 'give @s cake',
       solution: 'give @a cake',
@@ -25,7 +26,7 @@ export const SELECTORS_LAB: Lab = {
     {
       title: msg`Flying chickens`,
       instruction: msg`<code>@e</code> is every entity: players, animals and monsters. A filter in square brackets narrows it down. Make only each <code>chicken</code> float.`,
-      example: 'effect @e[type=cow] speed 5',
+      example: 'effect @e[type=cow] speed 3',
       functionName,
       starter: 'effect @e levitation 3',
       solution: 'effect @e[type=chicken] levitation 3',
@@ -37,6 +38,7 @@ export const SELECTORS_LAB: Lab = {
           createMob('pig', [2, 0, 3]),
         ),
       ],
+      mistakes: [BARE_ENTITY_TYPE_MISTAKE],
     },
     {
       title: msg`Only the guests nearby`,
@@ -65,6 +67,11 @@ export const SELECTORS_LAB: Lab = {
       ],
       mistakes: [
         {
+          pattern: /\]\s*,?\s*\[/,
+          hint: msg`Both filters go in one pair of brackets, with a comma between them.`,
+        },
+        BARE_ENTITY_TYPE_MISTAKE,
+        {
           pattern: /\[\s*type\s*=\s*zombie\s*\]/,
           hint: msg`That also reaches zombies far away. Add a distance.`,
         },
@@ -72,12 +79,15 @@ export const SELECTORS_LAB: Lab = {
     },
     {
       title: msg`Everyone but us`,
-      instruction: msg`<code>!</code> means “not”. Give the <code>jump_boost</code> effect for 30 seconds to every entity that is not a <code>player</code>.`,
+      instruction: msg`<code>!</code> means “not”. Use <code>effect</code> to put <code>jump_boost</code> on every entity that is not a <code>player</code>. The number is seconds: make it 30.`,
       example: 'effect @e[type=!cow] speed 5',
       functionName,
       solution: 'effect @e[type=!player] jump_boost 30',
       explanation: msg`A <code>!</code> right after the <code>=</code> turns the filter around.`,
       runs: [{ scene: FRIENDS_SCENE }, createRun(createMob('cow', [3, 0, 0]))],
+      mistakes: [
+        { pattern: /!=/, hint: msg`Swap them round: first the <code>=</code>, then the <code>!</code>.` },
+      ],
     },
     {
       title: msg`The guest of honour`,
@@ -93,7 +103,14 @@ export const SELECTORS_LAB: Lab = {
           createMob('pig', [1, 0, 2]),
         ),
       ],
-      mistakes: [{ pattern: /\[\s*type\s*=\s*sheep\s*\]/, hint: msg`That brings every sheep. Add a count.` }],
+      mistakes: [
+        {
+          pattern: /^(tp|teleport)\s+@s\s+@e/,
+          hint: msg`That sends you to the sheep. The one who travels comes first.`,
+        },
+        BARE_ENTITY_TYPE_MISTAKE,
+        { pattern: /\[\s*type\s*=\s*sheep\s*\]/, hint: msg`That brings every sheep. Add a count.` },
+      ],
     },
   ],
 };

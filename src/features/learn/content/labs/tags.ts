@@ -62,10 +62,14 @@ export const TAGS_LAB: Lab = {
       solution: 'effect @a[tag=caught] slowness 5 9',
       explanation: msg`The tag remembers who the line above found.`,
       runs: [CHASE_RUN],
+      mistakes: [
+        { pattern: /slowness\s+\d+$/, hint: msg`After the seconds, add a second number for the strength.` },
+      ],
     },
     {
       title: msg`Let them thaw`,
       instruction: msg`While they keep the tag, they freeze again and again. Use <code>remove</code> to take <code>caught</code> off every player.`,
+      example: 'tag @s remove guest',
       functionName: 'chase/catch',
       solution: 'tag @a remove caught',
       explanation: msg`<code>remove</code> goes where <code>add</code> went.`,

@@ -1,11 +1,16 @@
 import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
-import type { Lab } from '../Lab';
+import type { Lab, Mistake } from '../Lab';
 import { createPlayer } from '../scenes';
 
 const START_FUNCTION = 'show/start';
 const CLOCK_FUNCTION = 'show/clock';
 const SCENE = { entities: [createPlayer('Mia', [4, 0, -2])] };
+
+const SWAPPED_NAMES_MISTAKE: Mistake = {
+  pattern: /timer\s+ticks/,
+  hint: msg`Swap them round: first the player <code>ticks</code>, then the objective <code>timer</code>.`,
+};
 
 export const TIMERS_LAB: Lab = {
   id: 'timers',
@@ -18,14 +23,15 @@ export const TIMERS_LAB: Lab = {
   steps: [
     {
       title: msg`A made-up player`,
-      instruction: msg`A score can belong to any name you invent. On the last line, set the <code>timer</code> score of <code>ticks</code> to 0.`,
-      example: 'scoreboard players set round game 1',
+      instruction: msg`A score can belong to a made-up player, like <code>robot</code> in the example. Ours is called <code>ticks</code>. On the last line, set its <code>timer</code> score to 0.`,
+      example: 'scoreboard players set robot lives 3',
       functionName: START_FUNCTION,
       starter:
         'scoreboard objectives add timer dummy\nscoreboard objectives setdisplay sidebar timer\nscoreboard players set ',
       solution:
         'scoreboard objectives add timer dummy\nscoreboard objectives setdisplay sidebar timer\nscoreboard players set ticks timer 0',
       explanation: msg`The name goes where the selector would. It holds one number for the whole world.`,
+      mistakes: [SWAPPED_NAMES_MISTAKE],
     },
     {
       title: msg`Start the clock`,
@@ -36,10 +42,11 @@ export const TIMERS_LAB: Lab = {
       solution: 'scoreboard players add ticks timer 1',
       explanation: msg`With <code>add</code>, the score reaches 20 after one second.`,
       runs: [createTimedRun(40)],
+      mistakes: [SWAPPED_NAMES_MISTAKE],
     },
     {
       title: msg`Wait for it`,
-      instruction: msg`<code>if score</code> waits for a number. Change this line so that the message comes after 3 seconds.`,
+      instruction: msg`<code>if score</code> runs a command only when a score matches a number. Change this line so that the message comes after 3 seconds.`,
       functionName: CLOCK_FUNCTION,
       starter: 'execute if score ticks timer matches 1 run title @a actionbar 3, 2, 1...',
       solution: 'execute if score ticks timer matches 60 run title @a actionbar 3, 2, 1...',
@@ -61,6 +68,13 @@ export const TIMERS_LAB: Lab = {
       solution: 'execute if score ticks timer matches 100 at @a run summon fireworks_rocket ~ ~3 ~',
       explanation: msg`Without <code>at @a</code>, a tick function runs at the centre of the world.`,
       runs: [100, 99, 105].map(createTimedRun),
+      mistakes: [
+        {
+          pattern: /^execute\s(?!.*\b(at|as)\s+@a).*\brun\s/,
+          hint: msg`The rockets don’t know where the players are. Add <code>at @a</code> before <code>run</code>.`,
+        },
+        SWAPPED_NAMES_MISTAKE,
+      ],
     },
     {
       title: msg`Again and again`,
@@ -70,6 +84,7 @@ export const TIMERS_LAB: Lab = {
       explanation: msg`Use <code>if score</code> again. From 0, the clock passes 60 and 100 once more.`,
       runs: [createTimedRun(210)],
       mistakes: [
+        SWAPPED_NAMES_MISTAKE,
         {
           pattern: /^scoreboard/,
           hint: msg`That runs on every tick, so the clock never gets going. Add a condition.`,

@@ -9,7 +9,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'function  hut/walls\n\nexecute at @s run function hut/windows',
     mistake: 'function hut/windows\nfunction hut/walls',
-    hint: '12 blocks are different',
+    hint: 'missing its glass',
   },
   {
     alternative:

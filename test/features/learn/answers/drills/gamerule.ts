@@ -14,6 +14,6 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'gamerule doWeatherCycle false\ngamerule doDaylightCycle false',
     mistake: 'gamerule dodaylightcycle false',
-    hint: 'doesn’t set doweathercycle yet',
+    hint: 'another gamerule line',
   },
 ];

@@ -9,11 +9,11 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'give @a cobblestone 64\ngive @a cobblestone 64',
     mistake: 'give @a cobblestone 2',
-    hint: 'ends up with 2 cobblestone, and the goal is 128',
+    hint: 'You end up with 2 cobblestone, and the goal is 128',
   },
   {
     alternative: 'give @a[hasitem={quantity=1..,item=minecraft:bow}] arrow 16',
     mistake: 'give @a arrow 16',
-    hint: 'reaches Player, but it shouldn’t',
+    hint: 'reaches you',
   },
 ];

@@ -4,12 +4,12 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'kill @e[ type = minecraft:creeper ]',
     mistake: 'kill @e[type=!player]',
-    hint: 'reaches pig, but it shouldn’t',
+    hint: 'reaches one pig',
   },
   {
     alternative: 'execute as @e[family=monster] run kill @s',
     mistake: 'kill @e[type=zombie]',
-    hint: 'should reach spider',
+    hint: 'misses at least one spider',
   },
   {
     alternative: 'kill @e[name=!"Bob", type=zombie]',

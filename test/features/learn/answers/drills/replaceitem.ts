@@ -9,7 +9,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'execute as @a run replaceitem entity @s slot.weapon.offhand 0 shield',
     mistake: 'replaceitem entity @a slot.weapon.offhand shield',
-    hint: 'A whole number goes here.',
+    hint: 'Put a 0 after the slot',
   },
   {
     alternative: 'setblock ~2 ~ ~ chest\nreplaceitem block ~2~~ slot.container 26 keep diamond 5',

@@ -10,7 +10,7 @@ export const ANSWERS: StepAnswers[] = [
     alternative:
       'execute as @a run scoreboard players add @s stars 3\nscoreboard objectives setdisplay sidebar stars',
     mistake: 'scoreboard objectives setdisplay sidebar stars\nscoreboard players set @a stars 3',
-    hint: 'ends up with 3 stars, and the goal is 5',
+    hint: 'You end up with 3 stars, and the goal is 5',
   },
   {
     alternative:

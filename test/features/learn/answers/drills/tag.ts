@@ -4,7 +4,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'tag @p add "hero"',
     mistake: 'tag @s add Hero',
-    hint: 'Player should have hero.',
+    hint: 'You should have hero.',
   },
   {
     alternative: 'tag @a[tag=winner] remove winner',

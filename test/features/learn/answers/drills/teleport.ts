@@ -9,7 +9,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'execute as @e[type=sheep] run teleport @s ~4 ~ ~',
     mistake: 'tp @e[type=!player] ~4 ~ ~',
-    hint: 'reaches pig, but it shouldn’t',
+    hint: 'reaches one pig',
   },
   {
     alternative: 'teleport ~ ~ ~5 -180 0',

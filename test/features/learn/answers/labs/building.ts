@@ -24,11 +24,11 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'clone ~5 ~5 ~5 ~1 ~ ~1 ~8 ~ ~1 masked',
     mistake: 'clone ~1 ~1 ~1 ~5 ~5 ~5 ~8 ~ ~1',
-    hint: '1 block taller',
+    hint: 'missing its stone_bricks',
   },
   {
     alternative: 'fill ~10 ~2 ~3 ~10 ~3 ~3 diamond_block',
     mistake: 'fill ~8 ~ ~1 ~12 ~5 ~5 gold_block replace diamond_block',
-    hint: 'no block changes yet',
+    hint: 'Swap the two blocks',
   },
 ];

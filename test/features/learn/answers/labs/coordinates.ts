@@ -14,7 +14,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'setblock ~ ~ ~-3 redstone_block\nsetblock ~ ~ ~3 diamond_block',
     mistake: 'setblock ~ ~ ~3 diamond_block\nsetblock ~ ~ ~-2 redstone_block',
-    hint: '1 block too short along z',
+    hint: '1 block too far south',
   },
   {
     alternative: 'fill ~ ~1 ~-3 ~ ~1 ~-3 lantern',

@@ -19,7 +19,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'execute positioned ~6 ~0 ~0 as @e[r=2,type=zombie] run kill @s',
     mistake: 'execute positioned ~6 ~ ~ run kill @e[r=2]',
-    hint: 'reaches cow',
+    hint: 'reaches one cow',
   },
   {
     alternative: 'execute positioned ~ ~-1 ~ if block ~ ~ ~ minecraft:grass_block run give @s emerald 1',
@@ -29,6 +29,6 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'execute unless entity @e[type=minecraft:wolf] run summon wolf ~ ~ ~',
     mistake: 'execute if entity @e[type=wolf] run summon wolf',
-    hint: 'the goal has 1, and you have 0',
+    hint: 'the opposite of if',
   },
 ];

@@ -6,13 +6,13 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'give @s torch 8\ngive @s torch 8',
     mistake: 'give @s torch 6',
-    hint: 'ends up with 6 torch, and the goal is 16',
+    hint: 'You end up with 6 torch, and the goal is 16',
   },
   { alternative: ' time set 6000', mistake: '#time set noon', hint: 'skips lines that start with #' },
-  { alternative: 'title @a title Go', mistake: 'title @s actionbar Go', hint: 'No title shows up' },
+  { alternative: 'title @a title Go', mistake: 'title @s actionbar Go', hint: 'who sees them and where' },
   {
     alternative: 'give @s cookie 5\ngive @s minecraft:iron_sword',
     mistake: 'give @s iron_sword',
-    hint: 'should have cookie',
+    hint: 'another give line',
   },
 ];

@@ -5,7 +5,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'fill ~ ~2 ~ ~ ~ ~ minecraft:cherry_log\nfill ~-1 ~3 ~-1 ~1 ~5 ~1 cherry_leaves',
     mistake: 'fill ~-1 ~3 ~-1 ~1 ~5 ~1 cherry_leaves\nfill ~ ~ ~ ~ ~3 ~ cherry_log',
-    hint: '1 block is different',
+    hint: '1 block too tall',
   },
   {
     alternative: 'execute positioned ~4 ~ ~ positioned ~ ~ ~-4 run function parts/tree',

@@ -4,13 +4,13 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'setblock ~5 ~3 ~0 gold_block\nfunction hill/build',
     mistake: 'function hill/build\nsetblock ~5 ~4 ~ gold_block',
-    hint: '1 block too tall',
+    hint: '1 block too high',
   },
   {
     alternative:
       'scoreboard objectives add points dummy Points\nscoreboard players set @a points 0\nscoreboard objectives setdisplay sidebar points',
     mistake: 'scoreboard objectives add points dummy\nscoreboard players set @a points 0',
-    hint: 'The sidebar should show points',
+    hint: 'another scoreboard line',
   },
   {
     alternative: 'give @a[r=10] wind_charge 16\ntag @a[r=10] add playing',

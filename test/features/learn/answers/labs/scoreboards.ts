@@ -19,7 +19,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'scoreboard players add @p coins 5',
     mistake: 'scoreboard players set @s coins 5',
-    hint: 'ends up with 5 coins, and the goal is 15',
+    hint: 'You end up with 5 coins, and the goal is 15',
   },
   {
     alternative: 'execute if score @s coins matches 20.. run give @s diamond',
@@ -29,6 +29,6 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'scoreboard players remove @s[scores={coins=!..19}] coins 20',
     mistake: 'scoreboard players remove @s coins 20',
-    hint: 'reaches Player',
+    hint: 'even when you have too few',
   },
 ];

@@ -5,7 +5,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'effect @e[ type = minecraft:chicken ] levitation 3',
     mistake: 'effect @e[type=!player] levitation 3',
-    hint: 'reaches pig',
+    hint: 'reaches one pig',
   },
   {
     alternative: 'give @a[r=5.0] minecraft:firework_rocket 8',
@@ -16,7 +16,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'effect @e[type=!minecraft:player] jump_boost 30 0',
     mistake: 'effect @e[type=player] jump_boost 30',
-    hint: 'reaches Player',
+    hint: 'reaches you',
   },
   {
     alternative: 'teleport @e[c=1,type=sheep] ~ ~ ~',

@@ -10,7 +10,7 @@ export const ANSWERS: StepAnswers[] = [
   {
     alternative: 'execute as @a unless entity @s[tag=chaser] run give @s snowball 16',
     mistake: 'give @a[tag=chaser] snowball 16',
-    hint: 'reaches Player',
+    hint: 'reaches you',
   },
   {
     alternative: 'execute as @a[tag=chaser] at @s run tag @a[r=2, tag=!chaser] add caught',

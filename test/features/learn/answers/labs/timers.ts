@@ -6,7 +6,7 @@ export const ANSWERS: StepAnswers[] = [
       'scoreboard objectives add timer dummy\nscoreboard objectives setdisplay sidebar timer\nscoreboard players set "ticks" timer 0',
     mistake:
       'scoreboard objectives add timer dummy\nscoreboard objectives setdisplay sidebar timer\nscoreboard players set @s timer 0',
-    hint: 'reaches Player',
+    hint: 'reaches you',
   },
   {
     alternative: 'scoreboard  players add "ticks" timer 1',
@@ -22,7 +22,7 @@ export const ANSWERS: StepAnswers[] = [
     alternative:
       'execute at @a if score ticks timer matches 100 run summon minecraft:fireworks_rocket ~ ~3 ~',
     mistake: 'execute if score ticks timer matches 100 run summon fireworks_rocket ~ ~3 ~',
-    hint: 'the goal has 2, and you have 1',
+    hint: 'Add at @a before run',
   },
   {
     alternative: 'execute if score ticks timer matches 100 run scoreboard players remove ticks timer 100',

@@ -1,0 +1,30 @@
+import { createLineContext, validateLine } from '../language';
+import type { Task } from '../scheduler';
+import { checkStepCode } from './checkStep';
+import { listCommandNames } from './parseCommands';
+import { listCommandLines } from './sections';
+import { readStepCode, type StepContext } from './stepCode';
+import { getStep } from './StepDefinition';
+
+/** Returns the step's solution, with each line of the learner's that works in place of its counterpart. */
+export function* repairCode(context: StepContext): Task<string> {
+  const lineContext = createLineContext(context.source);
+  const attemptLines = listCommandLines(readStepCode(context) ?? '').filter((line) =>
+    validateLine(line, lineContext).every(({ severity }) => severity !== 'error'),
+  );
+  const solutionLines = listCommandLines(getStep(context.steps, context.stepIndex).solution);
+  let lines = solutionLines;
+  for (const [lineIndex, solutionLine] of solutionLines.entries()) {
+    for (const attemptLine of attemptLines.filter((line) => hasSameCommand(line, solutionLine))) {
+      const candidateLines = lines.map((line, index) => (index === lineIndex ? attemptLine : line));
+      if (yield* checkStepCode(context, candidateLines.join('\n'))) continue;
+      lines = candidateLines;
+      break;
+    }
+  }
+  return lines.join('\n');
+}
+
+function hasSameCommand(firstLine: string, secondLine: string): boolean {
+  return listCommandNames(firstLine).at(-1) === listCommandNames(secondLine).at(-1);
+}
