@@ -28,7 +28,7 @@ const SUFFIXES_BY_CATEGORY: Readonly<Record<ItemCategory, string>> = {
   materials: `diamond emerald ingot nugget raw_iron raw_gold raw_copper coal charcoal lapis_lazuli shard book
     glistering_melon_slice popped_chorus_fruit dye sherd template pattern`,
   blocks: `planks log wood stem hyphae stone cobblestone bricks sandstone block glass pane wool concrete concrete_powder
-    terracotta stairs slab wall fence gate door trapdoor`,
+    terracotta hardened_clay stairs slab wall fence gate door trapdoor`,
   decoration: `torch lantern campfire froglight end_rod candle chest barrel shulker_box table furnace smoker anvil
     grindstone stonecutter_block loom composter lectern bookshelf shelf beacon conduit bell jukebox ladder
     scaffolding painting frame armor_stand pot bed banner carpet cushion sign head skull statue chain bars`,
