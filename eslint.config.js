@@ -25,7 +25,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/test/**', 'e2e/**'],
+    ignores: ['**/test/**', 'e2e/**', 'screenshots/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },

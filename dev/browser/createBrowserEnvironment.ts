@@ -6,8 +6,10 @@ import { BrowserPhotoLibrary } from './BrowserPhotoLibrary';
 import { DownloadSharing } from './DownloadSharing';
 import { IframePageView, TERMINATE_PAGE_EVENT } from './IframePageView';
 import { IndexedDbFileStorage } from './IndexedDbFileStorage';
+import { reportFontScale } from './reportFontScale';
 
 export function createBrowserEnvironment(): DevelopmentEnvironment {
+  reportFontScale();
   const fileStorage = new IndexedDbFileStorage();
   const { faults } = fileStorage;
   const photoLibrary = new BrowserPhotoLibrary();
