@@ -11,15 +11,21 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const HIDE_DEVELOPER_HANDLE_CSS = '[aria-label="Developer panel"] { opacity: 0 !important; }';
 const STATE_PATTERN = new RegExp(process.env.STATES ?? '');
 
-/** Adds `captureState(stateName)`, which captures and inspects the page in each selected variant. */
+/**
+ * Adds `captureState(stateName, scrollTarget)`, which captures and inspects the page in each selected variant.
+ * The optional locator `scrollTarget` is scrolled to the center of each capture.
+ */
 export const test = baseTest.extend({
   captureState: async ({ context, page }, runTest) => {
     const session = await context.newCDPSession(page);
-    await page.addStyleTag({ content: HIDE_DEVELOPER_HANDLE_CSS + createFontScaleCss() });
+    await addCaptureStyles(page);
+    page.on('load', addCaptureStyles);
     await applyVariant(page, session, BASE_VARIANT);
-    await runTest(async (stateName) => {
+    await runTest(async (stateName, scrollTarget?) => {
       if (!STATE_PATTERN.test(stateName)) return;
-      const captures = await captureVariants(page, session, stateName);
+      // Unlike a locator, a handle still finds its element in another language.
+      const scrollHandle = await scrollTarget?.elementHandle();
+      const captures = await captureVariants(page, session, stateName, scrollHandle);
       await applyVariant(page, session, BASE_VARIANT);
       const imagePaths = captures.map(({ imagePath }) => imagePath);
       await writeContactSheet(imagePaths, path.join(OUTPUT_DIRECTORY, `${stateName}.png`));
@@ -30,11 +36,16 @@ export const test = baseTest.extend({
 
 export { expect, tapButton } from '../../e2e/support/test';
 
-async function captureVariants(page, session, stateName) {
+function addCaptureStyles(page) {
+  return page.addStyleTag({ content: HIDE_DEVELOPER_HANDLE_CSS + createFontScaleCss() });
+}
+
+async function captureVariants(page, session, stateName, scrollHandle) {
   const captures = [];
   const uncheckedSchemes = new Set(process.env.AXE === '0' ? [] : ['light', 'dark']);
   for (const variant of getSelectedVariants()) {
     await applyVariant(page, session, variant);
+    await scrollHandle?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const imagePath = path.join(OUTPUT_DIRECTORY, stateName, `${variant.name}.png`);
     await page.screenshot({ path: imagePath });
     const findings = await page.evaluate(findLayoutProblems);

@@ -8,7 +8,7 @@ import { ProjectIcon, ProjectsScreen } from '../features/projects';
 import { ProjectMeter } from '../features/purchases';
 import { SettingsScreen, UsageConsentCard } from '../features/settings';
 import { useProjects } from '../features/storage';
-import { useIsWide } from '../ui';
+import { useIsWide, useTabLayout } from '../ui';
 import type { HomeTabRoutes } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
@@ -16,13 +16,19 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<HomeTabRoutes>();
 
 export function HomeTabs(): ReactNode {
-  const isWide = useIsWide();
+  const tabLayout = useTabLayout();
   return (
     <>
       <Tab.Navigator
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false, tabBarPosition: tabLayout === 'bottomBar' ? 'bottom' : 'left' }}
         screenLayout={({ children }) => <TabInsetsProvider>{children}</TabInsetsProvider>}
-        tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+        tabBar={(props) =>
+          tabLayout === 'sidebar' ? (
+            <Sidebar {...props} />
+          ) : (
+            <TabBar {...props} isRail={tabLayout === 'rail'} />
+          )
+        }
       >
         <Tab.Screen name="Projects" component={ProjectsTab} />
         <Tab.Screen name="Learn" getComponent={() => LearnScreen} />
@@ -35,7 +41,7 @@ export function HomeTabs(): ReactNode {
 }
 
 function ProjectsTab(): ReactNode {
-  const hasSidebar = useIsWide();
+  const hasSidebar = useTabLayout() === 'sidebar';
   const hasProjects = useProjects().length > 0;
   const footer = (
     <>

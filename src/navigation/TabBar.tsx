@@ -7,11 +7,20 @@ import { getTabItems } from './tabItems';
 
 const MAX_LABEL_SCALE = 1.2;
 
-export function TabBar(props: BottomTabBarProps): ReactNode {
+interface TabBarProps extends BottomTabBarProps {
+  /** Whether the tabs run down the left edge instead of along the bottom. */
+  readonly isRail: boolean;
+}
+
+export function TabBar({ isRail, ...props }: TabBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const { top, bottom, left } = props.insets;
+  const layoutStyle = isRail
+    ? [styles.rail, { width: size.railWidth + left, paddingTop: top, paddingLeft: left }]
+    : styles.bar;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: props.insets.bottom }]}>
+    <View role="tablist" style={[layoutStyle, { paddingBottom: bottom }]}>
       {getTabItems(props).map(({ key, label, icon, isSelected, onPress }) => {
         const color = isSelected ? 'accent' : 'textMuted';
         return (
@@ -22,7 +31,7 @@ export function TabBar(props: BottomTabBarProps): ReactNode {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={t(label)}
             onPress={onPress}
-            style={styles.tab}
+            style={[styles.tab, !isRail && styles.barTab]}
           >
             <View style={[styles.iconFrame, isSelected && styles.selectedIconFrame]}>
               <Icon icon={icon} color={color} size={size.iconLarge} />
@@ -44,7 +53,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  rail: { justifyContent: 'center', gap: spacing.md, backgroundColor: colors.surface },
+  barTab: { flex: 1 },
+  tab: { alignItems: 'center', gap: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   iconFrame: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,

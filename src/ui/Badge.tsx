@@ -19,7 +19,7 @@ export function Badge({ tone = 'neutral', icon, children }: BadgeProps): ReactNo
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={typography.captionStrong.fontSize} />}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} style={styles.label}>
         {children}
       </Text>
     </View>
@@ -28,6 +28,7 @@ export function Badge({ tone = 'neutral', icon, children }: BadgeProps): ReactNo
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -35,4 +36,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxs,
     borderRadius: radius.small,
   },
+  label: { flexShrink: 1 },
 });

@@ -62,8 +62,9 @@ export function Button({
 const useStyles = createStyles(({ colors }) => ({
   button: {
     minHeight: size.touchTarget,
+    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
     flexDirection: 'row',
     alignItems: 'center',

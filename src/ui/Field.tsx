@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { spacing } from './theme/tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   readonly label: string;
@@ -14,12 +15,13 @@ export interface FieldProps {
 
 /** A form control with its label above, and its hint or error below. */
 export function Field({ label, hint, error, style, children }: FieldProps): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <Text variant="captionStrong">{label}</Text>
       {children}
       {error !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       )}

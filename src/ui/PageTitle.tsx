@@ -14,7 +14,7 @@ export interface PageTitleProps {
 export function PageTitle({ title, children }: PageTitleProps): ReactNode {
   return (
     <View style={[styles.row, { paddingTop: usePageMargin() }]}>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant="display" style={styles.title}>
         {title}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
+  title: { flexShrink: 1 },
   actions: {
     minHeight: size.touchTarget,
     flexDirection: 'row',

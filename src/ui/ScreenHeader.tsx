@@ -18,6 +18,9 @@ export interface ScreenHeaderProps {
   readonly children?: ReactNode;
 }
 
+/** The header does not scroll, so it grows less than the page. */
+const MAX_TITLE_SCALE = 1.35;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -32,11 +35,11 @@ export function ScreenHeader({
       <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? t`Close` : t`Back`} onPress={onBack} />
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
             {subtitle}
           </Text>
         )}

@@ -6,6 +6,7 @@ import { Text } from './Text';
 import { createStyles } from './theme/createStyles';
 import { radius, shadow, size, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface SegmentOption<Value> {
   readonly value: Value;
@@ -31,8 +32,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, hasLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'text' : 'textMuted';
@@ -60,6 +62,7 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createStyles(({ colors, colorScheme }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.surfaceRaised },
+  wrappingTrack: { flexWrap: 'wrap' },
   target: { flexGrow: 1, flexShrink: 1, minHeight: size.touchTarget, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,

@@ -12,11 +12,14 @@ export interface TextProps extends NativeTextProps {
 
 export const MAX_FONT_SCALE = 2;
 
+/** As in the type scales of iOS and Android, text that is already large grows less. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.35, title: 1.7 };
+
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

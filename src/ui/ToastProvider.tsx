@@ -48,6 +48,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
           <Animated.View entering={FadeIn.duration(durationMs.panel)} style={styles.frame}>
             <Notice
               tone={toast.tone}
+              isAnnounced={false}
               action={toast.action && { label: toast.action.label, onPress: runAction }}
               style={styles.toast}
             >

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { size, spacing } from './theme/tokens';
+import { useIsShort } from './useIsShort';
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideBreakpoint;
@@ -7,5 +8,6 @@ export function useIsWide(): boolean {
 
 /** The horizontal margin between a page's content and its edges. */
 export function usePageMargin(): number {
-  return useIsWide() ? spacing.xxl : spacing.lg;
+  const isShort = useIsShort();
+  return useIsWide() && !isShort ? spacing.xxl : spacing.lg;
 }

@@ -1,9 +1,14 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { WindowInsetsContext } from './overlay/WindowInsetsContext';
 import { size } from './theme/tokens';
-import { useIsWide, usePageMargin } from './useIsWide';
+import { usePageMargin } from './useIsWide';
+import { useTabLayout } from './useTabLayout';
 
-/** The width that the sidebar and the page margins leave to a tab's content. It ignores safe areas. */
+const TAB_LAYOUT_WIDTHS = { bottomBar: 0, rail: size.railWidth, sidebar: size.sidebarWidth };
+
+/** The width that the safe areas, the tabs and the page margins leave to a tab's content. */
 export function useTabContentWidth(): number {
-  const sidebarWidth = useIsWide() ? size.sidebarWidth : 0;
-  return useWindowDimensions().width - sidebarWidth - 2 * usePageMargin();
+  const { left, right } = use(WindowInsetsContext);
+  return useWindowDimensions().width - left - right - TAB_LAYOUT_WIDTHS[useTabLayout()] - 2 * usePageMargin();
 }

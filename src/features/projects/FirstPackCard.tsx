@@ -2,11 +2,12 @@ import { Trans } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ARTWORK, Card, spacing, Text, useIsWide } from '../../ui';
+import { ARTWORK, Card, spacing, Text, useHasLargeText, useIsWide } from '../../ui';
 
 /** The empty state of Projects. It is short, to leave room for the examples. `children` are its buttons. */
 export function FirstPackCard({ children }: { readonly children: ReactNode }): ReactNode {
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const actions = <View style={styles.actions}>{children}</View>;
   return (
     <Card style={isWide ? styles.wideCard : styles.card}>
@@ -20,7 +21,9 @@ export function FirstPackCard({ children }: { readonly children: ReactNode }): R
           </Text>
           {isWide && actions}
         </View>
-        <Image source={ARTWORK.emptyProjects} alt="" contentFit="contain" style={styles.artwork} />
+        {(isWide || !hasLargeText) && (
+          <Image source={ARTWORK.emptyProjects} alt="" contentFit="contain" style={styles.artwork} />
+        )}
       </View>
       {!isWide && actions}
     </Card>

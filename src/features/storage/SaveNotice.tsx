@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { FREE_PROJECT_LIMIT } from '../../core/entitlement/tierRules';
 import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
@@ -19,16 +19,11 @@ export function SaveNotice({ project, style }: SaveNoticeProps): ReactNode {
   const navigation = useRootNavigation();
   const hasFailed = useProjectValue(project, 'saveStatus') === 'failed';
   const readOnlyReason = useProjectValue(project, 'readOnlyReason');
-  const failureMessage = t`Your latest changes aren’t saved yet. Free up some space, then try again.`;
-
-  useEffect(() => {
-    if (hasFailed) AccessibilityInfo.announceForAccessibility(failureMessage);
-  }, [hasFailed, failureMessage]);
 
   if (hasFailed) {
     return (
       <Notice tone="error" action={{ label: t`Try again`, onPress: () => project.flush() }} style={style}>
-        {failureMessage}
+        {t`Your latest changes aren’t saved yet. Free up some space, then try again.`}
       </Notice>
     );
   }

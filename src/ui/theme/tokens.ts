@@ -9,7 +9,9 @@ export const size = {
   iconLarge: 24,
   /** Windows at least this wide get a sidebar and side-by-side panes. */
   wideBreakpoint: 700,
+  shortBreakpoint: 500,
   sidebarWidth: 220,
+  railWidth: 96,
   dialogWidth: 400,
   sheetWidth: 520,
   formWidth: 640,

@@ -8,7 +8,8 @@ import { ExampleCard } from './ExampleCard';
 import { EXAMPLE_PACKS } from './examplePacks';
 import { useOpenExample } from './useOpenExample';
 
-const MIN_CARD_WIDTH = 216;
+const MIN_SHARED_CARD_WIDTH = 160;
+const SCROLLING_CARD_WIDTH = 216;
 const CARD_GAP = spacing.md;
 
 /** Offers the examples that the user has not opened, until they have a few projects. */
@@ -51,7 +52,9 @@ function useCardWidth(): number {
   const { fontScale } = useWindowDimensions();
   const contentWidth = useTabContentWidth();
   const sharedWidth = (contentWidth + CARD_GAP) / EXAMPLE_PACKS.length - CARD_GAP;
-  return Math.min(contentWidth, Math.max(sharedWidth, MIN_CARD_WIDTH * fontScale));
+  if (sharedWidth >= MIN_SHARED_CARD_WIDTH * fontScale) return sharedWidth;
+  // The gap leaves the edge of the next card in view.
+  return Math.min(contentWidth - CARD_GAP, SCROLLING_CARD_WIDTH * fontScale);
 }
 
 const styles = StyleSheet.create({
