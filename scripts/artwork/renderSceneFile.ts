@@ -23,6 +23,7 @@ const settingsSchema = z.strictObject({
   backdrop: z.enum(backdropNames).optional(),
   ground: z.enum(['none', ...backdropNames]).optional(),
   margin: z.coerce.number().int().nonnegative().default(1),
+  padding: z.coerce.number().min(0).max(0.4).optional(),
   character: z.enum(CHARACTER_LOOKS.map(({ name }) => name)).optional(),
 });
 
@@ -51,6 +52,6 @@ export function renderSceneFile(text: string): RgbaImage {
   }
 
   const { width, height } = settings;
-  const padding = backdrop ? 0.06 : 0.01;
+  const padding = settings.padding ?? (backdrop ? 0.06 : 0.01);
   return runTaskSync(renderScene(meshes, { width, height, backdrop, padding, supersampling: SUPERSAMPLING }));
 }

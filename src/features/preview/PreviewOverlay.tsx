@@ -50,6 +50,7 @@ export function PreviewOverlay({
   const layout = getOverlayLayout(scene.viewport);
   const isTall = layout === 'tall';
   const direction = layout === 'landscape' ? 'row' : 'column';
+  const showsGameText = result !== undefined && !selection && scene.maxY === undefined;
   return (
     <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
       <View style={overlayStyles.topRow}>
@@ -59,7 +60,7 @@ export function PreviewOverlay({
             <WarningsButton warnings={finalResult.warnings} onPress={() => onOpenSheet('warnings')} />
           )}
           <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
-          {result && direction === 'column' && (
+          {showsGameText && direction === 'column' && (
             <TitleOverlay result={result} isLarge={isTall} style={styles.titleBesideTools} />
           )}
         </View>
@@ -76,11 +77,11 @@ export function PreviewOverlay({
         </View>
       </View>
       <View style={[overlayStyles.middle, layout === 'landscape' && styles.landscapeMiddle]}>
-        {result && direction === 'row' && <TitleOverlay result={result} />}
-        {result && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
+        {showsGameText && direction === 'row' && <TitleOverlay result={result} />}
+        {showsGameText && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
       </View>
       <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
-        {result && !selection && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
+        {showsGameText && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
         {finalResult && <EmptyNotice result={finalResult} />}
         {!selection && <CappedNotice content={scene.content} />}
         {selection && (

@@ -67,7 +67,7 @@ export function SceneView({
           {hasCompass && <Compass scene={scene} />}
         </View>
         <View style={overlayStyles.middle}>
-          {result && <TitleOverlay result={result} />}
+          {result && <TitleOverlay result={result} style={{ alignSelf: 'center' }} />}
           {result && <SidebarScores result={result} maxRowCount={4} />}
         </View>
         {result && <ChatOverlay result={result} maxMessageCount={3} />}

@@ -1,6 +1,7 @@
 # backdrop: sunset
 # width: 300
 # height: 300
-# margin: 2
+# margin: 1
+# padding: 0.24
 
 setblock -1 0 -1 hay_block

@@ -1,7 +1,7 @@
 import { Group, MathUtils, type Color, type Mesh } from 'three';
-import type { CharacterLook } from '../../../core/art';
+import { CHARACTER_LOOKS, type CharacterLook } from '../../../core/art';
 import { meshCharacter, meshEntityMarker } from '../../../core/mesh';
-import type { EntityGroup } from '../scene/groupEntities';
+import type { SceneContent } from '../scene/buildSceneContent';
 import { createQuadMesh } from './createQuadMesh';
 import { QuadMaterials } from './QuadMaterials';
 
@@ -17,9 +17,12 @@ export class FigureLayer {
 
   constructor(private readonly tint: Color) {}
 
-  setEntities(groups: readonly EntityGroup[], look: CharacterLook): void {
+  /** Only the player who runs the function gets `userLook`. */
+  setEntities({ entityGroups, result }: SceneContent, userLook: CharacterLook): void {
+    const otherLooks = CHARACTER_LOOKS.filter((look) => look !== userLook);
     this.object.clear();
-    for (const { entity } of groups) {
+    for (const { entity } of entityGroups) {
+      const look = entity === result.player ? userLook : otherLooks[entity.id % otherLooks.length]!;
       const { meshes } = this.getModel(entity.type === 'player' ? look : entity.type);
       const figure = new Group().add(...meshes.map((mesh) => mesh.clone()));
       figure.position.copy(entity.position);

@@ -69,7 +69,7 @@ export class SceneRenderer {
     this.tint.fromArray(atmosphere.blockTint);
     this.layers.sky.setAtmosphere(atmosphere);
     this.layers.build.setContent(content);
-    this.layers.figures.setEntities(content.entityGroups, look);
+    this.layers.figures.setEntities(content, look);
     this.sceneCorners = content.framedBoxes.flatMap(getBoxCorners);
     // A frame before the sort would show the build without its glass.
     this.requestFrameAfterSort();

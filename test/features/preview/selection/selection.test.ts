@@ -1,3 +1,5 @@
+import { meshWorld } from '../../../../src/core/mesh';
+import { runTaskSync } from '../../../../src/core/scheduler';
 import { pickTarget, resolveSelection } from '../../../../src/features/preview/selection/selection';
 import { buildContent } from '../buildContent';
 
@@ -17,6 +19,12 @@ it('reports the line that placed the block last', () => {
   expect(selectFromAbove(['setblock 3 0 0 stone', '', 'setblock 3 0 0 glass'])).toMatchObject({
     step: { line: 3 },
   });
+});
+
+it('ignores blocks beyond the quad limit', () => {
+  const content = buildContent(['setblock 3 0 0 stone']);
+  const mesh = runTaskSync(meshWorld(content.result.world, { maxQuadCount: 0 }));
+  expect(pickTarget({ ...content, mesh }, downwardRay)).toBeUndefined();
 });
 
 it('ignores blocks above the layer cut', () => {
