@@ -8,6 +8,8 @@ export type ReceivedMail = ParsedMail & { readonly envelopeRecipients: readonly 
 /** An SMTP server on a free loopback port. It relays nothing. */
 export class LocalSmtpServer {
   isAvailable = true;
+  /** The text of the 421 reply while `isAvailable` is false. */
+  errorMessage = 'Service unavailable';
   private readonly server: SMTPServer;
 
   constructor(onMail: (mail: ReceivedMail) => void) {
@@ -16,7 +18,7 @@ export class LocalSmtpServer {
       disableReverseLookup: true,
       onConnect: (_session, callback) => {
         callback(
-          this.isAvailable ? null : Object.assign(new Error('Service unavailable'), { responseCode: 421 }),
+          this.isAvailable ? null : Object.assign(new Error(this.errorMessage), { responseCode: 421 }),
         );
       },
       onData: (stream, { envelope }, callback) => {

@@ -32,6 +32,18 @@ it('returns an icon pack whose refund the App Store reverses', async () => {
   assert.deepEqual((await server.submitPurchases(appStore, purchase)).statuses, ['active']);
 });
 
+it('grants an icon pack that is bought again after an App Store refund', async () => {
+  const refundedPurchase = appStore.addPurchase(ICON_PRODUCT.id, { state: 'refunded' });
+  const purchase = appStore.addPurchase(ICON_PRODUCT.id, { originalId: refundedPurchase.id });
+  assert.deepEqual((await server.submitPurchases(appStore, purchase)).statuses, ['active']);
+});
+
+it('rejects no purchase when Google Play does not know GOOGLE_PACKAGE_NAME', async () => {
+  const instance = await startInstance({ GOOGLE_PACKAGE_NAME: 'app.mistyped' });
+  const { status } = await instance.submitPurchases(googlePlay, googlePlay.addPurchase('pro.monthly'));
+  assert.equal(status, 503);
+});
+
 for (const store of [appStore, googlePlay]) {
   async function getClaims(...purchases) {
     return (await server.submitPurchases(store, ...purchases)).claims;

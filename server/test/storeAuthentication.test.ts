@@ -1,8 +1,12 @@
 import { decodeJwt, generateKeyPair } from 'jose';
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { readEnvironment } from '../src/config/readEnvironment';
+import { storeConfigSchema } from '../src/config/storeConfig';
+import { createStoreVerifiers } from '../src/stores/createStoreVerifiers';
 import { createAppleSigner } from './support/createAppleSigner';
-import { startTestSystem } from './support/startTestSystem';
+import { createStoreEnvironment } from './support/environment';
+import { createMockConnections, startTestSystem } from './support/startTestSystem';
 
 const { appStore, googlePlay, startInstance } = await startTestSystem();
 const server = await startInstance();
@@ -28,6 +32,19 @@ describe('App Store', () => {
     const payload = Buffer.from(JSON.stringify({ ...decodeJwt(token), productId: 'pro.yearly' }));
     const editedToken = token.split('.').with(1, payload.toString('base64url')).join('.');
     assert.equal(await getTokenStatus(editedToken), 'rejected');
+  });
+
+  it('identifies a purchase whose certificates have expired since it was signed', async () => {
+    const signer = await createAppleSigner({ notBefore: new Date('2020'), notAfter: new Date('2022') });
+    const config = readEnvironment(storeConfigSchema, createStoreEnvironment(signer.rootCertificate));
+    // The certificates name no OCSP responder, so an online check sends no request.
+    const connections = {
+      ...createMockConnections(appStore, googlePlay),
+      checksAppleCertificatesOnline: true,
+    };
+    const token = await signer.signPayload({ ...decodeJwt(await createToken()), signedDate: Date.UTC(2021) });
+    const reference = await createStoreVerifiers(config, connections).apple.identifyPurchase({ token });
+    assert.equal(reference?.productKind, 'subscription');
   });
 
   for (const environment of ['Xcode', 'LocalTesting']) {

@@ -73,6 +73,16 @@ it('keeps no copy of the address after delivery', async () => {
   assert.doesNotMatch(JSON.stringify([tables, server.logLines]), /home\.invalid/);
 });
 
+it('keeps no copy of an address that an SMTP error quotes', async () => {
+  smtpServer.isAvailable = false;
+  smtpServer.errorMessage = 'Cannot verify parent@home.invalid';
+  const requestId = randomUUID();
+  await postRequest({ requestId });
+  const query = "SELECT output FROM pgboss.job WHERE data->>'requestId' = $1 AND output IS NOT NULL";
+  const failedJob = await waitUntil(async () => (await database.runQuery(query, [requestId]))[0]);
+  assert.doesNotMatch(JSON.stringify([failedJob, server.logLines]), /home\.invalid/);
+});
+
 it('queues one mail for a repeated requestId', async () => {
   const requestId = randomUUID();
   await Promise.all([postRequest({ requestId }), postRequest({ requestId })]);

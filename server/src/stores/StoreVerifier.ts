@@ -17,7 +17,7 @@ export interface StoreVerifier {
 export type StoreVerifiers = Readonly<Record<StoreName, StoreVerifier>>;
 
 export interface PurchaseReference {
-  /** Stays the same across renewals: Apple's original transaction id, or Google's purchase token. */
+  /** Google's purchase token or Apple's transaction id (a subscription's original one). Renewals keep it. */
   readonly purchaseId: string;
   readonly productKind: Product['kind'];
   readonly isSandbox?: boolean;

@@ -21,16 +21,21 @@ export interface StoreConnections {
 }
 
 export function createStoreVerifiers(config: StoreConfig, connections: StoreConnections): StoreVerifiers {
+  function createSignedDataVerifier(environment: Environment, checksOnline: boolean): SignedDataVerifier {
+    return new SignedDataVerifier(
+      config.APPLE_ROOT_CERTIFICATES,
+      checksOnline,
+      environment,
+      config.APPLE_BUNDLE_ID,
+      config.APPLE_APP_ID,
+    );
+  }
+
   function createAppStoreEnvironment(environment: Environment, baseUrl: string): AppStoreEnvironment {
     return {
       client: new AppStoreClient(config, environment, baseUrl, STORE_TIMEOUT_MS),
-      verifier: new SignedDataVerifier(
-        config.APPLE_ROOT_CERTIFICATES,
-        connections.checksAppleCertificatesOnline,
-        environment,
-        config.APPLE_BUNDLE_ID,
-        config.APPLE_APP_ID,
-      ),
+      verifier: createSignedDataVerifier(environment, connections.checksAppleCertificatesOnline),
+      deviceTokenVerifier: createSignedDataVerifier(environment, false),
     };
   }
 

@@ -14,14 +14,16 @@ export interface SupportJob {
 
 export async function startSupportWorker(context: ServerContext): Promise<void> {
   const { jobQueue, logger } = context;
+
+  /** pg-boss stores the thrown error in the job, and an SMTP reply can quote the user's address or text. */
+  function failJob(error: unknown): never {
+    logger.warn({ err: error }, 'support mail failed');
+    throw new Error('Support mail delivery failed');
+  }
+
   await jobQueue.createQueue(SUPPORT_QUEUE, RETRY_POLICY);
   await jobQueue.work<SupportJob>(SUPPORT_QUEUE, WORKER_OPTIONS, async (jobs) => {
-    try {
-      for (const job of jobs) await deliverSupportMail(context, job.data);
-    } catch (error) {
-      logger.warn({ err: error }, 'support mail failed');
-      throw error;
-    }
+    for (const job of jobs) await deliverSupportMail(context, job.data).catch(failJob);
   });
 }
 

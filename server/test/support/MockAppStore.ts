@@ -36,7 +36,8 @@ export class MockAppStore extends MockStore {
   createToken(purchase, signer = this.signer) {
     const paidUntil = purchase.state === 'gracePeriod' ? Date.now() - 1000 : purchase.expiresAt;
     return signer.signPayload({
-      originalTransactionId: purchase.id,
+      transactionId: purchase.id,
+      originalTransactionId: purchase.originalId ?? purchase.id,
       bundleId: purchase.applicationId,
       productId: purchase.productId,
       environment: purchase.environment,

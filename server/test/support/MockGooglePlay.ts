@@ -1,5 +1,5 @@
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
-import { PUSH_AUDIENCE, PUSH_EMAIL } from './environment';
+import { APPLICATION_ID, PUSH_AUDIENCE, PUSH_EMAIL } from './environment';
 import { MockStore } from './MockStore';
 
 export const GOOGLE_ACCESS_TOKEN = 'mock-access-token';
@@ -67,6 +67,8 @@ export class MockGooglePlay extends MockStore {
     const path = `/androidpublisher/v3/applications/:packageName/purchases/${resource}/tokens/:token`;
     this.server.get(path, async ({ params, headers }, reply) => {
       if (headers.authorization !== `Bearer ${GOOGLE_ACCESS_TOKEN}`) return reply.code(401).send({});
+      if (params.packageName !== APPLICATION_ID)
+        return reply.code(404).send({ error: { code: 404, errors: [{ reason: 'applicationNotFound' }] } });
       const purchase = this.purchases.get(params.token);
       if (purchase?.applicationId === params.packageName && purchase.isSubscription === isSubscription)
         return createResponse(purchase);

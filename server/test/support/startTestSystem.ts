@@ -56,7 +56,7 @@ export async function startTestSystem() {
   return { database, mails, smtpServer, appStore, googlePlay, startInstance };
 }
 
-function createMockConnections(appStore, googlePlay) {
+export function createMockConnections(appStore, googlePlay) {
   const googleAuthClient = new auth.OAuth2({ endpoints: { oauth2TokenUrl: `${googlePlay.url}/token` } });
   googleAuthClient.setCredentials({ access_token: GOOGLE_ACCESS_TOKEN });
   return {

@@ -21,7 +21,10 @@ const UNKNOWN_PURCHASE_ERRORS: readonly unknown[] = [
 
 export interface AppStoreEnvironment {
   readonly client: AppStoreServerAPIClient;
+  /** For API responses and notifications, which Apple has just signed. */
   readonly verifier: SignedDataVerifier;
+  /** Checks certificates as of the signing date: a device can keep a transaction after they expire. */
+  readonly deviceTokenVerifier: SignedDataVerifier;
 }
 
 /**
@@ -35,8 +38,8 @@ export class AppStoreVerifier implements StoreVerifier {
   ) {}
 
   identifyPurchase({ token }: PurchaseProof): Promise<PurchaseReference | undefined> {
-    return this.verifyInAnyEnvironment(async (verifier) =>
-      createReference(await verifier.verifyAndDecodeTransaction(token)),
+    return this.verifyInAnyEnvironment(async ({ deviceTokenVerifier }) =>
+      createReference(await deviceTokenVerifier.verifyAndDecodeTransaction(token)),
     );
   }
 
@@ -57,7 +60,7 @@ export class AppStoreVerifier implements StoreVerifier {
   }
 
   authenticateNotification(signedPayload: string): Promise<StoreNotification | undefined> {
-    return this.verifyInAnyEnvironment(async (verifier) => {
+    return this.verifyInAnyEnvironment(async ({ verifier }) => {
       const { data } = await verifier.verifyAndDecodeNotification(signedPayload);
       if (!data?.signedTransactionInfo) return {};
       return {
@@ -67,11 +70,11 @@ export class AppStoreVerifier implements StoreVerifier {
   }
 
   private async verifyInAnyEnvironment<Result>(
-    verify: (verifier: SignedDataVerifier) => Promise<Result>,
+    verify: (environment: AppStoreEnvironment) => Promise<Result>,
   ): Promise<Result | undefined> {
-    for (const { verifier } of this.sandbox ? [this.production, this.sandbox] : [this.production]) {
+    for (const environment of this.sandbox ? [this.production, this.sandbox] : [this.production]) {
       try {
-        return await verify(verifier);
+        return await verify(environment);
       } catch (error) {
         if (!isDefiniteRejection(error)) throw error;
       }
@@ -89,14 +92,17 @@ function isDefiniteRejection(error: unknown): boolean {
 }
 
 function createReference({
+  transactionId,
   originalTransactionId,
   productId,
   environment,
 }: JWSTransactionDecodedPayload): PurchaseReference | undefined {
   const product = findProduct(productId);
-  if (!product || !originalTransactionId) return undefined;
+  // The original transaction of an icon pack stays revoked when the pack is bought again after a refund.
+  const purchaseId = product?.kind === 'subscription' ? originalTransactionId : transactionId;
+  if (!product || !purchaseId) return undefined;
   return {
-    purchaseId: originalTransactionId,
+    purchaseId,
     productKind: product.kind,
     isSandbox: environment === Environment.SANDBOX,
   };

@@ -4,11 +4,10 @@ import type { PurchaseProof } from '../../../../src/core/api/entitlementEndpoint
 import { findProduct } from '../../../../src/core/entitlement/products';
 import type { StoreConfig } from '../../config/storeConfig';
 import type { PurchaseReference, PurchaseState, StoreNotification, StoreVerifier } from '../StoreVerifier';
+import { isUnknownPurchaseError } from './isUnknownPurchaseError';
 import { parsePlayNotification } from './parsePlayNotification';
 import { getIconPackState, getSubscriptionState } from './playStates';
 
-/** Google's answers for a token that is invalid, is another app's, or ended long ago. */
-const UNKNOWN_PURCHASE_STATUS_CODES: readonly unknown[] = [400, 404, 410];
 const GOOGLE_ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
 export class GooglePlayVerifier implements StoreVerifier {
@@ -62,10 +61,4 @@ export class GooglePlayVerifier implements StoreVerifier {
       throw error;
     }
   }
-}
-
-/** A 400 from the OAuth token endpoint means that our credentials are wrong, and says nothing of the purchase. */
-function isUnknownPurchaseError(error: unknown): boolean {
-  const { status, config } = error as { status?: number; config?: { url?: URL } };
-  return UNKNOWN_PURCHASE_STATUS_CODES.includes(status) && String(config?.url).includes('/androidpublisher/');
 }
