@@ -17,6 +17,17 @@ function getEntitlement({ signedEntitlement }) {
   return resolveEntitlement(verifySignedEntitlement(signedEntitlement, PUBLIC_KEY), Date.now());
 }
 
+it('reports pending when only the device has seen a Google Play payment arrive', async (context) => {
+  const iap = new MockIap(googlePlay, [googlePlay.addPurchase('pro.monthly', { state: 'pending' })]);
+  const [purchase] = await iap.getAvailablePurchases();
+  context.mock.method(iap, 'getAvailablePurchases', async () => [
+    { ...purchase, purchaseState: 'purchased' },
+  ]);
+  const backend = new HttpBackend(server.url);
+  const billing = new StoreBilling({ iap, store: 'google', backend, publicKey: PUBLIC_KEY });
+  assert.deepEqual(await billing.purchaseProduct('pro.monthly'), { kind: 'pending' });
+});
+
 for (const store of [appStore, googlePlay]) {
   function createDevice({ account = [], serverUrl = server.url, publicKey = PUBLIC_KEY } = {}) {
     const iap = new MockIap(store, account);
@@ -80,6 +91,13 @@ for (const store of [appStore, googlePlay]) {
       const secondDevice = createDevice({ account: firstDevice.account });
       secondDevice.iap.isSynchronized = false;
       assert.equal(getEntitlement(await secondDevice.billing.restorePurchases()).pro, true);
+    });
+
+    it('keeps Pro during a grace period', async () => {
+      const { billing, account } = createDevice();
+      await billing.purchaseProduct('pro.monthly');
+      await server.changePurchase(store, account[0], { state: 'gracePeriod' });
+      assert.equal(getEntitlement(await billing.refreshEntitlement()).pro, true);
     });
 
     it('loses only Pro when the subscription lapses', async () => {

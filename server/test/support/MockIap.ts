@@ -37,13 +37,20 @@ export class MockIap {
   async requestPurchase({ request }) {
     const productId = this.store.name === 'apple' ? request.apple.sku : request.google.skus[0];
     const errorCode = this.getPaymentErrorCode(productId);
+    if (errorCode && this.store.name === 'apple')
+      throw Object.assign(new Error(errorCode), { code: errorCode });
     if (errorCode) this.events.emit('failed', { code: errorCode });
     else await this.deliverPurchase(productId, this.paymentOutcome === 'pending' ? 'pending' : 'active');
     return null;
   }
 
-  async getAvailablePurchases() {
-    return Promise.all(this.listOwnedPurchases().map((purchase) => this.convertPurchase(purchase)));
+  /** On iOS, the active items omit a subscription in its grace period. */
+  async getAvailablePurchases({ onlyIncludeActiveItemsIOS = true } = {}) {
+    const omitsGracePeriod = this.store.name === 'apple' && onlyIncludeActiveItemsIOS;
+    const purchases = this.listOwnedPurchases().filter(
+      ({ state }) => !(omitsGracePeriod && state === 'gracePeriod'),
+    );
+    return Promise.all(purchases.map((purchase) => this.convertPurchase(purchase)));
   }
 
   async restorePurchases() {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { Purchase } from 'expo-iap';
-import { entitlementEndpoint, type StoreName } from '../../core/api/entitlementEndpoint';
+import { entitlementEndpoint, type PurchaseStatus, type StoreName } from '../../core/api/entitlementEndpoint';
 import { findProduct } from '../../core/entitlement/products';
 import { verifySignedEntitlement } from '../../core/entitlement/verifySignedEntitlement';
 import type { Backend } from '../backend/Backend';
@@ -13,6 +13,7 @@ import type {
 } from './Billing';
 import { classifyBillingError, hasErrorCode } from './billingErrors';
 import type { IapModule } from './IapModule';
+import { listStorePurchases } from './listStorePurchases';
 import { requestStorePurchase } from './requestStorePurchase';
 import { createProductOffer, fetchStoreProducts } from './storeOffers';
 
@@ -27,6 +28,7 @@ interface StoreBillingOptions {
 interface Verification {
   readonly signedEntitlement: string;
   readonly activeProductIds: readonly string[];
+  readonly pendingProductIds: readonly string[];
 }
 
 /** StoreKit or Play Billing takes the payment, and the backend verifies it and signs the entitlement. */
@@ -34,7 +36,6 @@ export class StoreBilling implements Billing {
   readonly publicKey: string;
   /** Verifications run in order, so that an older entitlement never arrives after a newer one. */
   private readonly verificationMutex = new Mutex();
-  private isConnected = false;
 
   constructor(private readonly options: StoreBillingOptions) {
     this.publicKey = options.publicKey;
@@ -77,7 +78,8 @@ export class StoreBilling implements Billing {
       const iap = await this.connectToStore();
       await iap.restorePurchases();
     } catch (error) {
-      return classifyBillingError(error);
+      // On iOS, expo-iap passes on a failed synchronization without one of its error codes.
+      return { kind: hasErrorCode(error, ['user-cancelled']) ? 'cancelled' : 'offline' };
     }
     return this.refreshEntitlement();
   }
@@ -101,15 +103,18 @@ export class StoreBilling implements Billing {
     });
   }
 
+  /** Play Billing can disconnect at any time. `initConnection` keeps a connection that is still open. */
   private async connectToStore(): Promise<IapModule> {
-    this.isConnected ||= await this.options.iap.initConnection();
+    await this.options.iap.initConnection();
     return this.options.iap;
   }
 
   private async confirmOwnership(productId: string, newPurchase?: Purchase): Promise<PurchaseResult> {
     const verification = await this.verifyPurchases(newPurchase);
-    if (!verification?.activeProductIds.includes(productId)) return { kind: 'refused' };
-    return { kind: 'verified', signedEntitlement: verification.signedEntitlement };
+    if (verification?.activeProductIds.includes(productId)) {
+      return { kind: 'verified', signedEntitlement: verification.signedEntitlement };
+    }
+    return { kind: verification?.pendingProductIds.includes(productId) ? 'pending' : 'refused' };
   }
 
   /** Resolves to undefined, without contacting the backend, when nothing has been paid for. */
@@ -124,17 +129,21 @@ export class StoreBilling implements Billing {
       if (!verifySignedEntitlement(signedEntitlement, this.publicKey)) {
         throw new Error('signedEntitlement does not match the bundled public key');
       }
-      const activePurchases = purchases.filter((_, index) => statuses[index] === 'active');
-      const endedPurchases = purchases.filter((_, index) => statuses[index] === 'ended');
-      await this.finishPurchases([...activePurchases, ...endedPurchases]);
-      return { signedEntitlement, activeProductIds: activePurchases.map(({ productId }) => productId) };
+      const filterPurchases = (status: PurchaseStatus): Purchase[] =>
+        purchases.filter((_, index) => statuses[index] === status);
+      await this.finishPurchases([...filterPurchases('active'), ...filterPurchases('ended')]);
+      return {
+        signedEntitlement,
+        activeProductIds: filterPurchases('active').map(({ productId }) => productId),
+        pendingProductIds: filterPurchases('pending').map(({ productId }) => productId),
+      };
     });
   }
 
   /** The store's list can lag behind `newPurchase`. */
   private async listPaidPurchases(newPurchase?: Purchase): Promise<PaidPurchase[]> {
-    const iap = await this.connectToStore();
-    const otherPurchases = (await iap.getAvailablePurchases()).filter(({ id }) => id !== newPurchase?.id);
+    const purchases = await listStorePurchases(await this.connectToStore(), this.options.store);
+    const otherPurchases = purchases.filter(({ id }) => id !== newPurchase?.id);
     return (newPurchase ? [newPurchase, ...otherPurchases] : otherPurchases).filter(isPaidPurchase);
   }
 

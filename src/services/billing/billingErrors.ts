@@ -10,6 +10,8 @@ const CONNECTION_ERROR_CODES: readonly `${ErrorCode}`[] = [
   'service-disconnected',
   'connection-closed',
   'init-connection',
+  'not-prepared',
+  'query-product',
 ];
 
 export function classifyBillingError(error: unknown): BillingFailure {

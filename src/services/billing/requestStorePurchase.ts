@@ -18,9 +18,10 @@ export async function requestStorePurchase(
         iap.purchaseUpdatedListener((purchase) => {
           if (purchase.productId === productId) resolve(purchase);
         }),
-        iap.purchaseErrorListener(reject),
       );
-      // The listener skips a transaction that it has reported before, and a downgrade returns the
+      // On iOS the call itself rejects, and the error listener also reports failures of unrelated calls.
+      if (store === 'google') listeners.push(iap.purchaseErrorListener(reject));
+      // The update listener skips a transaction that it has reported before, and a downgrade returns the
       // transaction of the current plan. Both arrive only as the call's result.
       iap.requestPurchase(request).then((result) => {
         const purchase = Array.isArray(result) ? result[0] : result;

@@ -24,6 +24,7 @@ export class BackendSupportClient implements SupportClient {
     }
     try {
       const { referenceCode } = await backend.postJson(supportEndpoint, this.lastRequest);
+      this.lastRequest = undefined;
       return { kind: 'sent', referenceCode };
     } catch (error) {
       if (!(error instanceof BackendError && error.isRetryable)) return { kind: 'refused' };

@@ -159,10 +159,12 @@ describe('while the app runs', () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it('shows a cancellation made on the subscription page', async () => {
+  it('shows a cancellation on the return from the subscription page', async () => {
     const { manager, billing } = createManager();
     await billing.updateAccount({ subscription: createSubscription('monthly') });
+    await manager.refreshIfStale();
     await manager.openSubscriptionManagement();
+    await manager.refreshIfStale();
     expect(manager.getEntitlement().subscription.willRenew).toBe(false);
   });
 });

@@ -81,6 +81,36 @@ it('connects again after a failed connection', async () => {
   expect(await billing.refreshEntitlement()).toEqual({ kind: 'noPurchases' });
 });
 
+it('connects again after Play Billing disconnects', async () => {
+  const getAvailablePurchases = jest.fn();
+  const initConnection = async () => Boolean(getAvailablePurchases.mockResolvedValue([]));
+  const billing = createBilling('google', { initConnection, getAvailablePurchases });
+  await billing.refreshEntitlement();
+  getAvailablePurchases.mockRejectedValue({ code: 'service-error' });
+  expect(await billing.refreshEntitlement()).toEqual({ kind: 'noPurchases' });
+});
+
+it.each(['query-product', 'not-prepared'])('reports %s before the payment sheet as offline', async (code) => {
+  const billing = createBilling('google', { fetchProducts: jest.fn().mockRejectedValue({ code }) });
+  expect(await billing.purchaseProduct('pro.yearly')).toEqual({ kind: 'offline' });
+});
+
+it('reports a restore that fails without an error code as offline', async () => {
+  const restorePurchases = jest.fn().mockRejectedValue(new Error('syncIOS failed'));
+  expect(await createBilling('apple', { restorePurchases }).restorePurchases()).toEqual({ kind: 'offline' });
+});
+
+it('ignores the failure of another call while the App Store sheet is open', async () => {
+  const billing = createBilling('apple', {
+    purchaseErrorListener: (listener) => {
+      listener({ code: 'query-product' });
+      return { remove() {} };
+    },
+    requestPurchase: jest.fn().mockRejectedValue({ code: 'deferred-payment' }),
+  });
+  expect(await billing.purchaseProduct('pro.yearly')).toEqual({ kind: 'pending' });
+});
+
 it('reports a dismissed sign-in during restore as cancelled', async () => {
   const restorePurchases = jest.fn().mockRejectedValue({ code: 'user-cancelled' });
   expect(await createBilling('apple', { restorePurchases }).restorePurchases()).toEqual({

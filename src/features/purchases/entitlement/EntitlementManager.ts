@@ -66,10 +66,9 @@ export class EntitlementManager {
 
   /** Rejects when the store's page cannot be opened. */
   async openSubscriptionManagement(): Promise<void> {
-    await this.billing.openSubscriptionManagement();
-    // iOS resolves when its sheet closes. Android resolves at once, so the return to the app refreshes too.
-    await this.refreshEntitlement();
+    // The page opens in the store's app, and the return from there must refresh.
     this.refreshedAt = 0;
+    await this.billing.openSubscriptionManagement();
   }
 
   private async refreshEntitlement(): Promise<void> {
