@@ -10,16 +10,24 @@ import { Touchable } from './Touchable';
 export interface ChipProps {
   readonly label: string;
   readonly icon?: LucideIcon;
+  /** What `icon` means, for screen readers. */
+  readonly accessibilityHint?: string;
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
 
 /** One choice in a row of filters. The touch target is taller than the visible chip. */
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, accessibilityHint, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityHint={accessibilityHint}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} color={color} size={typography.captionStrong.fontSize} />}
         <Text variant="captionStrong" color={color} align="center">

@@ -17,7 +17,11 @@ export function ThemeSection(): ReactNode {
         onChange={setTheme}
         options={[
           { value: 'system', label: t`System`, icon: Smartphone },
-          { value: 'light', label: t`Light`, icon: Sun },
+          {
+            value: 'light',
+            label: t({ message: 'Light', comment: 'The theme that is not dark' }),
+            icon: Sun,
+          },
           { value: 'dark', label: t`Dark`, icon: Moon },
         ]}
       />

@@ -123,7 +123,7 @@ export const ARCADE: IconPack = {
     },
     {
       key: 'target',
-      name: msg`Target`,
+      name: msg({ message: 'Target', comment: 'A board for archery' }),
       grid: `
         .....rrrrr....yy
         ...rrrrrrrrr.yyy

@@ -50,7 +50,7 @@ export const CASTLE: IconPack = {
     },
     {
       key: 'banner',
-      name: msg`Banner`,
+      name: msg({ message: 'Banner', comment: 'A hanging flag' }),
       grid: `
         .......yy.......
         yaaaaaaaaaaaaaay

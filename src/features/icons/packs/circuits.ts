@@ -148,7 +148,7 @@ export const CIRCUITS: IconPack = {
     },
     {
       key: 'gauge',
-      name: msg`Gauge`,
+      name: msg({ message: 'Gauge', comment: 'A dial with a needle' }),
       grid: `
         .....ssssss.....
         ...ssyyyyyyss...

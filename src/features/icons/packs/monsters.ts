@@ -125,7 +125,7 @@ export const MONSTERS: IconPack = {
     },
     {
       key: 'mummy',
-      name: msg`Mummy`,
+      name: msg({ message: 'Mummy', comment: 'A monster in bandages' }),
       grid: `
         ...ffffff....
         .ffffffFFff..

@@ -29,7 +29,7 @@ export const ROBOTS: IconPack = {
     },
     {
       key: 'rover',
-      name: msg`Rover`,
+      name: msg({ message: 'Rover', comment: 'A robot on wheels' }),
       grid: `
         .........wwwww..
         ..r......wkcwk..
@@ -107,7 +107,7 @@ export const ROBOTS: IconPack = {
     },
     {
       key: 'gear',
-      name: msg`Gear`,
+      name: msg({ message: 'Gear', comment: 'A cogwheel' }),
       grid: `
         ......wwww......
         ..ww..wssw..ww..

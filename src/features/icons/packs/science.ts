@@ -8,7 +8,7 @@ export const SCIENCE: IconPack = {
   icons: [
     {
       key: 'flask',
-      name: msg`Flask`,
+      name: msg({ message: 'Flask', comment: 'A laboratory glass' }),
       grid: `
         ........%%....
         .....%..%%....

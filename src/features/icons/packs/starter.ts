@@ -3,7 +3,7 @@ import type { IconPack } from '../IconPack';
 
 export const STARTER: IconPack = {
   id: 'starter',
-  name: msg`Starter`,
+  name: msg({ message: 'Starter', comment: 'The name of the free icon pack' }),
   backgroundColor: 0x6cb8f5,
   icons: [
     {
@@ -161,7 +161,7 @@ export const STARTER: IconPack = {
     },
     {
       key: 'torch',
-      name: msg`Torch`,
+      name: msg({ message: 'Torch', comment: 'A burning stick' }),
       backgroundColor: 0x6d55a8,
       grid: `
         .....o....

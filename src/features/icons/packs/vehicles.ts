@@ -47,7 +47,7 @@ export const VEHICLES: IconPack = {
     },
     {
       key: 'train',
-      name: msg`Train`,
+      name: msg({ message: 'Train', comment: 'A locomotive' }),
       grid: `
         .........***....
         ...**...*****...

@@ -34,6 +34,9 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactNode {
               key={iconPack.id}
               label={t(iconPack.name)}
               icon={ownedIconPacks.includes(iconPack.id) ? undefined : Lock}
+              accessibilityHint={
+                ownedIconPacks.includes(iconPack.id) ? undefined : t`You don’t own these icons yet.`
+              }
               isSelected={iconPack === visiblePack}
               onPress={() => setVisiblePack(iconPack)}
             />

@@ -25,7 +25,8 @@ export const IconPackCard = memo(function IconPackCard({
   const name = t(iconPack.name);
   const iconCount = iconPack.icons.length;
   const countLabel = t`${plural(iconCount, { one: '# icon', other: '# icons' })}`;
-  const ownedLabel = iconPack.id === FREE_ICON_PACK_ID ? t`Free` : t`Owned`;
+  const ownedLabel =
+    iconPack.id === FREE_ICON_PACK_ID ? t({ message: 'Free', comment: 'Costs nothing' }) : t`Owned`;
   const status = isOwned ? ownedLabel : price;
 
   return (

@@ -39,7 +39,7 @@ const useStyles = createStyles(({ colors }) => ({
   compactGrid: { gap: spacing.sm },
   tile: { flexGrow: 1, flexBasis: '40%' },
   cover: { width: '100%', aspectRatio: 5 / 4 },
-  compactCover: { width: '100%', aspectRatio: 3 / 2 },
+  compactCover: { width: '100%', aspectRatio: 16 / 9 },
   caption: { gap: spacing.xxs, padding: spacing.md },
   overlayLabel: {
     position: 'absolute',

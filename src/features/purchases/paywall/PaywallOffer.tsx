@@ -28,12 +28,6 @@ export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode
   const choice = usePlanChoice(purchase);
 
   const controls = <SubscribeControls choice={choice} purchase={purchase} />;
-  const links = (
-    <View>
-      <RestoreButton purchase={purchase} />
-      <LegalLinks />
-    </View>
-  );
 
   if (isWide && width > height) {
     return (
@@ -47,13 +41,22 @@ export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode
             <BenefitList />
             <PlanPicker choice={choice} />
             {controls}
-            {links}
+            <View>
+              <RestoreButton purchase={purchase} />
+              <LegalLinks />
+            </View>
           </View>
         </View>
       </ScrollPage>
     );
   }
   const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+  const checkout = (
+    <View>
+      {controls}
+      <LegalLinks />
+    </View>
+  );
   return (
     <>
       <ScrollPage>
@@ -61,10 +64,10 @@ export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode
         <BuilderTiles isCompact />
         <BenefitList />
         <PlanPicker choice={choice} />
-        {!hasFooter && controls}
-        {links}
+        {!hasFooter && checkout}
+        <RestoreButton purchase={purchase} />
       </ScrollPage>
-      {hasFooter && <ScreenFooter>{controls}</ScreenFooter>}
+      {hasFooter && <ScreenFooter>{checkout}</ScreenFooter>}
     </>
   );
 }

@@ -22,7 +22,11 @@ export function PlanCard({ offer, isSelected, onPress }: PlanCardProps): ReactNo
         <View style={styles.details}>
           <View style={styles.row}>
             <Text variant="heading">{t(PLAN_NAMES[plan])}</Text>
-            {savingPercent !== undefined && <Badge tone="accent">{t`Save ${savingPercent}%`}</Badge>}
+            {savingPercent !== undefined && (
+              <Badge tone="accent">
+                {t({ message: `Save ${savingPercent}%`, comment: 'Pay less money' })}
+              </Badge>
+            )}
           </View>
           {trialDayCount !== undefined && (
             <Text variant="caption" color="textMuted">
