@@ -1,12 +1,13 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLoader } from './app/AppLoader';
+import { createQueryClient } from './app/createQueryClient';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext, type Services } from './services/Services';
 
 export function App({ services }: { readonly services: Services }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services.recorder));
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
@@ -18,12 +19,4 @@ export function App({ services }: { readonly services: Services }): ReactNode {
       </QueryClientProvider>
     </ServicesContext>
   );
-}
-
-/** Most queries read local files: they run offline, and a failure shows at once with its own retry button. */
-function createQueryClient(): QueryClient {
-  const options = { networkMode: 'always', retry: false, gcTime: 0 } as const;
-  return new QueryClient({
-    defaultOptions: { queries: { ...options, refetchOnWindowFocus: false }, mutations: options },
-  });
 }
