@@ -5,6 +5,7 @@ import { runTaskSync } from '../../src/core/scheduler';
 import { EditorPage } from '../../src/editor-page/EditorPage';
 import { PageConnection } from '../../src/features/editor/code/page/PageConnection';
 import { OpenProject } from '../../src/features/storage/OpenProject';
+import { MessageQueue } from './MessageQueue';
 
 export const MAIN_PATH = getFunctionPath('main');
 export const OTHER_PATH = getFunctionPath('other');
@@ -32,10 +33,14 @@ export function createEditor(fixture = '|') {
 export function createPane(project) {
   const connection = new PageConnection(project);
   let page;
+  const commandQueue = new MessageQueue((message) => page.runCommand(JSON.parse(message)));
+  const eventQueue = new MessageQueue(connection.receiveMessage);
 
   const pane = {
     project,
     connection,
+    commandQueue,
+    eventQueue,
     getText: () => page.view.state.doc.toString(),
     getTextWithCaret() {
       const { from, to } = page.view.state.selection.main;
@@ -51,17 +56,22 @@ export function createPane(project) {
       [...characters].forEach((text) => connection.sendCommand({ kind: 'typeText', text })),
     pressKey: (key, modifiers = {}) =>
       page.view.contentDOM.dispatchEvent(new KeyboardEvent('keydown', { key, ...modifiers })),
-    restartPage() {
+    destroyPage() {
       page?.view.destroy();
+      commandQueue.discardMessages();
+      eventQueue.discardMessages();
+    },
+    restartPage() {
+      pane.destroyPage();
       page = new EditorPage(document.createElement('div'), (event) =>
-        connection.receiveMessage(JSON.stringify(event)),
+        eventQueue.postMessage(JSON.stringify(event)),
       );
       connection.receiveMessage(JSON.stringify({ kind: 'ready' }));
     },
   };
 
   connection.setPageView({
-    postMessage: (message) => page.runCommand(JSON.parse(message)),
+    postMessage: (message) => commandQueue.postMessage(message),
     requestFocus() {},
   });
   connection.observeProject();

@@ -50,7 +50,7 @@ function countEdits(first: string, second: string): number {
   return editCount === 2 && sortLetters(first) === sortLetters(second) ? 1 : editCount;
 }
 
-function sortLetters(word: string): string {
+export function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 

@@ -1,8 +1,8 @@
-import { findNodeAtLocation, parseTree, type JSONPath } from 'jsonc-parser/lib/esm/main.js';
+import type { JSONPath } from 'jsonc-parser/lib/esm/main.js';
 import { compareVersions, formatVersion, type GameVersion } from '../catalog/gameVersion';
 import { findManifest, readManifest, type Manifest, type ManifestModule } from './manifest';
 import type { FileChange, PackFiles } from './packFiles';
-import { setJsonValue } from './packJson';
+import { findJsonNode, setJsonValue } from './packJson';
 import { MANIFEST_PATH } from './packPaths';
 import { readText } from './packText';
 import type { UuidGenerator } from './uuid';
@@ -24,7 +24,6 @@ export function editManifest(text: string, changes: ManifestChanges): string {
   const result = readManifest(text);
   if (result.kind !== 'parsed') throw new Error(`text must be a readable manifest, got ${result.kind}`);
   const { manifest } = result;
-  const root = parseTree(text);
   let editedText = text;
 
   function setValue<Value>(path: JSONPath, currentValue: Value, value: Value | undefined): void {
@@ -33,7 +32,7 @@ export function editManifest(text: string, changes: ManifestChanges): string {
 
   function setVersion(path: JSONPath, currentVersion?: GameVersion, version?: GameVersion): void {
     if (!version || (currentVersion && compareVersions(version, currentVersion) === 0)) return;
-    const isString = currentVersion && root && findNodeAtLocation(root, path)?.type === 'string';
+    const isString = currentVersion && findJsonNode(text, path)?.type === 'string';
     const needsString = isString || (manifest.formatVersion ?? 0) >= STRING_VERSION_FORMAT;
     editedText = setJsonValue(editedText, path, needsString ? formatVersion(version) : version);
   }

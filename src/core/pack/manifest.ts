@@ -30,8 +30,11 @@ export type ManifestResult = { readonly kind: 'parsed'; readonly manifest: Manif
 
 export type ManifestFailure =
   | { readonly kind: 'invalidJson'; readonly line: number }
-  /** `header` is not an object, or `modules` is not an array of objects. */
+  /** `header` is not an object, or `modules` is not an array of 1 to MAX_MODULE_COUNT objects. */
   | { readonly kind: 'missingSection'; readonly section: 'header' | 'modules' };
+
+/** A pack has a few modules. An edit parses the manifest once per module, so its time is quadratic. */
+export const MAX_MODULE_COUNT = 100;
 
 const versionPartSchema = z.int().nonnegative();
 const versionArraySchema = z.tuple([versionPartSchema, versionPartSchema, versionPartSchema]);
@@ -56,7 +59,10 @@ const manifestSchema = z.object({
     version: versionSchema,
     min_engine_version: versionSchema,
   }),
-  modules: z.array(z.object({ type: textSchema, uuid: textSchema, version: versionSchema })).min(1),
+  modules: z
+    .array(z.object({ type: textSchema, uuid: textSchema, version: versionSchema }))
+    .min(1)
+    .max(MAX_MODULE_COUNT),
   dependencies: z.array(z.object({ uuid: textSchema })).catch([]),
 });
 

@@ -20,7 +20,7 @@ export function readPackTitle(files: PackFiles): PackTitle {
 
   function resolveText(key = ''): string {
     const line = languageLines.find((candidate) => candidate.startsWith(`${key}=`));
-    const translation = line?.slice(key.length + 1).replace(/\t+#.*/, '');
+    const translation = line?.slice(key.length + 1).replace(/\t#.*/, '');
     const text = translation ?? (/^pack\.\w+$/.test(key) ? '' : key);
     return stripFormatting(text).replace(/\s+/g, ' ').trim();
   }

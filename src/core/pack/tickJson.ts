@@ -1,5 +1,4 @@
-import { findNodeAtLocation, parseTree } from 'jsonc-parser/lib/esm/main.js';
-import { formatJson, getLineNumber, parseJson, setJsonValue } from './packJson';
+import { findJsonNode, formatJson, getLineNumber, parseJson, setJsonValue } from './packJson';
 
 export interface TickEntry {
   readonly functionName: string;
@@ -19,16 +18,22 @@ export type TickJsonResult =
 export function readTickJson(text: string): TickJsonResult {
   const json = parseJson(text);
   if (json.kind === 'invalidJson') return json;
-  const root = parseTree(text);
-  const values = root && findNodeAtLocation(root, ['values']);
+  const values = findJsonNode(text, ['values']);
   if (values?.type !== 'array')
     return { kind: 'invalidValues', line: getLineNumber(text, values?.offset ?? 0) };
 
   const entries: TickEntry[] = [];
+  let line = 1;
+  let lineStart = 0;
+  let previousOffset = 0;
   for (const { value, offset, length } of values.children ?? []) {
-    const line = getLineNumber(text, offset);
+    for (const lineEnd of text.slice(previousOffset, offset).matchAll(/\n/g)) {
+      line += 1;
+      lineStart = previousOffset + lineEnd.index + 1;
+    }
+    previousOffset = offset;
     if (typeof value !== 'string') return { kind: 'invalidValues', line };
-    const from = offset - text.lastIndexOf('\n', offset);
+    const from = offset + 1 - lineStart;
     entries.push({ functionName: value, line, from, to: from + length - 2 });
   }
   return { kind: 'parsed', entries };

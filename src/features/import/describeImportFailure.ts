@@ -95,6 +95,8 @@ function describeLimit(limit: ImportLimit): MessageDescriptor {
       return msg`The limit is ${megabytes} MB after unpacking.`;
     case 'entryCount':
       return msg`It holds too many files. The limit is ${maximum}.`;
+    case 'pathLength':
+      return msg`A file name in it is too long. The limit is ${maximum}.`;
     case 'archiveDepth':
       return msg`It has too many zip files inside each other. The limit is ${maximum}.`;
   }

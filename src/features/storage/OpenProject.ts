@@ -31,6 +31,8 @@ export class OpenProject {
   private cachedSource?: PackSource;
   private saveTimer?: ReturnType<typeof setTimeout>;
   private saveDeadline?: number;
+  /** A save can fail after its commit, so the disk holds either version of these until one succeeds. */
+  private readonly unconfirmedPaths = new Set<string>();
   private readonly saveMutex = new Mutex();
   private readonly listeners = new Set<ProjectListener>();
 
@@ -96,8 +98,13 @@ export class OpenProject {
     return this.saveMutex.runExclusive(async () => {
       const { files, savedFiles } = this;
       if (files === savedFiles) return true;
+      for (const path of listChangedPaths(savedFiles, files)) this.unconfirmedPaths.add(path);
+      const transaction = new Map(
+        [...this.unconfirmedPaths].map((path) => [path, files.get(path)?.getBytes()]),
+      );
       try {
-        await this.saveFiles(diffFiles(savedFiles, files), this.readFiles());
+        await this.saveFiles(transaction, this.readFiles());
+        this.unconfirmedPaths.clear();
         this.savedFiles = files;
         this.saveStatus = this.files === files ? 'saved' : 'saving';
       } catch {
@@ -145,8 +152,7 @@ export class OpenProject {
   }
 }
 
-function diffFiles(oldFiles: ProjectFiles, newFiles: ProjectFiles): FileTransaction {
+function listChangedPaths(oldFiles: ProjectFiles, newFiles: ProjectFiles): string[] {
   const paths = new Set([...oldFiles.keys(), ...newFiles.keys()]);
-  const changedPaths = [...paths].filter((path) => oldFiles.get(path) !== newFiles.get(path));
-  return new Map(changedPaths.map((path) => [path, newFiles.get(path)?.getBytes()]));
+  return [...paths].filter((path) => oldFiles.get(path) !== newFiles.get(path));
 }

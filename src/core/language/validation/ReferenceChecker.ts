@@ -3,6 +3,7 @@ import { findSimilarNames } from '../findSimilarNames';
 import type { LineContext } from '../lineContext';
 import type { LineAnalysis } from './analyzeLine';
 import type { NameReference } from './LineCheck';
+import { MisspellingIndex } from './MisspellingIndex';
 
 const MIN_MISSPELLED_OBJECTIVE_LENGTH = 4;
 
@@ -11,6 +12,7 @@ export class ReferenceChecker {
   private readonly functionNames: ReadonlySet<string>;
   /** The created objective that each name seen so far stands for. A name without a near match maps to itself. */
   private readonly intendedObjectives: Map<string, string>;
+  private objectiveIndex?: MisspellingIndex;
 
   constructor(private readonly context: LineContext) {
     this.functionNames = new Set(context.functionNames);
@@ -39,7 +41,8 @@ export class ReferenceChecker {
   }
 
   private findIntendedObjective(name: string): string {
-    const misspelled = findSimilarNames(name, this.context.objectiveNames).find(
+    this.objectiveIndex ??= new MisspellingIndex(this.context.objectiveNames);
+    const misspelled = findSimilarNames(name, this.objectiveIndex.listCandidates(name)).find(
       (similar) => similar.editCount <= 1 && !isSameSeries(name, similar.name),
     );
     const intendedName =

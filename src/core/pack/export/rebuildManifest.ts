@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createManifestJson, type NewPackOptions } from '../createPackFiles';
+import { MAX_MODULE_COUNT } from '../manifest';
 import { formatJson, parsePartialJson } from '../packJson';
 
 /** Keeps every field that can still be read from `text`, the UUIDs above all, and fills in the rest. */
@@ -12,6 +13,7 @@ export function rebuildManifest(text: string, options: NewPackOptions): string {
       modules: z
         .array(z.looseObject({ type: z.string() }))
         .min(1)
+        .max(MAX_MODULE_COUNT)
         .catch(defaults.modules),
     })
     .catch({ ...defaults });

@@ -55,6 +55,7 @@ export class ArchiveReader {
       yield;
       if (zipObject.dir || /[/\\]$/.test(zipObject.name)) continue;
       const path = normalizeEntryPath(zipObject.unsafeOriginalName ?? zipObject.name);
+      this.checkLimit('pathLength', path.length);
       if (path !== '' && !isSystemFile(path))
         entries.push({ path, zipObject, declaredChecksums: directory?.checksums });
     }

@@ -71,7 +71,9 @@ async function* extractContents(reader: ArchiveReader, contents: ArchiveContent[
 
 function getPackPath({ path }: ArchiveEntry, entries: readonly ArchiveEntry[]): string {
   const lowerCasePath = path.toLowerCase();
-  const needsRename =
-    WELL_KNOWN_PATHS.includes(lowerCasePath) && !entries.some((entry) => entry.path === lowerCasePath);
-  return needsRename ? lowerCasePath : path;
+  if (!WELL_KNOWN_PATHS.includes(lowerCasePath)) return path;
+  const isTaken = entries.some(
+    (entry) => entry.path === lowerCasePath || entry.path.startsWith(`${lowerCasePath}/`),
+  );
+  return isTaken ? path : lowerCasePath;
 }

@@ -7,6 +7,8 @@ export const IMPORT_LIMITS = {
   entryCount: 50_000,
   /** A .mcpack inside a .mcaddon inside a .zip has depth 3. */
   archiveDepth: 4,
+  /** Of one entry's name, in UTF-16 code units. It also bounds the depth of a pack's directories. */
+  pathLength: 512,
 } as const;
 
 export type ImportLimit = keyof typeof IMPORT_LIMITS;

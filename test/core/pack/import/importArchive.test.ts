@@ -239,6 +239,7 @@ describe('limits', () => {
     ['inflatedSize', 100],
     ['entryCount', 3],
     ['archiveDepth', 1],
+    ['pathLength', 20],
   ])('refuses past %s', async (limit, value) => {
     const result = await importZip({ 'a.mcpack': await createZip(createPackContents()) }, { [limit]: value });
     expect(result).toEqual({ kind: 'limitExceeded', limit });
