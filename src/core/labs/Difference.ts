@@ -15,6 +15,7 @@ export type CodeDifference =
       readonly kind:
         'noCommand' | 'commentedOut' | 'dependsOnPosition' | 'dependsOnRotation' | 'dependsOnName';
     }
+  | { readonly kind: 'lineOrder' }
   | { readonly kind: 'invalidLine'; readonly diagnostic: PackDiagnostic }
   | { readonly kind: 'commandFailed'; readonly warning: SimulationWarning }
   | { readonly kind: 'missingCommand' | 'missingLine' | 'extraCommand'; readonly commandName: string }

@@ -19,6 +19,8 @@ export interface StepDefinition {
   readonly textComparison?: TextComparison;
   /** Also compares the parsed arguments, for an effect that the simulator does not model. */
   readonly comparesArguments?: boolean;
+  /** With `comparesArguments`, the commands must also be in the solution's order. */
+  readonly comparesOrder?: boolean;
 }
 
 export interface CheckRun {

@@ -5,6 +5,7 @@ import type { Task } from '../scheduler';
 import { compareAttempt } from './comparison/compareAttempt';
 import { createReferenceSource } from './createReferenceSource';
 import type { Difference } from './Difference';
+import { isBlockingDiagnostic } from './isBlockingDiagnostic';
 import { isCommentLine, listCommandLines } from './sections';
 import { findStepSection, readFunctionText, readStepCode, type StepContext } from './stepCode';
 import { getStep } from './StepDefinition';
@@ -62,7 +63,7 @@ function* findBrokenStep(context: StepContext, packDifference: Difference): Task
 
 /** Prefers an error in the step's own lines, and ignores the unfinished lines of later steps. */
 function* findError(context: StepContext): Task<Difference | undefined> {
-  const errors = (yield* validatePack(context.source)).filter(({ severity }) => severity === 'error');
+  const errors = (yield* validatePack(context.source)).filter(isBlockingDiagnostic);
   const ownError = errors.find(createSectionPredicate(context));
   if (ownError) return { kind: 'invalidLine', diagnostic: ownError };
 

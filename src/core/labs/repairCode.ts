@@ -1,6 +1,7 @@
 import { createLineContext, validateLine } from '../language';
 import type { Task } from '../scheduler';
 import { checkStepCode } from './checkStep';
+import { isBlockingDiagnostic } from './isBlockingDiagnostic';
 import { listCommandNames } from './parseCommands';
 import { listCommandLines } from './sections';
 import { readStepCode, type StepContext } from './stepCode';
@@ -9,8 +10,8 @@ import { getStep } from './StepDefinition';
 /** Returns the step's solution, with each line of the learner's that works in place of its counterpart. */
 export function* repairCode(context: StepContext): Task<string> {
   const lineContext = createLineContext(context.source);
-  const attemptLines = listCommandLines(readStepCode(context) ?? '').filter((line) =>
-    validateLine(line, lineContext).every(({ severity }) => severity !== 'error'),
+  const attemptLines = listCommandLines(readStepCode(context) ?? '').filter(
+    (line) => !validateLine(line, lineContext).some(isBlockingDiagnostic),
   );
   const solutionLines = listCommandLines(getStep(context.steps, context.stepIndex).solution);
   let lines = solutionLines;

@@ -82,3 +82,10 @@ it.each(['give Player cake\ngive @a[rm=1] cake', 'give @s cake\ngive Mia cake'])
 it('asks for the missing line of an answer that is right so far', () => {
   expect(checkCode(`${STONE}\n${GLASS}`, STONE)).toEqual({ kind: 'missingLine', commandName: 'setblock' });
 });
+
+it.each([
+  ['give @e cake', 'give @a cake'],
+  ['enchant @s flame 3', 'enchant @s flame'],
+])('fails %j, which the game loads but cannot run', (code, solution) => {
+  expect(checkCode(solution, code)).toMatchObject({ kind: 'invalidLine' });
+});

@@ -94,6 +94,13 @@ describe('arguments of a command that is not simulated', () => {
     });
   });
 
+  it('fails swapped lines when the step compares their order', () => {
+    const lines = ['title @s times 20 100 40', 'title @s title Hi'];
+    expect(
+      checkCode(lines.join('\n'), `${lines[1]}\n${lines[0]}`, { ...options, comparesOrder: true }),
+    ).toEqual({ kind: 'lineOrder' });
+  });
+
   it('accepts an omitted default position', () => {
     expect(checkCode('spawnpoint @s ~ ~ ~', 'spawnpoint', options)).toBeUndefined();
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { checkStep } from '../../../src/core/labs';
 import { createPackFiles } from '../../../src/core/pack/createPackFiles';
 import { runExportChecks } from '../../../src/core/pack/export/runExportChecks';
 import { encodeText } from '../../../src/core/pack/packText';
@@ -7,10 +8,25 @@ import { runTaskSync } from '../../../src/core/scheduler';
 import { simulate } from '../../../src/core/simulator';
 import { DRILLS } from '../../../src/features/learn/content/drills';
 import type { Lab } from '../../../src/features/learn/content/Lab';
+import { getLab } from '../../../src/features/learn/content/labCatalog';
 import { LABS } from '../../../src/features/learn/content/labs';
 import { describeLab, writeAnswers } from './describeLab';
 
 for (const lab of LABS) describeLab(lab, jest.requireActual(`./answers/labs/${lab.id}`).ANSWERS);
+
+it.each([
+  ['scoreboards', 1, 'scoreboard players add @a coins 10'],
+  [
+    'minigame',
+    1,
+    'scoreboard objectives add points dummy\nscoreboard objectives setdisplay sidebar points\nscoreboard players add @a points 0',
+  ],
+  ['minigame', 6, 'execute as @a[tag=playing,scores={points=200}] run function hill/win'],
+])('%s, step index %i fails an answer that works only without earlier scores', (labId, stepIndex, code) => {
+  const lab = getLab(labId);
+  const source = readPackSource(writeAnswers(lab, stepIndex, code));
+  expect(runTaskSync(checkStep({ source, steps: lab.steps, stepIndex }))).toHaveProperty('runIndex');
+});
 
 describe.each([...LABS, ...DRILLS])('the finished pack of $id', (lab) => {
   it('passes every export check', () => {

@@ -5,6 +5,7 @@ import type { Task } from '../../scheduler';
 import { simulate, type StartingScene } from '../../simulator';
 import type { CodeDifference } from '../Difference';
 import { parseCommands, type ParsedCommand } from '../parseCommands';
+import type { StepDefinition } from '../StepDefinition';
 
 /** The simulator resolves these types: `createProbe` returns a command whose effect shows the resolved value. */
 const RESOLVED_TYPES = new Map([
@@ -20,16 +21,22 @@ const VERBATIM_REGISTRIES = new Set<RegistryName | undefined>(['particle', 'soun
  * Only unpaired commands are reported, so a difference never points at a correct line.
  */
 export function* compareArguments(
-  solution: string,
+  { solution, comparesOrder }: StepDefinition,
   code: string,
   scene: StartingScene | undefined,
 ): Task<CodeDifference | undefined> {
-  const extraCommands = new Set(parseCommands(code));
+  const commands = parseCommands(code);
+  const extraCommands = new Set(commands);
+  const pairedCommands: ParsedCommand[] = [];
   const missingCommands: ParsedCommand[] = [];
   for (const expected of parseCommands(solution)) {
     const equivalent = yield* findEquivalentCommand(expected, extraCommands, scene);
-    if (equivalent) extraCommands.delete(equivalent);
-    else missingCommands.push(expected);
+    if (equivalent) {
+      extraCommands.delete(equivalent);
+      pairedCommands.push(equivalent);
+    } else {
+      missingCommands.push(expected);
+    }
   }
 
   const [missingCommand] = missingCommands;
@@ -39,7 +46,9 @@ export function* compareArguments(
     return { kind: 'missingLine', commandName: missingCommand.command.spec.name };
   }
   const [extraCommand] = extraCommands;
-  return extraCommand && { kind: 'extraCommand', commandName: extraCommand.command.spec.name };
+  if (extraCommand) return { kind: 'extraCommand', commandName: extraCommand.command.spec.name };
+  const isReordered = pairedCommands.some((command, commandIndex) => command !== commands[commandIndex]);
+  return comparesOrder && isReordered ? { kind: 'lineOrder' } : undefined;
 }
 
 function* findEquivalentCommand(

@@ -84,7 +84,7 @@ function* compareRun(
     (yield* compareBlocks(outcomes)) ??
     compareState(outcomes, options.scene) ??
     compareMessages(outcomes, step.textComparison ?? 'any') ??
-    (step.comparesArguments ? yield* compareArguments(step.solution, code, options.scene) : undefined);
+    (step.comparesArguments ? yield* compareArguments(step, code, options.scene) : undefined);
   if (difference === undefined) return undefined;
 
   const warning = findNewFailure(outcomes);

@@ -11,6 +11,11 @@ export const BARE_ENTITY_TYPE_MISTAKE: Mistake = {
   hint: msg`To pick a kind of mob, write <code>@e</code> with <code>type=</code> in square brackets, as in the example.`,
 };
 
+export const ADDED_SCORE_MISTAKE: Mistake = {
+  pattern: /players\s+add/,
+  hint: msg`<code>add</code> counts on from the old score. Use <code>set</code>, so that everyone starts the same.`,
+};
+
 /** Matches a `fill` that names `newBlockId` where the block to replace belongs. */
 export function createSwappedBlocksMistake(newBlockId: string): Mistake {
   return {

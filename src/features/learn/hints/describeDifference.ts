@@ -31,6 +31,8 @@ export function describeDifference(difference: GoalDifference): MessageDescripto
       return [msg`This step needs the <code>${commandName}</code> command.`];
     case 'missingLine':
       return [msg`Good so far. You need another <code>${commandName}</code> line.`];
+    case 'lineOrder':
+      return [msg`Your lines are right, but they are in the wrong order.`];
     case 'extraCommand':
       return [msg`You have a <code>${commandName}</code> line that this step doesn’t need.`];
     case 'earlierStep': {

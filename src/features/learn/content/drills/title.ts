@@ -29,6 +29,7 @@ export const TITLE_DRILL = defineDrill({
       explanation: msg`<code>times</code> takes ticks to fade in, stay and fade out. A second line shows the title.`,
       runs: [{ scene: FRIENDS_SCENE }],
       comparesArguments: true,
+      comparesOrder: true,
       mistakes: [{ pattern: /times\s+1\s+5\s+2$/, hint: msg`Seconds times 20 gives ticks.` }],
     },
   ],

@@ -41,6 +41,12 @@ export const COORDINATES_LAB: Lab = {
       starter: 'setblock ~ ~ ~3 diamond_block\nsetblock ',
       solution: 'setblock ~ ~ ~3 diamond_block\nsetblock ~ ~ ~-3 redstone_block',
       explanation: msg`North is the opposite of south, so z is <code>~-3</code>.`,
+      mistakes: [
+        {
+          pattern: /~3\s+redstone/,
+          hint: msg`That is south, where the diamond is. Which sign counts the other way?`,
+        },
+      ],
     },
     {
       title: msg`Go up`,

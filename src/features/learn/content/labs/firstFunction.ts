@@ -30,7 +30,13 @@ export const FIRST_FUNCTION_LAB: Lab = {
       starter: 'give @s ',
       solution: 'give @s bread',
       explanation: msg`<code>give</code> needs to know who gets the item, then which item.`,
-      mistakes: [{ pattern: /@s\w/, hint: msg`Put a space after <code>@s</code>.` }],
+      mistakes: [
+        {
+          pattern: /^give\s+\w/,
+          hint: msg`Right after <code>give</code>, write <code>@s</code>. It means you.`,
+        },
+        { pattern: /@s\w/, hint: msg`Put a space after <code>@s</code>.` },
+      ],
     },
     {
       title: msg`Ask for more`,

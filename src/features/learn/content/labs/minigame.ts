@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
 import type { StartingScene } from '../../../../core/simulator';
 import type { Lab } from '../Lab';
+import { ADDED_SCORE_MISTAKE } from '../mistakes';
 import { createBlocks, createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 
 const START_FUNCTION = 'hill/start';
@@ -53,6 +54,7 @@ export const MINIGAME_LAB: Lab = {
         'scoreboard objectives add points dummy\nscoreboard objectives setdisplay sidebar points\nscoreboard players set @a points 0',
       explanation: msg`It takes three lines: <code>objectives add</code>, <code>objectives setdisplay</code> and <code>players set</code>.`,
       runs: [{ scene: FRIENDS_SCENE }, HIGH_SCORE_RUN],
+      mistakes: [ADDED_SCORE_MISTAKE],
     },
     {
       title: msg`Choose the players`,

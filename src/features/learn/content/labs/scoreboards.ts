@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
 import type { Lab, Mistake } from '../Lab';
+import { ADDED_SCORE_MISTAKE } from '../mistakes';
 import { FRIENDS_SCENE } from '../scenes';
 
 const SHOP_RUNS = [35, 20, 19].map(createCoinRun);
@@ -37,6 +38,7 @@ export const SCOREBOARDS_LAB: Lab = {
       solution: 'scoreboard players set @a coins 10',
       explanation: msg`<code>set</code> takes who, then the objective, then the number.`,
       runs: [{ scene: FRIENDS_SCENE }, createCoinRun(5)],
+      mistakes: [ADDED_SCORE_MISTAKE],
     },
     {
       title: msg`Show the scores`,

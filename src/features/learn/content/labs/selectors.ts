@@ -86,6 +86,10 @@ export const SELECTORS_LAB: Lab = {
       explanation: msg`A <code>!</code> right after the <code>=</code> turns the filter around.`,
       runs: [{ scene: FRIENDS_SCENE }, createRun(createMob('cow', [3, 0, 0]))],
       mistakes: [
+        {
+          pattern: /^give\b/,
+          hint: msg`<code>give</code> is for items. Use <code>effect</code>, as in the example.`,
+        },
         { pattern: /!=/, hint: msg`Swap them round: first the <code>=</code>, then the <code>!</code>.` },
       ],
     },
