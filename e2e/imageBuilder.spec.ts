@@ -39,6 +39,14 @@ test('reopens a saved statue with its picture', async ({ page }) => {
   await expect(page.getByText('384 blocks · 1 command')).toBeVisible();
 });
 
+test('asks before discarding a cropped photo', async ({ page }) => {
+  await choosePhoto(page);
+  await tapButton(page, 'Use photo');
+  await expect(page.getByRole('button', { name: 'Add to pack' })).toBeVisible();
+  await tapButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Keep editing' })).toBeVisible();
+});
+
 test('builds only the cropped part of the photo', async ({ page }) => {
   await choosePhoto(page);
   const getHandle = (name) => page.getByRole('slider', { name });

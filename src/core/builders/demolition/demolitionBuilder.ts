@@ -1,20 +1,30 @@
-import { TICKS_PER_SECOND } from '../../catalog/gameLimits';
+import { MAX_WORLD_Y, TICKS_PER_SECOND } from '../../catalog/gameLimits';
 import { createBox } from '../../geometry/box';
 import type { Task } from '../../scheduler';
 import type { BuildContext, Builder, BuildProgram } from '../Builder';
 import {
   CLEAN_UP_HELPER,
   createAnchoredProgram,
+  formatBarrierRemoval,
   formatCall,
   formatMarkerCall,
   formatScopedName,
   formatScoreCondition,
+  getBarrierTag,
   getObjective,
 } from '../emitter/createAnchoredProgram';
 import { getHelperFunction, type ProgramLine } from '../emitter/createProgram';
 import { formatPosition } from '../emitter/formatOperation';
 import { demolitionSchema, type DemolitionParameters } from './demolitionParameters';
 import { listCharges } from './listCharges';
+
+/** Covers the 80 ticks of summoned TNT and the up to 40 of the TNT that it ignites. */
+export const BLAST_TICK_COUNT = 140;
+/** Out of reach of an explosion at the build limit. */
+const MARKER_SAFE_Y = MAX_WORLD_Y + 20;
+
+/** A tag of the marker. It has neither until the chunks are loaded and the TNT is placed. */
+type FuseState = 'armed' | 'detonated';
 
 export const demolitionBuilder: Builder<DemolitionParameters> = {
   kind: 'demolition',
@@ -33,8 +43,11 @@ function* generateDemolition(parameters: DemolitionParameters, context: BuildCon
   yield;
 
   // A short fuse can run out before distant chunks are loaded. Detonation then waits for the TNT.
-  const armedTag = formatScopedName(context, 'armed');
-  const detonateWhenDue = `execute if entity @s[tag=${armedTag}] if score @s ${getObjective(context)} matches ..0 run ${formatCall(context, 'detonate')}`;
+  const detonateWhenDue = formatStateTransition(context, {
+    state: 'armed',
+    maxScore: 0,
+    helperName: 'detonate',
+  });
   return createAnchoredProgram(
     {
       bounds: createBox(parameters.from, parameters.to),
@@ -46,7 +59,7 @@ function* generateDemolition(parameters: DemolitionParameters, context: BuildCon
       startLines: [
         { code: 'charges' },
         ...positions.map((position) => `setblock ${position} tnt`),
-        `tag @s add ${armedTag}`,
+        `tag @s add ${formatScopedName(context, 'armed')}`,
         detonateWhenDue,
       ],
       stepLines: [
@@ -54,14 +67,22 @@ function* generateDemolition(parameters: DemolitionParameters, context: BuildCon
         ...listCountdownCommands(parameters.fuseTicks, context),
         `scoreboard players remove @s ${getObjective(context)} 1`,
         detonateWhenDue,
+        formatStateTransition(context, {
+          state: 'detonated',
+          maxScore: -BLAST_TICK_COUNT,
+          helperName: CLEAN_UP_HELPER,
+        }),
       ],
       helperLines: {
         detonate: listDetonationLines(positions, context),
         defuse: [{ code: 'defuse' }, formatMarkerCall(context, 'disarm')],
         disarm: [
-          ...positions.map((position) => `execute if block ${position} tnt run setblock ${position} air`),
+          `execute ${formatStateCondition(context, 'armed')} run ${formatCall(context, 'remove_tnt')}`,
           formatCall(context, CLEAN_UP_HELPER),
         ],
+        remove_tnt: positions.map(
+          (position) => `execute if block ${position} tnt run setblock ${position} air`,
+        ),
       },
       tickCount: 0,
     },
@@ -83,6 +104,25 @@ function listDetonationLines(positions: readonly string[], context: BuildContext
     { code: 'detonate' },
     ...positions.map((position) => `summon ender_crystal ${position} 0 0 minecraft:crystal_explode`),
     ...positions.map((position) => `summon tnt ${position}`),
-    formatCall(context, CLEAN_UP_HELPER),
+    // Entities freeze outside ticking chunks, so the marker must survive the blast and remove the areas afterwards.
+    `tag @s remove ${formatScopedName(context, 'armed')}`,
+    `tag @s add ${formatScopedName(context, 'detonated')}`,
+    `scoreboard players set @s ${getObjective(context)} 0`,
+    formatBarrierRemoval(context),
+    `tag @s remove ${getBarrierTag(context)}`,
+    `tp @s ~ ${MARKER_SAFE_Y} ~`,
   ];
+}
+
+/** Calls `helperName` when the marker is in `state` and its score is at most `maxScore`. */
+function formatStateTransition(
+  context: BuildContext,
+  { state, maxScore, helperName }: { state: FuseState; maxScore: number; helperName: string },
+): string {
+  const scoreCondition = `if score @s ${getObjective(context)} matches ..${maxScore}`;
+  return `execute ${formatStateCondition(context, state)} ${scoreCondition} run ${formatCall(context, helperName)}`;
+}
+
+function formatStateCondition(context: BuildContext, state: FuseState): string {
+  return `if entity @s[tag=${formatScopedName(context, state)}]`;
 }

@@ -32,11 +32,11 @@ export interface AnchoredWork {
 export function createAnchoredProgram(work: AnchoredWork, context: BuildContext): BuildProgram {
   const marker = getMarkerSelector(context);
   const objective = getObjective(context);
-  const barrierTag = formatScopedName(context, 'barrier');
   const areas = planTickingAreas(work.bounds).map((box, index) => ({
     box,
     name: formatScopedName(context, `area_${index + 1}`),
   }));
+  const removeAreaCommands = areas.map(({ name }) => `tickingarea remove ${name}`);
   const isLoaded = isWithinSimulationDistance(work.bounds);
   const startCommand = formatMarkerCall(context, 'start');
   const scheduleCommand = `schedule on_area_loaded add ${formatBox(work.bounds)} ${getHelperFunction(context, 'loaded')}`;
@@ -47,18 +47,20 @@ export function createAnchoredProgram(work: AnchoredWork, context: BuildContext)
     `execute align xz run summon armor_stand ${formatScopedName(context, 'marker')} ~0.5 ~ ~0.5`,
     `effect ${marker} invisibility ${INVISIBILITY_SECONDS} 0 true`,
     // Armour stands fall, so the marker of a flying player stands on a temporary barrier.
-    `execute if block ~ ~-1 ~ air run tag ${marker} add ${barrierTag}`,
+    `execute if block ~ ~-1 ~ air run tag ${marker} add ${getBarrierTag(context)}`,
     'setblock ~ ~-1 ~ barrier keep',
     `scoreboard objectives add ${objective} dummy`,
     `scoreboard players set ${marker} ${objective} ${work.initialScore}`,
     { code: 'loadChunks' },
+    // A marker that was killed leaves its areas behind, and the game refuses a second area of the same name.
+    ...removeAreaCommands,
     ...areas.map(({ box, name }) => `tickingarea add ${formatBox(box)} ${name}`),
     isLoaded ? startCommand : scheduleCommand,
   ];
   const cleanUpLines: ProgramLine[] = [
     { code: 'cleanUp' },
-    `execute if entity @s[tag=${barrierTag}] run setblock ~ ~-1 ~ air`,
-    ...areas.map(({ name }) => `tickingarea remove ${name}`),
+    formatBarrierRemoval(context),
+    ...removeAreaCommands,
     `scoreboard objectives remove ${objective}`,
     'kill @s',
   ];
@@ -81,6 +83,11 @@ export function formatMarkerCall(context: BuildContext, helperName: string): str
   return `execute as ${getMarkerSelector(context)} at @s run ${formatCall(context, helperName)}`;
 }
 
+/** Must run as the marker. It spares a block that has replaced the barrier, or onto which the marker was moved. */
+export function formatBarrierRemoval(context: BuildContext): string {
+  return `execute if entity @s[tag=${getBarrierTag(context)}] if block ~ ~-1 ~ barrier run setblock ~ ~-1 ~ air`;
+}
+
 export function formatCall(context: BuildContext, helperName: string): string {
   return `function ${getHelperFunction(context, helperName)}`;
 }
@@ -99,6 +106,11 @@ export function formatScopedName({ namespace, buildName }: BuildContext, suffix:
   const segments = buildName.split('/');
   if (segments[0] !== namespace) segments.unshift(namespace);
   return JSON.stringify([...segments, suffix].join('.'));
+}
+
+/** The marker has this tag while it stands on a barrier of its own. */
+export function getBarrierTag(context: BuildContext): string {
+  return formatScopedName(context, 'barrier');
 }
 
 function getMarkerSelector(context: BuildContext): string {

@@ -43,3 +43,8 @@ export function getBuildSize(
   const height = shape === 'floor' ? MAX_PICTURE_SIZE.height : MAX_WORLD_Y + 1 - Math.max(0, groundLevel);
   return scaleToFit(subjectSize, { width, height });
 }
+
+/** Whether a picture is small enough for each of its pixels to become a block. */
+export function isPixelArt({ width, height }: PixelSize): boolean {
+  return Math.max(width, height) <= IMAGE_RANGES.width.maximum;
+}

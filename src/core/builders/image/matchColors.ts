@@ -2,22 +2,26 @@ import { getChannels, type Color } from '../../art/color';
 import type { RgbaImage } from '../../art/image';
 import type { Task } from '../../scheduler';
 import { convertToOklab, type ColorVector } from './convertToOklab';
+import { getPixelColor } from './pixelColors';
 import { isPixelOpaque } from './pixelOpacity';
 
-/** Below 1, so that the error of a color outside the palette's gamut decays instead of accumulating. */
-const DITHER_STRENGTH = 0.8;
+/**
+ * For lightness and the two chroma axes. Each is below 1, so that the error of a color outside the palette's gamut
+ * decays instead of accumulating.
+ */
+const DITHER_STRENGTHS = [0.7, 0.4, 0.4] as const;
+/** Blocks are too large for the eye to blend, so a wrong hue stands out more than a wrong lightness. */
+const CHROMA_WEIGHT = 2;
 
 /** Returns a Mosaic's cells: for each opaque pixel, the palette color at the least RGB distance. */
 export function* matchRgbColors(image: RgbaImage, palette: readonly Color[]): Task<Uint8Array> {
-  const { width, height, data } = image;
+  const { width, height } = image;
   const candidates = palette.map(getRgbVector);
   const cells = new Uint8Array(width * height);
   for (let y = 0; y < height; y++) {
     for (let pixelIndex = y * width; pixelIndex < (y + 1) * width; pixelIndex++) {
       if (!isPixelOpaque(image, pixelIndex)) continue;
-      const offset = pixelIndex * 4;
-      cells[pixelIndex] =
-        1 + findNearestIndex(candidates, [data[offset]!, data[offset + 1]!, data[offset + 2]!]);
+      cells[pixelIndex] = 1 + findNearestIndex(candidates, getPixelColor(image, pixelIndex));
     }
     yield y / height;
   }
@@ -26,8 +30,8 @@ export function* matchRgbColors(image: RgbaImage, palette: readonly Color[]): Ta
 
 /** Like matchRgbColors, but by OKLab distance and with Floyd–Steinberg dithering. */
 export function* matchNaturalColors(image: RgbaImage, palette: readonly Color[]): Task<Uint8Array> {
-  const { width, height, data } = image;
-  const candidates = palette.map((color) => convertToOklab(...getRgbVector(color)));
+  const { width, height } = image;
+  const candidates = palette.map((color) => convertToWeightedOklab(getRgbVector(color)));
   const cells = new Uint8Array(width * height);
   // Three values for each pixel of a row, with one pixel of padding at both ends.
   let nextRowErrors = new Float32Array((width + 2) * 3);
@@ -37,9 +41,8 @@ export function* matchNaturalColors(image: RgbaImage, palette: readonly Color[])
     for (let x = 0; x < width; x++) {
       const pixelIndex = y * width + x;
       if (!isPixelOpaque(image, pixelIndex)) continue;
-      const offset = pixelIndex * 4;
       const errorOffset = (x + 1) * 3;
-      const color = convertToOklab(data[offset]!, data[offset + 1]!, data[offset + 2]!);
+      const color = convertToWeightedOklab(getPixelColor(image, pixelIndex));
       const target: ColorVector = [
         color[0] + rowErrors[errorOffset]!,
         color[1] + rowErrors[errorOffset + 1]!,
@@ -49,7 +52,8 @@ export function* matchNaturalColors(image: RgbaImage, palette: readonly Color[])
       cells[pixelIndex] = 1 + nearestIndex;
 
       for (let axis = 0; axis < 3; axis++) {
-        const errorShare = (DITHER_STRENGTH * (target[axis]! - candidates[nearestIndex]![axis]!)) / 16;
+        const errorShare =
+          (DITHER_STRENGTHS[axis]! * (target[axis]! - candidates[nearestIndex]![axis]!)) / 16;
         rowErrors[errorOffset + axis + 3]! += 7 * errorShare;
         nextRowErrors[errorOffset + axis - 3]! += 3 * errorShare;
         nextRowErrors[errorOffset + axis]! += 5 * errorShare;
@@ -59,6 +63,11 @@ export function* matchNaturalColors(image: RgbaImage, palette: readonly Color[])
     yield y / height;
   }
   return cells;
+}
+
+function convertToWeightedOklab(rgb: ColorVector): ColorVector {
+  const oklab = convertToOklab(...rgb);
+  return [oklab[0], CHROMA_WEIGHT * oklab[1], CHROMA_WEIGHT * oklab[2]];
 }
 
 function getRgbVector(color: Color): ColorVector {

@@ -51,6 +51,7 @@ export function BuilderForm<Parameters extends FieldValues>({
   const { result: content, progress } = useBuildPreview(builder, validParameters, getPreviewAdditions);
   const output = useBuildOutput(project, builder.kind, run);
   const { saveBuild, isSaving, savedFunction, overwriteDialog } = useSaveBuild(project, builder);
+  const hasUnsavedParameters = form.formState.isDirty || initialParameters !== run?.parameters;
 
   // Navigating from an effect lets DiscardGuard release the screen first.
   useEffect(() => {
@@ -105,7 +106,7 @@ export function BuilderForm<Parameters extends FieldValues>({
         </BuilderLayout>
       </CurrentSyntaxGate>
       <OverwriteDialog {...overwriteDialog} />
-      <DiscardGuard isActive={form.formState.isDirty && !savedFunction} />
+      <DiscardGuard isActive={hasUnsavedParameters && !savedFunction} />
     </Screen>
   );
 }

@@ -1,4 +1,7 @@
-import { demolitionBuilder } from '../../../../src/core/builders/demolition/demolitionBuilder';
+import {
+  BLAST_TICK_COUNT,
+  demolitionBuilder,
+} from '../../../../src/core/builders/demolition/demolitionBuilder';
 import { DEMOLITION_RANGES, fitSpacing } from '../../../../src/core/builders/demolition/demolitionParameters';
 import { listCharges } from '../../../../src/core/builders/demolition/listCharges';
 import { countBlocksById } from '../../../../src/core/simulator';
@@ -94,6 +97,28 @@ describe('the fuse', () => {
 
   it('counts down the seconds', () => {
     expect(runProgram(program, { tickCount: 60 }).titles.map(({ text }) => text)).toEqual(['3', '2', '1']);
+  });
+
+  it('keeps its chunks loaded while the summoned TNT burns', () => {
+    expect(runProgram(program, { tickCount: 60 + 80 }).tickingAreas).toHaveLength(1);
+  });
+
+  it('moves its marker out of the blast', () => {
+    const { entities } = runProgram(program, { tickCount: 60 });
+    expect(entities.find(({ type }) => type === 'armor_stand')?.position.y).toBe(339);
+  });
+
+  it('removes its marker, objective and ticking area after the blast', () => {
+    const { entities, objectives, tickingAreas } = runProgram(program, { tickCount: 60 + BLAST_TICK_COUNT });
+    const markers = entities.filter(({ type }) => type === 'armor_stand');
+    expect([markers.length, objectives.size, tickingAreas.length]).toEqual([0, 0, 0]);
+  });
+
+  it('detonates only at the second position when it is lit twice', () => {
+    const command = 'execute positioned ~20 ~ ~ run function second_run';
+    const helperTexts = new Map(program.helperTexts).set('second_run', program.entryText);
+    const result = runProgram({ ...appendCommand(program, command), helperTexts }, { tickCount: 60 });
+    expect(listDetonators(result).map(({ position }) => position.x)).toEqual([25.5]);
   });
 
   it('does not detonate once defused', () => {

@@ -88,7 +88,7 @@ describe('a staged build', () => {
     expect(bounds).toEqual({ min: { x: -400, y: 70, z: 300 }, max: { x: -400, y: 70, z: 300 } });
   });
 
-  it('leaves nothing of its machinery behind', () => {
+  it('removes its marker, barrier, objective and ticking area', () => {
     const { entities, objectives, tickingAreas, world } = runProgram(farProgram);
     expect([entities.length, objectives.size, tickingAreas.length, world.blockCount]).toEqual([1, 0, 0, 1]);
   });
@@ -102,6 +102,21 @@ describe('a staged build', () => {
   it('runs without warnings when it is started twice', () => {
     const program = { ...farProgram, entryText: farProgram.entryText.repeat(2) };
     expect(runProgram(program, { tickCount: 10 }).warnings).toEqual([]);
+  });
+
+  it('keeps a block that has replaced its barrier', () => {
+    const program = { ...farProgram, entryText: `${farProgram.entryText}setblock ~ ~-1 ~ gold_block` };
+    expect(runProgram(program).world.getBlock({ x: 0, y: -1, z: 0 }).id).toBe('gold_block');
+  });
+
+  it('moves its ticking area when it is started again after its marker was killed', () => {
+    const { entryText, helperTexts } = farProgram;
+    const program = {
+      ...farProgram,
+      entryText: `${entryText}kill @e[type=armor_stand]\nexecute positioned 1600 0 0 run function second_run`,
+      helperTexts: new Map(helperTexts).set('second_run', entryText),
+    };
+    expect(runProgram(program, { tickCount: 0 }).tickingAreas.map(({ box }) => box.min.x)).toEqual([1600]);
   });
 
   it('covers more than 100 chunks with several ticking areas', () => {

@@ -96,6 +96,12 @@ describe('colors', () => {
     expect(blockIds.sort()).toEqual(['light_gray_concrete', 'white_concrete']);
   });
 
+  it('mixes no turquoise into a warm light gray', () => {
+    const picture = encodeImage(paintImage(32, 32, (x) => 0xc0bcb4 + x * 0x010101));
+    const blockCounts = getBlockCounts({ picture, width: 32, palette: 'all', hasNaturalColors: true });
+    expect(blockCounts).not.toHaveProperty('diamond_block');
+  });
+
   it('offers no block that falls, melts, decays or oxidizes', () => {
     expect(
       BLOCK_PALETTES.all.filter((id) => /sand$|gravel|powder|ice|snow|leaves|coral|copper|grass/.test(id)),

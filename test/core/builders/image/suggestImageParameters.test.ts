@@ -1,6 +1,6 @@
 import { suggestImageParameters } from '../../../../src/core/builders/image/suggestImageParameters';
 import { runTaskSync } from '../../../../src/core/scheduler';
-import { parseImage } from './createPicture';
+import { paintImage, parseImage } from './createPicture';
 
 const getSuggestion = (...rows) => runTaskSync(suggestImageParameters(parseImage(...rows)));
 
@@ -14,6 +14,12 @@ it('suggests cutting a subject out of its plain background', () => {
 
 it('suggests a wall for a picture without a plain background', () => {
   expect(getSuggestion('RBW', 'BWR', 'WRB')).toMatchObject({ shape: 'wall', removesBackground: false });
+});
+
+it('suggests a wall for a close-up whose texture fills the photo', () => {
+  const isEye = (x, y) => Math.hypot(x - 10, y - 10) < 3;
+  const fur = paintImage(20, 20, (x, y) => (isEye(x, y) ? 0x101010 : 0x906840 + (x % 2) * 0x101010));
+  expect(runTaskSync(suggestImageParameters(fur)).shape).toBe('wall');
 });
 
 it('keeps the background of a picture of one color', () => {
