@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BlockThumbnail, createStyles } from '../../ui';
 import { COVERS } from './content/covers';
-import type { Lab } from './content/Lab';
+import type { LabSummary } from './content/Lab';
 
 interface LabCoverProps {
-  readonly lab: Lab;
+  readonly lab: LabSummary;
   readonly style: StyleProp<ViewStyle>;
 }
 

@@ -1,8 +1,8 @@
 import type { MessageDescriptor } from '@lingui/core';
 import type { StepDefinition } from '../../../core/labs';
 
-/** A Lab or a drill. In its messages, `<code>` marks text that is typed as it stands and never translated. */
-export interface Lab {
+/** What a card shows of a Lab or a drill. */
+export interface LabSummary {
   /** Stored with progress and with the Lab's pack, so it never changes. */
   readonly id: string;
   readonly kind: 'lab' | 'drill';
@@ -11,6 +11,11 @@ export interface Lab {
   readonly topic: MessageDescriptor | string;
   /** Shown on the pack's icon, and on a drill's card. */
   readonly blockId: string;
+  readonly stepCount: number;
+}
+
+/** A Lab or a drill. In its messages, `<code>` marks text that is typed as it stands and never translated. */
+export interface Lab extends LabSummary {
   /** The function to run in the game. */
   readonly entryFunction: string;
   /** What to do with the finished pack in the game. */

@@ -21,6 +21,7 @@ export function defineDrill({ commandName, title, blockId, tasks }: DrillDefinit
     title,
     topic: commandName,
     blockId,
+    stepCount: tasks.length,
     entryFunction: `${commandName}_1`,
     outcome: msg`Each task is a function of its own. Change the <code>1</code> to <code>2</code> or <code>3</code> to run the others.`,
     steps: tasks.map((task, taskIndex) => ({

@@ -1,6 +1,11 @@
 import { DRILLS } from './drills';
-import type { Lab } from './Lab';
+import type { Lab, LabSummary } from './Lab';
 import { LABS } from './labs';
+import { LAB_SUMMARIES } from './labSummaries';
+
+export function listLabSummaries(kind: Lab['kind']): readonly LabSummary[] {
+  return kind === 'lab' ? Object.values(LAB_SUMMARIES) : DRILLS;
+}
 
 export function listLabs(kind: Lab['kind']): readonly Lab[] {
   return kind === 'lab' ? LABS : DRILLS;

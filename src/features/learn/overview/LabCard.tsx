@@ -6,14 +6,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
 import { Card, Icon, IconButton, radius, size, spacing, Text, Touchable } from '../../../ui';
-import type { Lab } from '../content/Lab';
+import type { LabSummary } from '../content/Lab';
 import { LabCover } from '../LabCover';
 import { describeProgress } from '../progress/describeProgress';
 import { LabProgressBar } from '../progress/LabProgressBar';
 import { useProgress } from '../progress/useProgress';
 
 interface LabCardProps {
-  readonly lab: Lab;
+  readonly lab: LabSummary;
   /** Adds a restart button once the Lab is started. */
   readonly onRestart?: () => void;
 }

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, Text } from '../../../ui';
-import { listLabs } from '../content/labCatalog';
+import { listLabSummaries } from '../content/labCatalog';
 import { findNextLab } from '../progress/labProgress';
 import { useProgressTable } from '../progress/useProgress';
 import { LabCard } from './LabCard';
@@ -11,7 +11,7 @@ import { LabCard } from './LabCard';
 export function NextLabCard(): ReactNode {
   const { t } = useLingui();
   const table = useProgressTable();
-  const lab = findNextLab(table, listLabs('lab'));
+  const lab = findNextLab(table, listLabSummaries('lab'));
   if (lab === undefined) return null;
   return (
     <View style={styles.section}>

@@ -1,14 +1,14 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
-import type { Lab } from '../content/Lab';
-import { listLabs } from '../content/labCatalog';
+import type { LabSummary } from '../content/Lab';
+import { listLabSummaries } from '../content/labCatalog';
 import { countCompletedLabs, getProgress, type LabProgress, type ProgressTable } from './labProgress';
 
 const SEPARATOR = ' · ';
 
 /** Returns a line such as "Lab 3 · Step 2 of 6". */
-export function describeProgress(i18n: I18n, lab: Lab, progress: LabProgress): string {
-  const number = listLabs(lab.kind).indexOf(lab) + 1;
+export function describeProgress(i18n: I18n, lab: LabSummary, progress: LabProgress): string {
+  const number = listLabSummaries(lab.kind).findIndex(({ id }) => id === lab.id) + 1;
   const name = i18n._(lab.kind === 'lab' ? msg`Lab ${number}` : msg`Drill ${number}`);
   const topic = typeof lab.topic === 'string' ? lab.topic : i18n._(lab.topic);
   if (progress.state === 'notStarted') return name + SEPARATOR + topic;
@@ -16,15 +16,15 @@ export function describeProgress(i18n: I18n, lab: Lab, progress: LabProgress): s
   return (lab.kind === 'lab' ? name : topic) + SEPARATOR + i18n._(status);
 }
 
-export function describeStepNumber(lab: Lab, stepIndex: number): MessageDescriptor {
+export function describeStepNumber(lab: LabSummary, stepIndex: number): MessageDescriptor {
   const stepNumber = stepIndex + 1;
-  const stepCount = lab.steps.length;
+  const { stepCount } = lab;
   return msg`Step ${stepNumber} of ${stepCount}`;
 }
 
-export function describeTotal(table: ProgressTable, kind: Lab['kind']): MessageDescriptor {
-  const totalCount = listLabs(kind).length;
-  const finishedCount = countCompletedLabs(table, listLabs(kind));
+export function describeTotal(table: ProgressTable, kind: LabSummary['kind']): MessageDescriptor {
+  const totalCount = listLabSummaries(kind).length;
+  const finishedCount = countCompletedLabs(table, listLabSummaries(kind));
   return kind === 'lab'
     ? msg`Labs · ${finishedCount} of ${totalCount}`
     : msg`Drills · ${finishedCount} of ${totalCount}`;
@@ -35,12 +35,12 @@ export function formatProgressSummary(i18n: I18n, table: ProgressTable, learnerN
   const heading = [i18n._(msg`My progress in Command Editor`), learnerName.trim()].filter(Boolean);
   const sections = (['lab', 'drill'] as const).map((kind) => [
     i18n._(describeTotal(table, kind)),
-    ...listLabs(kind).flatMap((lab) => formatSummaryLines(i18n, lab, getProgress(table, lab))),
+    ...listLabSummaries(kind).flatMap((lab) => formatSummaryLines(i18n, lab, getProgress(table, lab))),
   ]);
   return [heading, ...sections].map((lines) => lines.join('\n')).join('\n\n');
 }
 
-function formatSummaryLines(i18n: I18n, lab: Lab, progress: LabProgress): string[] {
+function formatSummaryLines(i18n: I18n, lab: LabSummary, progress: LabProgress): string[] {
   if (progress.state === 'notStarted') return [];
   const hintCount = progress.hintsUsed;
   const fixCount = progress.fixedStepIndexes.length;

@@ -1,5 +1,5 @@
 import type { StoreRow } from '../../../store';
-import type { Lab } from '../content/Lab';
+import type { LabSummary } from '../content/Lab';
 
 export type LabProgress = Readonly<StoreRow<'labProgress'>>;
 
@@ -20,11 +20,15 @@ export type ProgressEvent =
   | { readonly kind: 'hintShown' }
   | { readonly kind: 'stepOpened' | 'stepPassed' | 'stepFixed'; readonly stepIndex: number };
 
-export function applyProgressEvent(lab: Lab, progress: LabProgress, event: ProgressEvent): LabProgress {
+export function applyProgressEvent(
+  lab: LabSummary,
+  progress: LabProgress,
+  event: ProgressEvent,
+): LabProgress {
   const newProgress = { ...progress, ...getChangedCells(progress, event), updatedAt: Date.now() };
   return {
     ...newProgress,
-    state: newProgress.passedStepCount >= lab.steps.length ? 'completed' : 'inProgress',
+    state: newProgress.passedStepCount >= lab.stepCount ? 'completed' : 'inProgress',
   };
 }
 
@@ -42,17 +46,20 @@ function getChangedCells(progress: LabProgress, event: ProgressEvent): Partial<L
 }
 
 /** Keeps `stepIndex` in range, in case an update of the app shortened the Lab. */
-export function getProgress(table: ProgressTable, lab: Lab): LabProgress {
+export function getProgress(table: ProgressTable, lab: LabSummary): LabProgress {
   const progress = table[lab.id] ?? INITIAL_PROGRESS;
-  return { ...progress, stepIndex: Math.min(progress.stepIndex, lab.steps.length - 1) };
+  return { ...progress, stepIndex: Math.min(progress.stepIndex, lab.stepCount - 1) };
 }
 
-export function countCompletedLabs(table: ProgressTable, labs: readonly Lab[]): number {
+export function countCompletedLabs(table: ProgressTable, labs: readonly LabSummary[]): number {
   return labs.filter((lab) => getProgress(table, lab).state === 'completed').length;
 }
 
 /** Returns the first unfinished Lab, counting from the one that was worked on last. */
-export function findNextLab(table: ProgressTable, labs: readonly Lab[]): Lab | undefined {
+export function findNextLab<Entry extends LabSummary>(
+  table: ProgressTable,
+  labs: readonly Entry[],
+): Entry | undefined {
   const updateTimes = labs.map((lab) => getProgress(table, lab).updatedAt);
   const latestIndex = updateTimes.indexOf(Math.max(...updateTimes));
   return [...labs.slice(latestIndex), ...labs].find((lab) => getProgress(table, lab).state !== 'completed');

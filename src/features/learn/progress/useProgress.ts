@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { storeHooks, useAppStore } from '../../../store';
-import type { Lab } from '../content/Lab';
+import type { LabSummary } from '../content/Lab';
 import {
   applyProgressEvent,
   getProgress,
@@ -9,7 +9,7 @@ import {
   type ProgressTable,
 } from './labProgress';
 
-export function useProgress(lab: Lab): LabProgress {
+export function useProgress(lab: LabSummary): LabProgress {
   return getProgress(useProgressTable(), lab);
 }
 
@@ -17,7 +17,7 @@ export function useProgressTable(): ProgressTable {
   return storeHooks.useTable('labProgress');
 }
 
-export function useRecordProgress(lab: Lab): (event: ProgressEvent) => void {
+export function useRecordProgress(lab: LabSummary): (event: ProgressEvent) => void {
   const store = useAppStore();
   return useCallback(
     (event) => {

@@ -1,15 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { createSwappedBlocksMistake } from '../mistakes';
 
 const functionName = 'museum';
 
 export const BUILDING_LAB: Lab = {
-  id: 'building',
-  kind: 'lab',
-  title: msg`Build with fill`,
-  topic: msg`fill and clone`,
-  blockId: 'gold_block',
+  ...LAB_SUMMARIES.building,
   entryFunction: functionName,
   outcome: msg`You made a treasure museum that appears right beside you.`,
   steps: [

@@ -1,14 +1,11 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 
 const functionName = 'compass';
 
 export const COORDINATES_LAB: Lab = {
-  id: 'coordinates',
-  kind: 'lab',
-  title: msg`Find your way`,
-  topic: msg`Coordinates`,
-  blockId: 'lodestone',
+  ...LAB_SUMMARIES.coordinates,
   entryFunction: functionName,
   outcome: msg`You made a giant compass. Its lantern always marks north.`,
   steps: [

@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { BARE_ENTITY_TYPE_MISTAKE } from '../mistakes';
 import { createBlocks, createMob, createRun } from '../scenes';
 
@@ -11,11 +12,7 @@ const PIG_RUN = createRun(
 );
 
 export const EXECUTE_LAB: Lab = {
-  id: 'execute',
-  kind: 'lab',
-  title: msg`Run it somewhere else`,
-  topic: 'execute',
-  blockId: 'crying_obsidian',
+  ...LAB_SUMMARIES.execute,
   entryFunction: functionName,
   outcome: msg`You made a magic spell. Cast it on a farm.`,
   steps: [

@@ -1,15 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { AMOUNT_POSITION_MISTAKE } from '../mistakes';
 
 const functionName = 'hello';
 
 export const FIRST_FUNCTION_LAB: Lab = {
-  id: 'first-function',
-  kind: 'lab',
-  title: msg`Your first function`,
-  topic: msg`Commands`,
-  blockId: 'crafting_table',
+  ...LAB_SUMMARIES.firstFunction,
   entryFunction: functionName,
   outcome: msg`You made a starter kit for any new world.`,
   steps: [

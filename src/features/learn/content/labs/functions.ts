@@ -1,5 +1,6 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 
 const CROWN = 'fill ~-1 ~3 ~-1 ~1 ~5 ~1 cherry_leaves';
 
@@ -10,11 +11,7 @@ const POND = [
 ].join('\n');
 
 export const FUNCTIONS_LAB: Lab = {
-  id: 'functions',
-  kind: 'lab',
-  title: msg`Write it once`,
-  topic: msg`Functions`,
-  blockId: 'cherry_leaves',
+  ...LAB_SUMMARIES.functions,
   entryFunction: 'festival',
   outcome: msg`You made a glowing cherry park that grows around you.`,
   steps: [

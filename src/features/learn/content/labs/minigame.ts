@@ -2,6 +2,7 @@ import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
 import type { StartingScene } from '../../../../core/simulator';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { ADDED_SCORE_MISTAKE } from '../mistakes';
 import { createBlocks, createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 
@@ -28,11 +29,7 @@ const WIN_RUN: CheckRun = {
 const HIGH_SCORE_RUN: CheckRun = { scene: { ...WIN_RUN.scene, scores: { points: { Mia: 250 } } } };
 
 export const MINIGAME_LAB: Lab = {
-  id: 'minigame',
-  kind: 'lab',
-  title: msg`King of the hill`,
-  topic: msg`Your own minigame`,
-  blockId: 'diamond_block',
+  ...LAB_SUMMARIES.minigame,
   entryFunction: START_FUNCTION,
   outcome: msg`You made a whole minigame. Hold the gold block for 10 seconds to win.`,
   steps: [

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
 import type { Lab, Mistake } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { ADDED_SCORE_MISTAKE } from '../mistakes';
 import { FRIENDS_SCENE } from '../scenes';
 
@@ -12,11 +13,7 @@ const EXACT_SCORE_MISTAKE: Mistake = {
 };
 
 export const SCOREBOARDS_LAB: Lab = {
-  id: 'scoreboards',
-  kind: 'lab',
-  title: msg`Keep score`,
-  topic: msg`Scoreboards`,
-  blockId: 'emerald_block',
+  ...LAB_SUMMARIES.scoreboards,
   entryFunction: 'shop/open',
   outcome: msg`You made a shop. Once it is open, run <code>shop/earn</code> for coins and <code>shop/buy</code> to spend them.`,
   steps: [

@@ -1,16 +1,13 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { BARE_ENTITY_TYPE_MISTAKE } from '../mistakes';
 import { createMob, createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 
 const functionName = 'party';
 
 export const SELECTORS_LAB: Lab = {
-  id: 'selectors',
-  kind: 'lab',
-  title: msg`Pick your targets`,
-  topic: msg`Selectors`,
-  blockId: 'target',
+  ...LAB_SUMMARIES.selectors,
   entryFunction: functionName,
   outcome: msg`You made an instant party. Try it near some animals.`,
   steps: [

@@ -1,16 +1,13 @@
 import { msg } from '@lingui/core/macro';
 import type { Lab } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 
 const CHASER = createPlayer('Mia', [3, 0, 0], { tags: ['chaser'] });
 const CHASE_RUN = createRun(CHASER, createPlayer('Leo', [4, 0, -1]));
 
 export const TAGS_LAB: Lab = {
-  id: 'tags',
-  kind: 'lab',
-  title: msg`Tag, you’re it`,
-  topic: msg`Tags`,
-  blockId: 'packed_ice',
+  ...LAB_SUMMARIES.tags,
   entryFunction: 'chase/start',
   outcome: msg`You made a game of freeze tag to play with friends. <code>chase/stop</code> ends the round.`,
   steps: [

@@ -1,6 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import type { CheckRun } from '../../../../core/labs';
 import type { Lab, Mistake } from '../Lab';
+import { LAB_SUMMARIES } from '../labSummaries';
 import { createPlayer } from '../scenes';
 
 const START_FUNCTION = 'show/start';
@@ -13,11 +14,7 @@ const SWAPPED_NAMES_MISTAKE: Mistake = {
 };
 
 export const TIMERS_LAB: Lab = {
-  id: 'timers',
-  kind: 'lab',
-  title: msg`Right on time`,
-  topic: msg`Timers and ticks`,
-  blockId: 'redstone_lamp',
+  ...LAB_SUMMARIES.timers,
   entryFunction: START_FUNCTION,
   outcome: msg`You made a firework show that runs by itself. <code>show/stop</code> ends it.`,
   steps: [

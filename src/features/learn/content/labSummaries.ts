@@ -1,0 +1,86 @@
+import { msg } from '@lingui/core/macro';
+import type { LabSummary } from './Lab';
+
+/** In teaching order. Kept apart from the steps, so that the card on Projects loads none of them at launch. */
+export const LAB_SUMMARIES = {
+  firstFunction: {
+    id: 'first-function',
+    kind: 'lab',
+    title: msg`Your first function`,
+    topic: msg`Commands`,
+    blockId: 'crafting_table',
+    stepCount: 6,
+  },
+  coordinates: {
+    id: 'coordinates',
+    kind: 'lab',
+    title: msg`Find your way`,
+    topic: msg`Coordinates`,
+    blockId: 'lodestone',
+    stepCount: 6,
+  },
+  building: {
+    id: 'building',
+    kind: 'lab',
+    title: msg`Build with fill`,
+    topic: msg`fill and clone`,
+    blockId: 'gold_block',
+    stepCount: 6,
+  },
+  selectors: {
+    id: 'selectors',
+    kind: 'lab',
+    title: msg`Pick your targets`,
+    topic: msg`Selectors`,
+    blockId: 'target',
+    stepCount: 6,
+  },
+  execute: {
+    id: 'execute',
+    kind: 'lab',
+    title: msg`Run it somewhere else`,
+    topic: 'execute',
+    blockId: 'crying_obsidian',
+    stepCount: 6,
+  },
+  scoreboards: {
+    id: 'scoreboards',
+    kind: 'lab',
+    title: msg`Keep score`,
+    topic: msg`Scoreboards`,
+    blockId: 'emerald_block',
+    stepCount: 6,
+  },
+  tags: {
+    id: 'tags',
+    kind: 'lab',
+    title: msg`Tag, you’re it`,
+    topic: msg`Tags`,
+    blockId: 'packed_ice',
+    stepCount: 7,
+  },
+  functions: {
+    id: 'functions',
+    kind: 'lab',
+    title: msg`Write it once`,
+    topic: msg`Functions`,
+    blockId: 'cherry_leaves',
+    stepCount: 6,
+  },
+  timers: {
+    id: 'timers',
+    kind: 'lab',
+    title: msg`Right on time`,
+    topic: msg`Timers and ticks`,
+    blockId: 'redstone_lamp',
+    stepCount: 6,
+  },
+  minigame: {
+    id: 'minigame',
+    kind: 'lab',
+    title: msg`King of the hill`,
+    topic: msg`Your own minigame`,
+    blockId: 'diamond_block',
+    stepCount: 7,
+  },
+} satisfies Record<string, LabSummary>;
