@@ -30,6 +30,12 @@ export function Slider({ label, value, minimum, maximum, onChange }: SliderProps
     changeValue(minimum + ((nativeEvent.locationX - THUMB_SIZE / 2) / trackWidth) * (maximum - minimum));
   }
 
+  /** Returning true keeps a ScrollView on Android from taking over the drag. */
+  function startDrag(event: GestureResponderEvent): boolean {
+    moveThumb(event);
+    return true;
+  }
+
   return (
     <View
       accessible
@@ -45,7 +51,7 @@ export function Slider({ label, value, minimum, maximum, onChange }: SliderProps
       onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width - THUMB_SIZE)}
       onStartShouldSetResponder={() => trackWidth > 0}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={moveThumb}
+      onResponderGrant={startDrag}
       onResponderMove={moveThumb}
       style={styles.target}
     >

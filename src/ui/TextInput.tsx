@@ -12,6 +12,7 @@ import { MAX_FONT_SCALE } from './Text';
 import { createStyles } from './theme/createStyles';
 import { fontFamily, radius, size, spacing, typography } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
+import { useAutoFocus } from './useAutoFocus';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
@@ -49,11 +50,14 @@ export function TextInput({
   onFocus,
   onBlur,
   textAlign,
+  autoFocus = false,
+  ref,
   ...props
 }: TextInputProps): ReactNode {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const autoFocusProps = useAutoFocus(autoFocus, ref);
   return (
     <View
       style={[
@@ -75,6 +79,7 @@ export function TextInput({
         disableFullscreenUI
         {...(isCode && VERBATIM_INPUT_PROPS)}
         {...props}
+        {...autoFocusProps}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

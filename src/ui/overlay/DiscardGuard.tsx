@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
 import { useDialog } from './useDialog';
 
@@ -9,7 +9,19 @@ export function DiscardGuard({ isActive }: { readonly isActive: boolean }): Reac
   const { t } = useLingui();
   const navigation = useNavigation();
   const { value: pendingAction, isOpen, openDialog, closeDialog } = useDialog<NavigationAction>();
+  const isConfirmedRef = useRef(false);
   usePreventRemove(isActive, ({ data }) => openDialog(data.action));
+
+  function confirmDiscard(): void {
+    isConfirmedRef.current = true;
+    closeDialog();
+  }
+
+  // Waits for the dialog to close, so that iOS does not remove a screen that is still presenting it.
+  function leaveIfConfirmed(): void {
+    if (isConfirmedRef.current && pendingAction) navigation.dispatch(pendingAction);
+  }
+
   return (
     <ConfirmDialog
       isOpen={isOpen}
@@ -17,8 +29,9 @@ export function DiscardGuard({ isActive }: { readonly isActive: boolean }): Reac
       confirmLabel={t`Discard`}
       cancelLabel={t`Keep editing`}
       isDestructive
-      onConfirm={() => pendingAction && navigation.dispatch(pendingAction)}
+      onConfirm={confirmDiscard}
       onClose={closeDialog}
+      onClosed={leaveIfConfirmed}
     />
   );
 }
