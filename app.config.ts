@@ -23,6 +23,9 @@ export default function addLocalization({ config, projectRoot }: ConfigContext):
     ...config,
     ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...getPermissionTexts(DEFAULT_LOCALE) } },
     locales: Object.fromEntries(LOCALES.map((locale) => [locale, { ios: getPermissionTexts(locale) }])),
-    plugins: [...(config.plugins ?? []), ['expo-localization', { supportedLocales: LOCALES, supportsRTL: false }]],
+    plugins: [
+      ...(config.plugins ?? []),
+      ['expo-localization', { supportedLocales: LOCALES, supportsRTL: false }],
+    ],
   };
 }

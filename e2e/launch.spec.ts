@@ -23,7 +23,9 @@ test('the Learn tab evaluates Lab content', async ({ page }) => {
   await page.reload();
   await page.getByRole('tab', { name: 'Learn' }).tap();
   await expect(page.getByRole('heading', { name: 'Learn', exact: true })).toBeVisible();
-  expect(findEvaluatedModules(await page.coverage.stopJSCoverage(), MARKERS_BY_MODULE)).toContain('labContent');
+  expect(findEvaluatedModules(await page.coverage.stopJSCoverage(), MARKERS_BY_MODULE)).toContain(
+    'labContent',
+  );
 });
 
 test('launch reads no file of a pack but its icon', async ({ page }) => {

@@ -22,6 +22,7 @@ export function createBrowserEnvironment(): DevelopmentEnvironment {
       documents: new BrowserDocuments(),
       photoLibrary,
       sharing: new DownloadSharing(),
+      appearance: { setColorScheme: () => {} },
       PageView: IframePageView,
     },
     controls: [

@@ -9,7 +9,9 @@ function isEvaluated(scriptCoverages, marker) {
   const functionRanges = script.functions.map(({ ranges }) => ranges[0]);
   // Of the functions around a marker, the outermost is the script, and the next is the module's factory.
   return [...script.source.matchAll(RegExp.escape(marker))].some(({ index }) => {
-    const [, factory] = functionRanges.filter(({ startOffset, endOffset }) => startOffset <= index && index < endOffset);
+    const [, factory] = functionRanges.filter(
+      ({ startOffset, endOffset }) => startOffset <= index && index < endOffset,
+    );
     return factory?.count > 0;
   });
 }

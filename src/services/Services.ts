@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import type { Appearance } from 'react-native';
 import type { LegalUrls } from './backend/LegalUrls';
 import type { Billing } from './billing/Billing';
 import type { CloudDrive } from './cloud/CloudDrive';
@@ -19,6 +20,7 @@ export interface Services extends BackendServices {
   readonly documents: Documents;
   readonly photoLibrary: PhotoLibrary;
   readonly sharing: Sharing;
+  readonly appearance: Pick<typeof Appearance, 'setColorScheme'>;
   readonly PageView: PageView;
 }
 

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { deviceCryptoProvider } from './crypto/deviceCryptoProvider';
 import { DeviceDocuments } from './documents/DeviceDocuments';
 import { DeviceFileStorage } from './files/DeviceFileStorage';
@@ -14,6 +15,7 @@ export function createDeviceServices(): Omit<Services, 'cloudDrive' | keyof Back
     documents: new DeviceDocuments(),
     photoLibrary: new DevicePhotoLibrary(),
     sharing: new DeviceSharing(),
+    appearance: Appearance,
     PageView: NativePageView,
   };
 }

@@ -16,3 +16,11 @@ it('launches on retry after the stored data could not be read', async () => {
   await fireEvent.press(retryButton);
   expect(await screen.findByRole('tab', { name: 'Settings' })).toBeOnTheScreen();
 });
+
+it('applies the chosen theme to the views that the system draws', async () => {
+  const appearance = { setColorScheme: jest.fn() };
+  await renderApp({ appearance });
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  expect(appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+});

@@ -16,6 +16,7 @@ export function createTestServices(overrides = {}) {
     documents: new MemoryDocuments(),
     photoLibrary: new MemoryPhotoLibrary(),
     sharing: new MemorySharing(),
+    appearance: { setColorScheme: () => {} },
     PageView: () => null,
     billing: new FakeBilling(),
     recorder: new MemoryRecorder(),
