@@ -1,19 +1,27 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import addLocalization from '../../app.config';
-import { expo } from '../../app.json';
-import germanCatalog from '../../src/generated/locales/de.json';
 import { LOCALES } from '../../src/locales/locale';
 import { PHOTO_PERMISSION_MESSAGE } from '../../src/locales/permissionMessages';
 
 jest.mock('tsx/cjs', () => ({}));
 
-const { locales } = addLocalization({ config: expo, projectRoot: path.join(__dirname, '../..') });
+const projectRoot = mkdtempSync(path.join(tmpdir(), 'app-config-'));
 
-test('every language has permission texts', () => {
-  expect(Object.keys(locales)).toEqual(LOCALES);
-});
+afterAll(() => rmSync(projectRoot, { recursive: true }));
 
-test('a permission text comes from the catalog of its language', () => {
-  const [expectedText] = germanCatalog.messages[PHOTO_PERMISSION_MESSAGE.id];
-  expect(locales.de.ios.NSPhotoLibraryUsageDescription).toBe(expectedText);
+function writeCatalog(locale, messages) {
+  const catalogDirectory = path.join(projectRoot, 'src/generated/locales');
+  mkdirSync(catalogDirectory, { recursive: true });
+  writeFileSync(path.join(catalogDirectory, `${locale}.json`), JSON.stringify({ messages }));
+}
+
+test('each language takes its permission text from its catalog', () => {
+  for (const locale of LOCALES)
+    writeCatalog(locale, { [PHOTO_PERMISSION_MESSAGE.id]: [`Text in ${locale}`] });
+  const { locales } = addLocalization({ config: {}, projectRoot });
+  expect(LOCALES.map((locale) => locales[locale].ios.NSPhotoLibraryUsageDescription)).toEqual(
+    LOCALES.map((locale) => `Text in ${locale}`),
+  );
 });
