@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
 import { DEVELOPMENT_PUBLIC_KEY } from '../../dev/standIns/signDevelopmentEntitlement';
 import { resolveEntitlement } from '../../src/core/entitlement/resolveEntitlement';
 import { verifySignedEntitlement } from '../../src/core/entitlement/verifySignedEntitlement';
@@ -7,7 +8,7 @@ import { HttpBackend } from '../../src/services/backend/HttpBackend';
 import { StoreBilling } from '../../src/services/billing/StoreBilling';
 import { APPLICATION_ID, PUBLIC_KEY } from './support/environment';
 import { MockIap } from './support/MockIap';
-import { ICON_PRODUCT } from './support/MockStore';
+import { DAY_MS, ICON_PRODUCT } from './support/MockStore';
 import { startTestSystem } from './support/startTestSystem';
 
 const { appStore, googlePlay, database, startInstance } = await startTestSystem();
@@ -24,7 +25,13 @@ it('reports pending when only the device has seen a Google Play payment arrive',
     { ...purchase, purchaseState: 'purchased' },
   ]);
   const backend = new HttpBackend(server.url);
-  const billing = new StoreBilling({ iap, store: 'google', backend, publicKey: PUBLIC_KEY });
+  const billing = new StoreBilling({
+    iap,
+    store: 'google',
+    backend,
+    fileStorage: new MemoryFileStorage(),
+    publicKey: PUBLIC_KEY,
+  });
   assert.deepEqual(await billing.purchaseProduct('pro.monthly'), { kind: 'pending' });
 });
 
@@ -37,6 +44,7 @@ for (const store of [appStore, googlePlay]) {
       store: store.name,
       applicationId: APPLICATION_ID,
       backend,
+      fileStorage: new MemoryFileStorage(),
       publicKey,
     });
     return { iap, billing, account };
@@ -98,6 +106,16 @@ for (const store of [appStore, googlePlay]) {
       await billing.purchaseProduct('pro.monthly');
       await server.changePurchase(store, account[0], { state: 'gracePeriod' });
       assert.equal(getEntitlement(await billing.refreshEntitlement()).pro, true);
+    });
+
+    it('follows a renewal after a parent forbids purchases on the device', async () => {
+      const { billing, iap, account } = createDevice();
+      await billing.purchaseProduct('pro.monthly');
+      iap.initConnection = async () => false;
+      iap.getAvailablePurchases = () => Promise.reject(new Error('Payments are not allowed'));
+      const expiresAt = account[0].expiresAt + 30 * DAY_MS;
+      await server.changePurchase(store, account[0], { expiresAt });
+      assert.equal(getEntitlement(await billing.refreshEntitlement()).subscription.expiresAt, expiresAt);
     });
 
     it('loses only Pro when the subscription lapses', async () => {

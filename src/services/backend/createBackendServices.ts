@@ -23,6 +23,7 @@ export function createBackendServices({
       store: appInfo.platform === 'ios' ? 'apple' : 'google',
       applicationId,
       backend,
+      fileStorage,
       publicKey: settings.EXPO_PUBLIC_ENTITLEMENT_PUBLIC_KEY,
     }),
     recorder: new QueuedRecorder({ backend, appInfo, createUuid, fileStorage }),

@@ -1,9 +1,16 @@
 import { Mutex } from 'async-mutex';
 import type { Purchase } from 'expo-iap';
-import { entitlementEndpoint, type PurchaseStatus, type StoreName } from '../../core/api/entitlementEndpoint';
+import {
+  entitlementEndpoint,
+  type EntitlementResponse,
+  type PurchaseProof,
+  type PurchaseStatus,
+  type StoreName,
+} from '../../core/api/entitlementEndpoint';
 import { findProduct } from '../../core/entitlement/products';
 import { verifySignedEntitlement } from '../../core/entitlement/verifySignedEntitlement';
 import type { Backend } from '../backend/Backend';
+import type { FileStorage } from '../files/FileStorage';
 import type {
   Billing,
   EntitlementListener,
@@ -14,6 +21,7 @@ import type {
 import { classifyBillingError, hasErrorCode } from './billingErrors';
 import type { IapModule } from './IapModule';
 import { listStorePurchases } from './listStorePurchases';
+import { PurchaseProofCache } from './PurchaseProofCache';
 import { requestStorePurchase } from './requestStorePurchase';
 import { createProductOffer, fetchStoreProducts } from './storeOffers';
 
@@ -22,6 +30,7 @@ interface StoreBillingOptions {
   readonly store: StoreName;
   readonly applicationId: string;
   readonly backend: Backend;
+  readonly fileStorage: FileStorage;
   readonly publicKey: string;
 }
 
@@ -36,9 +45,11 @@ export class StoreBilling implements Billing {
   readonly publicKey: string;
   /** Verifications run in order, so that an older entitlement never arrives after a newer one. */
   private readonly verificationMutex = new Mutex();
+  private readonly proofCache: PurchaseProofCache;
 
   constructor(private readonly options: StoreBillingOptions) {
     this.publicKey = options.publicKey;
+    this.proofCache = new PurchaseProofCache(options.fileStorage);
   }
 
   async loadOffers(productIds: readonly string[]): Promise<ProductOffer[]> {
@@ -69,7 +80,8 @@ export class StoreBilling implements Billing {
       if (!verification?.activeProductIds.length) return { kind: 'noPurchases' };
       return { kind: 'verified', signedEntitlement: verification.signedEntitlement };
     } catch (error) {
-      return classifyBillingError(error);
+      if (!hasErrorCode(error, ['iap-not-available'])) return classifyBillingError(error);
+      return this.verifyCachedProofs().catch(classifyBillingError);
     }
   }
 
@@ -78,8 +90,9 @@ export class StoreBilling implements Billing {
       const iap = await this.connectToStore();
       await iap.restorePurchases();
     } catch (error) {
+      if (hasErrorCode(error, ['user-cancelled', 'iap-not-available'])) return classifyBillingError(error);
       // On iOS, expo-iap passes on a failed synchronization without one of its error codes.
-      return { kind: hasErrorCode(error, ['user-cancelled']) ? 'cancelled' : 'offline' };
+      return { kind: 'offline' };
     }
     return this.refreshEntitlement();
   }
@@ -105,7 +118,9 @@ export class StoreBilling implements Billing {
 
   /** Play Billing can disconnect at any time. `initConnection` keeps a connection that is still open. */
   private async connectToStore(): Promise<IapModule> {
-    await this.options.iap.initConnection();
+    if (!(await this.options.iap.initConnection())) {
+      throw Object.assign(new Error('initConnection returned false'), { code: 'iap-not-available' });
+    }
     return this.options.iap;
   }
 
@@ -122,13 +137,9 @@ export class StoreBilling implements Billing {
     return this.verificationMutex.runExclusive(async () => {
       const purchases = await this.listPaidPurchases(newPurchase);
       if (purchases.length === 0) return undefined;
-      const { signedEntitlement, statuses } = await this.options.backend.postJson(entitlementEndpoint, {
-        store: this.options.store,
-        purchases: purchases.map(({ productId, purchaseToken }) => ({ productId, token: purchaseToken })),
-      });
-      if (!verifySignedEntitlement(signedEntitlement, this.publicKey)) {
-        throw new Error('signedEntitlement does not match the bundled public key');
-      }
+      const proofs = purchases.map(({ productId, purchaseToken }) => ({ productId, token: purchaseToken }));
+      const { signedEntitlement, statuses } = await this.requestEntitlement(proofs);
+      await this.proofCache.writeProofs(proofs);
       const filterPurchases = (status: PurchaseStatus): Purchase[] =>
         purchases.filter((_, index) => statuses[index] === status);
       await this.finishPurchases([...filterPurchases('active'), ...filterPurchases('ended')]);
@@ -138,6 +149,23 @@ export class StoreBilling implements Billing {
         pendingProductIds: filterPurchases('pending').map(({ productId }) => productId),
       };
     });
+  }
+
+  /** Once Screen Time forbids purchases, expo-iap lists none, although a subscription keeps renewing. */
+  private async verifyCachedProofs(): Promise<EntitlementResult> {
+    const proofs = await this.proofCache.readProofs();
+    if (proofs.length === 0) return { kind: 'refused' };
+    const { signedEntitlement } = await this.requestEntitlement(proofs);
+    return { kind: 'verified', signedEntitlement };
+  }
+
+  private async requestEntitlement(purchases: PurchaseProof[]): Promise<EntitlementResponse> {
+    const { backend, store } = this.options;
+    const response = await backend.postJson(entitlementEndpoint, { store, purchases });
+    if (!verifySignedEntitlement(response.signedEntitlement, this.publicKey)) {
+      throw new Error('signedEntitlement does not match the bundled public key');
+    }
+    return response;
   }
 
   /** The store's list can lag behind `newPurchase`. */

@@ -1,3 +1,4 @@
+import { MemoryFileStorage } from '../../../dev/standIns/MemoryFileStorage';
 import { StoreBilling } from '../../../src/services/billing/StoreBilling';
 
 const FREE_PHASE = { billingPeriod: 'P1W', formattedPrice: 'Free', priceAmountMicros: '0' };
@@ -36,7 +37,7 @@ function createBilling(store, iapOverrides = {}) {
     purchaseErrorListener: () => ({ remove() {} }),
     ...iapOverrides,
   };
-  return new StoreBilling({ iap, store });
+  return new StoreBilling({ iap, store, fileStorage: new MemoryFileStorage() });
 }
 
 async function capturePlayRequest(ownedPurchases) {
@@ -109,6 +110,11 @@ it('ignores the failure of another call while the App Store sheet is open', asyn
     requestPurchase: jest.fn().mockRejectedValue({ code: 'deferred-payment' }),
   });
   expect(await billing.purchaseProduct('pro.yearly')).toEqual({ kind: 'pending' });
+});
+
+it('reports a restore as refused while Screen Time forbids purchases', async () => {
+  const billing = createBilling('apple', { initConnection: async () => false });
+  expect(await billing.restorePurchases()).toEqual({ kind: 'refused' });
 });
 
 it('reports a dismissed sign-in during restore as cancelled', async () => {
