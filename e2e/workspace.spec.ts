@@ -21,6 +21,14 @@ test('renaming a function updates its calls', async ({ page }) => {
   await expectCode(page, 'function house/top');
 });
 
+test('undoing a rename keeps the tab open', async ({ page }) => {
+  await runFileAction(page, 'main', 'Rename');
+  await submitPrompt(page, 'start');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, 'Undo');
+  await expect(getFileTab(page, 'main')).toBeChecked();
+});
+
 test('refuses a name that differs only in letter case', async ({ page }) => {
   await tapButton(page, 'New function');
   await submitPrompt(page, 'MAIN');

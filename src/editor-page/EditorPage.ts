@@ -10,6 +10,7 @@ import { selectNearestMatch, setFindQuery } from './find';
 import { fixAllProblems, replaceLine } from './fixes';
 import { getEditorStatus } from './getEditorStatus';
 import { insertSnippet } from './insertSnippet';
+import { setLineGap } from './lineGap';
 import type { DocumentLanguage, PageCommand, PageConfiguration, PageEvent } from './protocol';
 import { setTargetLines } from './targetLines';
 import { editorTheme, setThemeVariables } from './theme';
@@ -93,11 +94,12 @@ export class EditorPage {
     setThemeVariables(this.parent, changes);
     if (this.documents.shownDocumentId === undefined) return;
 
-    const { bottomInset = 0, findQuery, targetLines, ...extensionChanges } = changes;
+    const { bottomInset = 0, findQuery, targetLines, lineGap, ...extensionChanges } = changes;
     if (Object.keys(extensionChanges).length > 0) {
       view.dispatch({ effects: createConfigurationEffect(this.configuration, this.language) });
     }
     if (targetLines !== undefined) view.dispatch({ effects: setTargetLines.of(targetLines) });
+    if (lineGap !== undefined) view.dispatch({ effects: setLineGap.of(lineGap) });
     if (findQuery !== undefined) setFindQuery(view, findQuery);
     if (findQuery) selectNearestMatch(view);
     if (bottomInset > previousInset) this.keepCaretVisible();
@@ -107,7 +109,12 @@ export class EditorPage {
     const { view, configuration } = this;
     this.language = language;
     this.documents.showDocument(documentId, createConfigurationEffect(configuration, language));
-    view.dispatch({ effects: setTargetLines.of(configuration.targetLines ?? null) });
+    view.dispatch({
+      effects: [
+        setTargetLines.of(configuration.targetLines ?? null),
+        setLineGap.of(configuration.lineGap ?? null),
+      ],
+    });
     setFindQuery(view, configuration.findQuery ?? null);
     forceLinting(view);
   }

@@ -3,6 +3,7 @@ import { insertBlankLine } from '@codemirror/commands';
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { parseLine } from '../core/language/parseLine';
+import { typeAfterCompletion } from './completionSpacing';
 import { getCaretLine } from './documentLines';
 import { lineContextFacet } from './languageFacets';
 
@@ -20,7 +21,7 @@ export const bracketClosing: Extension = [
 /** Inserts `text` as the keyboard would, closing or stepping over a bracket. */
 export function typeText(view: EditorView, text: string): void {
   const { state } = view;
-  if (state.readOnly || typeOverClosingBracket(view, text)) return;
+  if (state.readOnly || typeAfterCompletion(view, text) || typeOverClosingBracket(view, text)) return;
   view.dispatch(
     insertBracket(state, text) ??
       state.update(state.replaceSelection(text), { userEvent: 'input.type', scrollIntoView: true }),

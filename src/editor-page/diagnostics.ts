@@ -62,7 +62,8 @@ function isBeingTyped(state: EditorState, line: Line, { code, from, to }: Diagno
   if (!state.field(isTypingField) || line.number !== getCaretLine(state).number) return false;
   const column = state.selection.main.head - line.from;
   const isAtCaret = from <= column && line.text.slice(to, column).trim() === '';
-  return isAtCaret && (UNFINISHED_LINE_CODES.includes(code) || state.field(completionField) !== undefined);
+  if (UNFINISHED_LINE_CODES.includes(code)) return isAtCaret || from > column;
+  return isAtCaret && state.field(completionField) !== undefined;
 }
 
 function needsRefresh({ startState, state, viewportChanged }: ViewUpdate): boolean {

@@ -18,8 +18,9 @@ import { handleFunctionLinks } from './functionLinks';
 import { highlighting } from './highlighting';
 import { isTypingField } from './isTypingField';
 import { completionContextFacet, lineContextFacet } from './languageFacets';
+import { lineGapField } from './lineGap';
 import type { DocumentLanguage, PageConfiguration, PageEvent } from './protocol';
-import { repeatedSpaceFilter } from './repeatedSpaceFilter';
+import { completionSpacing } from './completionSpacing';
 import { targetLinesField } from './targetLines';
 import { editorTheme } from './theme';
 
@@ -40,10 +41,11 @@ export function createExtensions(postEvent: (event: PageEvent) => void): Extensi
     EditorView.clickAddsSelectionRange.of(() => false),
     isTypingField,
     completionField,
-    repeatedSpaceFilter,
+    completionSpacing,
     bracketClosing,
     findExtension,
     targetLinesField,
+    lineGapField,
     handleFunctionLinks((functionName) => postEvent({ kind: 'functionCallPressed', functionName })),
     createKeymap((shortcutId) => postEvent({ kind: 'shortcutPressed', shortcutId })),
     configurationCompartment.of([]),

@@ -17,7 +17,10 @@ export function getEditorStatus(view: EditorView): EditorStatus {
   const line = getCaretLine(state);
   const column = head - line.from;
   const context = state.facet(lineContextFacet);
-  const isShortSelection = from >= line.from && to <= line.to && to - from <= MAX_SELECTED_TEXT_LENGTH;
+  const isWithinLine = from >= line.from && to <= line.to;
+  const isShortSelection = isWithinLine && to - from <= MAX_SELECTED_TEXT_LENGTH;
+  // A problem card would move the text under a selection handle that is being dragged.
+  const problem = isWithinLine ? findCaretProblem(state) : undefined;
   return {
     ...(context && getLineStatus(line.text, column, context.engineVersion)),
     caret: { line: line.number, from: column, to: column },
@@ -26,7 +29,8 @@ export function getEditorStatus(view: EditorView): EditorStatus {
     canUndo: !state.readOnly && undoDepth(state) > 0,
     canRedo: !state.readOnly && redoDepth(state) > 0,
     completion: getCompletionStatus(view),
-    problem: findCaretProblem(state),
+    problem,
+    problemLineBottom: problem && view.coordsAtPos(line.to, -1)?.bottom,
     find: getFindStatus(state),
   };
 }

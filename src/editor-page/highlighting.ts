@@ -13,7 +13,7 @@ import { getLinesInRange } from './documentLines';
 import { createFunctionLink } from './functionLinks';
 import { lineContextFacet } from './languageFacets';
 
-/** Colours the visible lines only, so its cost does not depend on the length of the file. */
+/** Colours the visible lines, and after an edit only the changed ones, whatever the length of the file. */
 export const highlighting = ViewPlugin.fromClass(
   class {
     decorations: DecorationSet;
@@ -22,9 +22,11 @@ export const highlighting = ViewPlugin.fromClass(
       this.decorations = buildDecorations(view);
     }
 
-    update({ view, docChanged, viewportChanged, transactions }: ViewUpdate): void {
-      const isReconfigured = transactions.some((transaction) => transaction.reconfigured);
-      if (docChanged || viewportChanged || isReconfigured) this.decorations = buildDecorations(view);
+    update(update: ViewUpdate): void {
+      const { view, startState, state } = update;
+      const hasNewContext = startState.facet(lineContextFacet) !== state.facet(lineContextFacet);
+      if (update.viewportMoved || hasNewContext) this.decorations = buildDecorations(view);
+      else if (update.docChanged) this.decorations = updateChangedLines(this.decorations, update);
     }
   },
   { decorations: (plugin) => plugin.decorations },
@@ -33,6 +35,23 @@ export const highlighting = ViewPlugin.fromClass(
 function buildDecorations({ state, viewport }: EditorView): DecorationSet {
   const context = state.facet(lineContextFacet);
   return Decoration.set(getLinesInRange(state.doc, viewport).flatMap((line) => decorateLine(line, context)));
+}
+
+function updateChangedLines(decorations: DecorationSet, { changes, state, view }: ViewUpdate): DecorationSet {
+  const context = state.facet(lineContextFacet);
+  let updatedDecorations = decorations.map(changes);
+  changes.iterChangedRanges((_oldFrom, _oldTo, newFrom, newTo) => {
+    const from = Math.max(state.doc.lineAt(newFrom).from, view.viewport.from);
+    const to = Math.min(state.doc.lineAt(newTo).to, view.viewport.to);
+    if (from > to) return;
+    updatedDecorations = updatedDecorations.update({
+      filterFrom: from,
+      filterTo: to,
+      filter: () => false,
+      add: getLinesInRange(state.doc, { from, to }).flatMap((line) => decorateLine(line, context)),
+    });
+  });
+  return updatedDecorations;
 }
 
 function decorateLine(line: Line, context: LineContext | undefined): Range<Decoration>[] {

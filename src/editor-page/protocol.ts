@@ -51,6 +51,7 @@ export interface PageConfiguration {
   readonly completionContext?: CompletionContext;
   /** The height of what the app draws over the bottom of the page. The caret stays above it. */
   readonly bottomInset?: number;
+  readonly lineGap?: LineGap | null;
   readonly findQuery?: FindQuery | null;
   readonly targetLines?: LineRange | null;
 }
@@ -100,6 +101,12 @@ export interface LineRange {
   readonly lastLine: number;
 }
 
+/** Empty space below `line`. */
+export interface LineGap {
+  readonly line: number;
+  readonly height: number;
+}
+
 /** Ignored unless the line still reads `oldText`. */
 export interface LineReplacement {
   readonly line: number;
@@ -117,6 +124,8 @@ export interface EditorStatus extends LineStatus {
   readonly canRedo: boolean;
   readonly completion?: CompletionStatus;
   readonly problem?: CaretProblem;
+  /** The y coordinate in the page below the text of the problem's line. */
+  readonly problemLineBottom?: number;
   readonly find?: FindStatus;
 }
 

@@ -42,6 +42,10 @@ export function createPane(project) {
     commandQueue,
     eventQueue,
     getText: () => page.view.state.doc.toString(),
+    getTokens: () =>
+      [...page.view.contentDOM.querySelectorAll('[class*=cm-token]')].map(
+        ({ className, textContent }) => `${className} ${textContent}`,
+      ),
     getTextWithCaret() {
       const { from, to } = page.view.state.selection.main;
       const text = pane.getText();

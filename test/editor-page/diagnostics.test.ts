@@ -24,6 +24,10 @@ describe('diagnostics', () => {
     expect((await getProblemAfter(await typeLine('tp @x'))).diagnostic.code).toBe('badSelector');
   });
 
+  it('does not report the next argument while a selector is being typed', async () => {
+    expect(await getProblemAfter(await typeLine('give @a[tag=red'))).toBeUndefined();
+  });
+
   it('does not report a half-typed name', async () => {
     expect(await getProblemAfter(await typeLine('give @p diam'))).toBeUndefined();
   });

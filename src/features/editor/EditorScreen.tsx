@@ -4,7 +4,7 @@ import { Screen } from '../../ui';
 import { ProjectLoader } from '../storage';
 import { FileDialogs } from './files/FileDialogs';
 import { ToolDialogs } from './tools/ToolDialogs';
-import { WorkspaceHeader } from './workspace/WorkspaceHeader';
+import { PackDiagnosticsProvider } from './workspace/PackDiagnosticsProvider';
 import { WorkspaceLayout } from './workspace/WorkspaceLayout';
 import { WorkspaceProvider } from './workspace/WorkspaceProvider';
 
@@ -13,12 +13,13 @@ export function EditorScreen({ route: { params } }: ScreenProps<'Editor'>): Reac
     <ProjectLoader projectId={params.projectId}>
       {(project) => (
         <WorkspaceProvider key={project.id} project={project} routeParams={params}>
-          <Screen>
-            <WorkspaceHeader />
-            <WorkspaceLayout />
-            <FileDialogs />
-            <ToolDialogs />
-          </Screen>
+          <PackDiagnosticsProvider project={project}>
+            <Screen>
+              <WorkspaceLayout />
+              <FileDialogs />
+              <ToolDialogs />
+            </Screen>
+          </PackDiagnosticsProvider>
         </WorkspaceProvider>
       )}
     </ProjectLoader>

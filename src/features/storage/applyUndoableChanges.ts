@@ -6,7 +6,7 @@ export function applyUndoableChanges(project: OpenProject, changes: readonly Fil
   const paths = changes.flatMap((change) =>
     change.kind === 'move' ? [change.path, change.destinationPath] : [change.path],
   );
-  const inverseChanges = paths.map((path): FileChange => {
+  const restoringChanges = paths.map((path): FileChange => {
     const bytes = project.readBytes(path);
     return bytes ? { kind: 'writeBytes', path, bytes } : { kind: 'delete', path };
   });
@@ -15,7 +15,15 @@ export function applyUndoableChanges(project: OpenProject, changes: readonly Fil
 
   return () => {
     const isUnchanged = paths.every((path, index) => project.readBytes(path) === expectedContents[index]);
-    if (isUnchanged) project.applyChanges(inverseChanges);
+    if (isUnchanged) project.applyChanges([...getReverseMoves(project, changes), ...restoringChanges]);
     return isUnchanged;
   };
+}
+
+/** A file that moves back keeps its editor tab and undo history, unlike one that is deleted and rewritten. */
+function getReverseMoves(project: OpenProject, changes: readonly FileChange[]): FileChange[] {
+  return changes
+    .filter((change) => change.kind === 'move')
+    .filter(({ path, destinationPath }) => !project.readBytes(path) && project.readBytes(destinationPath))
+    .map(({ path, destinationPath }) => ({ kind: 'move', path: destinationPath, destinationPath: path }));
 }

@@ -34,3 +34,12 @@ it('does not overwrite a later edit', () => {
   undoChanges();
   expect(project.readText('a.txt')).toBe('three');
 });
+
+it('reverses an edit of a file that also moved', () => {
+  const project = createProject();
+  applyUndoableChanges(project, [
+    { kind: 'writeText', path: 'a.txt', text: 'two' },
+    { kind: 'move', path: 'a.txt', destinationPath: 'b.txt' },
+  ])();
+  expect(project.readFiles()).toEqual(new Map([['a.txt', ORIGINAL_BYTES]]));
+});

@@ -9,4 +9,3 @@ export type {
 export { HighlightedCode } from './HighlightedCode';
 export { ShortcutList } from './shortcuts/ShortcutList';
 export { ShortcutSheet } from './shortcuts/ShortcutSheet';
-export { getSymbolCache, useSymbolIndex } from './useSymbolIndex';

@@ -1,15 +1,16 @@
 import { useCallback } from 'react';
 import { indexPackSymbols, type SymbolCache, type SymbolIndex } from '../../../core/language';
 import { type TaskResultState, useTaskResult } from '../../../ui/useTaskResult';
-import { type OpenProject, useProjectValue } from '../../storage';
+import { useDebouncedSource } from '../../preview';
+import type { OpenProject } from '../../storage';
 
-const INDEXING_DELAY_MS = 300;
+const INDEXING_DELAY_MS = 400;
 
 const cacheByProject = new WeakMap<OpenProject, SymbolCache>();
 
 /** Indexes the pack after each pause in typing. All callers share one cache for each project. */
 export function useSymbolIndex(project: OpenProject): TaskResultState<SymbolIndex> {
-  const source = useProjectValue(project, 'source');
+  const source = useDebouncedSource(project);
   const createTask = useCallback(() => indexPackSymbols(source, getSymbolCache(project)), [project, source]);
   return useTaskResult(createTask, INDEXING_DELAY_MS);
 }

@@ -8,6 +8,7 @@ import { summarizeProblems } from '../../../core/editing/summarizeProblems';
 import { useRootNavigation } from '../../../navigation/routes';
 import { size } from '../../../ui';
 import { useProjectValue } from '../../storage';
+import { usePackDiagnostics } from '../workspace/PackDiagnosticsProvider';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { useWorkspaceLayout } from '../workspace/useWorkspaceLayout';
 import { FileTreeRow } from './FileTreeRow';
@@ -19,15 +20,8 @@ const SMALL_PACK_FILE_COUNT = 30;
 export function FileTree(): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
-  const {
-    project,
-    activePath = '',
-    openLocation,
-    getFocusedPane,
-    diagnostics,
-    toolDialog,
-    entryDialog,
-  } = useWorkspace();
+  const { project, activePath = '', openLocation, getFocusedPane, toolDialog, entryDialog } = useWorkspace();
+  const diagnostics = usePackDiagnostics();
   const { hasSidebar } = useWorkspaceLayout();
   const paths = useProjectValue(project, 'paths');
   const isReadOnly = useProjectValue(project, 'isReadOnly');

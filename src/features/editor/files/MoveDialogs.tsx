@@ -37,9 +37,14 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
   const paths = useProjectValue(project, 'paths');
   const destinationPaths = useMemo(() => listDestinationPaths(paths, entry), [paths, entry]);
 
-  function moveEntry(newPath: string): void {
+  function moveToDirectory(directoryPath: string): void {
+    const newPath = `${directoryPath}/${getBaseName(entry.path)}`;
     const message = getPathError(newPath, entry);
-    if (message !== undefined) return showToast({ tone: 'error', message });
+    if (message === undefined) moveEntry(newPath);
+    else showToast({ tone: 'error', message });
+  }
+
+  function moveEntry(newPath: string): void {
     if (newPath === entry.path) return entryDialog.closeDialog();
     runPlan(
       () => planMove(project, entry, newPath, getSymbolCache(project)),
@@ -77,7 +82,7 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
         title={t`Move to folder`}
         names={destinationPaths}
         getRowProps={() => ({ icon: Folder })}
-        onSelect={(directoryPath) => moveEntry(`${directoryPath}/${getBaseName(entry.path)}`)}
+        onSelect={moveToDirectory}
         onClose={entryDialog.closeDialog}
       />
       <Sheet isOpen={mentionDialog.isOpen} title={t`Check these files`} onClose={mentionDialog.closeDialog}>

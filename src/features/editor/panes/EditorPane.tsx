@@ -6,6 +6,7 @@ import { changeManifest } from '../../../core/pack/editManifest';
 import { Button, createStyles, EmptyState, radius, useIsWide } from '../../../ui';
 import { CodePane, type PackFix, type ScreenShortcutId } from '../code';
 import { useFileOperations } from '../files/useFileOperations';
+import { useHasRoomForBars } from '../workspace/useHasRoomForBars';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { useWorkspaceActions } from '../workspace/useWorkspaceActions';
 import { TabStrip } from './TabStrip';
@@ -16,6 +17,8 @@ export function EditorPane({ paneId }: { readonly paneId: PaneId }): ReactNode {
     useWorkspace();
   const actions = useWorkspaceActions();
   const { createFunction } = useFileOperations();
+  const isWide = useIsWide();
+  const hasRoomForBars = useHasRoomForBars();
   const path = getPaneTab(session, paneId);
 
   const shortcutHandlers: Record<ScreenShortcutId, () => unknown> = {
@@ -42,8 +45,8 @@ export function EditorPane({ paneId }: { readonly paneId: PaneId }): ReactNode {
   }
 
   return (
-    <View style={[styles.pane, useIsWide() && styles.roundedPane]}>
-      <TabStrip paneId={paneId} />
+    <View style={[styles.pane, isWide && hasRoomForBars && styles.roundedPane]}>
+      {hasRoomForBars && <TabStrip paneId={paneId} />}
       {path === undefined ? (
         <NoOpenFile />
       ) : (

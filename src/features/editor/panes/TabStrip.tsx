@@ -16,6 +16,7 @@ import {
   Touchable,
   useIsWide,
 } from '../../../ui';
+import { usePackDiagnostics } from '../workspace/PackDiagnosticsProvider';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { useWorkspaceActions } from '../workspace/useWorkspaceActions';
 import { FileTab } from './FileTab';
@@ -76,7 +77,7 @@ function ProblemCountButton(): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const isWide = useIsWide();
-  const { diagnostics = [] } = useWorkspace();
+  const diagnostics = usePackDiagnostics() ?? [];
   const { problems } = useWorkspaceActions();
   const problemCount = diagnostics.length;
   if (problemCount === 0) return null;

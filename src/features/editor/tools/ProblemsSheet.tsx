@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PackDiagnostic } from '../../../core/language';
 import { ARTWORK, EmptyState, Icon, LoadingState, Sheet, spacing, Text, TONE_ICONS } from '../../../ui';
 import { describeDiagnostic } from '../../commands';
-import { useToolSheet, useWorkspace } from '../workspace/useWorkspace';
+import { usePackDiagnostics } from '../workspace/PackDiagnosticsProvider';
+import { useToolSheet } from '../workspace/useWorkspace';
 import { LocationList } from './LocationList';
 
 export function ProblemsSheet(): ReactNode {
@@ -18,7 +19,7 @@ export function ProblemsSheet(): ReactNode {
 
 function ProblemList(): ReactNode {
   const { t } = useLingui();
-  const { diagnostics } = useWorkspace();
+  const diagnostics = usePackDiagnostics();
   if (!diagnostics) return <LoadingState label={t`Checking your pack…`} />;
   if (diagnostics.length === 0) return <EmptyState artwork={ARTWORK.success} title={t`No problems found`} />;
   return (

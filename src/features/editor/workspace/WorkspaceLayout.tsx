@@ -7,14 +7,17 @@ import { FileTree } from '../files/FileTree';
 import { EditorPane } from '../panes/EditorPane';
 import { LivePreview } from '../panes/LivePreview';
 import { SplitView } from '../panes/SplitView';
+import { useHasRoomForBars } from './useHasRoomForBars';
 import { useWorkspace } from './useWorkspace';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
+import { WorkspaceHeader } from './WorkspaceHeader';
 
 export function WorkspaceLayout(): ReactNode {
   const { t } = useLingui();
   const { project, session, updateSession } = useWorkspace();
   const { hasSidebar, hasInlinePreview } = useWorkspaceLayout();
   const isWide = useIsWide();
+  const hasRoomForBars = useHasRoomForBars();
   const showsPreview = hasInlinePreview && session.previewEnabled;
 
   const codePanes = (
@@ -29,8 +32,9 @@ export function WorkspaceLayout(): ReactNode {
   );
   return (
     <>
+      {hasRoomForBars && <WorkspaceHeader />}
       <SaveNotice project={project} style={styles.notice} />
-      <View style={[styles.row, isWide && styles.insetRow]}>
+      <View style={[styles.row, isWide && hasRoomForBars && styles.insetRow]}>
         {hasSidebar && (
           <View style={styles.sidebar}>
             <FileTree />

@@ -1,12 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactNode } from 'react';
 import { getPaneTab, openTab, type PaneId } from '../../../core/editing/editorSession';
-import { validatePack, ValidationCache, type PackDiagnostic } from '../../../core/language';
 import { getFunctionName } from '../../../core/pack/packPaths';
 import { isUtf8Text } from '../../../core/pack/packText';
 import type { RootStackRoutes } from '../../../navigation/routes';
-import { useDialog, useTaskResult, useToast } from '../../../ui';
-import { useDebouncedSource } from '../../preview';
+import { useDialog, useToast } from '../../../ui';
 import { ObservableValue } from '../../../core/observable/ObservableValue';
 import type { OpenProject } from '../../storage';
 import type { CaretPosition, CodePaneHandle } from '../code';
@@ -86,15 +84,8 @@ export function WorkspaceProvider({ project, routeParams, children }: WorkspaceP
     caret,
     showLocation,
     openLocation,
-    diagnostics: usePackDiagnostics(project),
     toolDialog: useDialog<ToolName>(),
     entryDialog: useDialog<EntryDialog>(),
   };
   return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
-}
-
-function usePackDiagnostics(project: OpenProject): readonly PackDiagnostic[] | undefined {
-  const source = useDebouncedSource(project);
-  const [cache] = useState(() => new ValidationCache());
-  return useTaskResult(useCallback(() => validatePack(source, cache), [source, cache])).result;
 }

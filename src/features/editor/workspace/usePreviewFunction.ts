@@ -5,9 +5,9 @@ import { useWorkspace } from './useWorkspace';
 /** The name of the function that the preview runs. */
 export function usePreviewFunction(): string {
   const { project, session, activePath } = useWorkspace();
-  const functionPaths = useProjectValue(project, 'paths').filter(getFunctionName);
+  const paths = useProjectValue(project, 'paths');
   const preferredPath = [session.previewPath, activePath].find(
-    (path) => path && functionPaths.includes(path),
+    (path) => path && getFunctionName(path) && paths.includes(path),
   );
-  return getFunctionName(preferredPath ?? functionPaths[0] ?? '') ?? 'main';
+  return getFunctionName(preferredPath ?? paths.find(getFunctionName) ?? '') ?? 'main';
 }

@@ -1,7 +1,6 @@
 import { createContext, use, type RefObject } from 'react';
 import type { PaneId } from '../../../core/editing/editorSession';
 import type { PackEntry } from '../../../core/editing/packEntry';
-import type { PackDiagnostic } from '../../../core/language';
 import type { DialogState } from '../../../ui';
 import type { ObservableValue } from '../../../core/observable/ObservableValue';
 import type { OpenProject } from '../../storage';
@@ -50,8 +49,6 @@ export interface Workspace {
   readonly showLocation: (location: CodeLocation, paneId?: PaneId) => void;
   /** Also makes the file the previewed function, unless the preview is pinned. */
   readonly openLocation: (location: CodeLocation, paneId?: PaneId) => void;
-  /** Undefined until the first validation completes. */
-  readonly diagnostics: readonly PackDiagnostic[] | undefined;
   readonly toolDialog: DialogState<ToolName>;
   readonly entryDialog: DialogState<EntryDialog>;
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Completion, Fix } from '../../../../core/language';
 import type { CaretProblem } from '../../../../editor-page/protocol';
-import { createStyles, playHaptic, radius, shadow, useIsWide } from '../../../../ui';
+import { createStyles, playHaptic, radius, shadow, spacing, useIsWide } from '../../../../ui';
 import { CompletionList } from '../completion/CompletionList';
 import { getDockedListHeight, getFloatingListFrame } from '../completion/listLayout';
 import type { PageConnection } from '../page/PageConnection';
@@ -37,11 +37,24 @@ export function CaretOverlay({
   const [dockedHeight, setDockedHeight] = useState(0);
   const hasRoom = area.height - dockedHeight >= MIN_UNCOVERED_HEIGHT;
   const bottomInset = hasRoom ? dockedHeight : 0;
-  const { completion, problem, formattedText, find, isFocused } = status ?? {};
+  const { completion, problemLineBottom = Infinity, formattedText, find, isFocused } = status ?? {};
   const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area) : undefined;
+  const hasDockedList = completion !== undefined && !floatingFrame;
+  // The find bar needs the room for its matches.
+  const isFinding = find !== undefined && !isFocused;
+  const problem = hasProblemCard && !completion && !isFinding ? status?.problem : undefined;
+  // On a wide window, the card rises from the bottom edge into a gap below its line.
+  const gapLine = isWide && hasRoom ? problem?.line : undefined;
+  const inlineCardStyle = gapLine !== undefined && {
+    marginLeft: spacing.xxl,
+    transform: [{ translateY: Math.min(0, problemLineBottom + dockedHeight - area.height) }],
+  };
 
-  useEffect(() => connection.configurePage({ bottomInset }), [connection, bottomInset]);
-  useEffect(() => () => connection.configurePage({ bottomInset: 0 }), [connection]);
+  useEffect(() => {
+    const lineGap = gapLine === undefined ? null : { line: gapLine, height: bottomInset };
+    connection.configurePage({ bottomInset, lineGap });
+  }, [connection, bottomInset, gapLine]);
+  useEffect(() => () => connection.configurePage({ bottomInset: 0, lineGap: null }), [connection]);
 
   const acceptCompletion = useCallback(
     ({ kind, label }: Completion) => {
@@ -52,16 +65,14 @@ export function CaretOverlay({
   );
 
   function renderDockedContent(): ReactNode {
-    if (completion && !floatingFrame) {
+    if (hasDockedList) {
       return (
         <View style={[styles.dockedList, { height: getDockedListHeight(completion, area) }]}>
           <CompletionList completion={completion} onAccept={acceptCompletion} />
         </View>
       );
     }
-    // The find bar needs the room for its matches.
-    if (find && !isFocused) return null;
-    if (problem && hasProblemCard) {
+    if (problem) {
       return (
         <ProblemCard
           diagnostic={problem.diagnostic}
@@ -70,7 +81,7 @@ export function CaretOverlay({
         />
       );
     }
-    return formattedText !== undefined && <MessagePreview formattedText={formattedText} />;
+    return formattedText !== undefined && !isFinding && <MessagePreview formattedText={formattedText} />;
   }
 
   return (
@@ -78,7 +89,7 @@ export function CaretOverlay({
       <View
         aria-hidden={!hasRoom}
         onLayout={({ nativeEvent }) => setDockedHeight(nativeEvent.layout.height)}
-        style={!hasRoom && layoutStyles.offScreen}
+        style={hasRoom ? inlineCardStyle : layoutStyles.offScreen}
       >
         {renderDockedContent()}
       </View>

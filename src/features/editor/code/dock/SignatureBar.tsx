@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { type ComponentRef, type ReactNode, useRef, useState } from 'react';
-import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import type { Signature, SignatureHelp } from '../../../../core/language';
 import { createStyles, fontFamily, radius, size, spacing, Text, Touchable } from '../../../../ui';
 
@@ -9,15 +9,10 @@ interface SignatureBarProps {
   readonly onPress: () => void;
 }
 
-/** The width that stays visible after the active parameter. */
-const SCROLL_MARGIN = spacing.xxxl;
-
 /** Shows the shape of the command at the caret, marks the current argument, and steps through overloads. */
 export function SignatureBar({ help: { commandName, signatures }, onPress }: SignatureBarProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [visibleWidth, setVisibleWidth] = useState(Infinity);
   // Stored by text, because typing narrows the list and shifts its indexes.
   const [chosenText, setChosenText] = useState<string>();
   const signatureIndex = Math.max(
@@ -26,44 +21,29 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
   );
   const { parameterLabels = [], activeParameterIndex } = signatures[signatureIndex] ?? {};
   const nextSignature = signatures[(signatureIndex + 1) % signatures.length];
-
-  function scrollToParameter({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const overflowWidth = layout.x + layout.width + SCROLL_MARGIN - visibleWidth;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, Math.min(overflowWidth, layout.x)), animated: false });
-  }
+  const activeIndex = activeParameterIndex ?? parameterLabels.length;
+  const precedingLabels = parameterLabels.slice(0, activeIndex);
+  const [activeLabel, ...followingLabels] = parameterLabels.slice(activeIndex);
 
   return (
     <View role="group" aria-label={t`Command help`} style={styles.bar}>
-      <ScrollView
-        key={commandName}
-        ref={scrollViewRef}
-        onLayout={({ nativeEvent }) => setVisibleWidth(nativeEvent.layout.width)}
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-      >
-        <Touchable onPress={() => onPress()} style={styles.signature}>
-          <Text variant="codeSmall">{commandName}</Text>
-          {parameterLabels.map((label, index) =>
-            index === activeParameterIndex ? (
-              <View
-                // A new key makes the view report its layout again.
-                key={`${index}/${signatureIndex}/${visibleWidth}`}
-                onLayout={scrollToParameter}
-                style={styles.activeParameter}
-              >
-                <Text variant="codeSmall" color="accent" style={styles.activeLabel}>
-                  {label}
-                </Text>
-              </View>
-            ) : (
-              <Text key={index} variant="codeSmall" color="textMuted">
-                {label}
-              </Text>
-            ),
-          )}
-        </Touchable>
-      </ScrollView>
+      <Touchable onPress={() => onPress()} style={styles.signature}>
+        <Text variant="codeSmall" color="textMuted" numberOfLines={1} style={styles.precedingText}>
+          <Text variant="codeSmall">{commandName}</Text> {precedingLabels.join(' ')}
+        </Text>
+        {activeLabel !== undefined && (
+          <View style={styles.activeParameter}>
+            <Text variant="codeSmall" color="accent" numberOfLines={1} style={styles.activeLabel}>
+              {activeLabel}
+            </Text>
+          </View>
+        )}
+        {followingLabels.length > 0 && (
+          <Text variant="codeSmall" color="textMuted" numberOfLines={1} style={styles.followingText}>
+            {followingLabels.join(' ')}
+          </Text>
+        )}
+      </Touchable>
       {nextSignature && signatures.length > 1 && (
         <Touchable
           aria-label={t`Next way to write it`}
@@ -89,13 +69,18 @@ function formatSignature({ parameterLabels }: Signature): string {
 const useStyles = createStyles(({ colors }) => ({
   bar: { flex: 1, flexDirection: 'row' },
   signature: {
+    flex: 1,
     minHeight: size.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
   },
+  // A long signature truncates the following parameters first, and then the preceding ones.
+  precedingText: { flexShrink: 1 },
+  followingText: { flex: 1, minWidth: spacing.xl },
   activeParameter: {
+    maxWidth: '65%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radius.small,
