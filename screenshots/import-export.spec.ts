@@ -41,3 +41,11 @@ test('faulty archives', async ({ page, captureState }) => {
   await runMenuAction(page, 'Export');
   await captureState('export-failed-checks', page.getByRole('group', { name: 'Pack icon' }));
 });
+
+test('a file that is slow to read', async ({ page, captureState }) => {
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await pickArchive(page, { name: 'castle.mcpack', buffer: Buffer.from('never read') });
+  await captureState('import-loading');
+});

@@ -23,9 +23,7 @@ export const test = baseTest.extend({
     await applyVariant(page, session, BASE_VARIANT);
     await runTest(async (stateName, scrollTarget?) => {
       if (!STATE_PATTERN.test(stateName)) return;
-      // Unlike a locator, a handle still finds its element in another language.
-      const scrollHandle = await scrollTarget?.elementHandle();
-      const captures = await captureVariants(page, session, stateName, scrollHandle);
+      const captures = await captureVariants(page, session, stateName, scrollTarget);
       await applyVariant(page, session, BASE_VARIANT);
       const imagePaths = captures.map(({ imagePath }) => imagePath);
       await writeContactSheet(imagePaths, path.join(OUTPUT_DIRECTORY, `${stateName}.png`));
@@ -40,10 +38,11 @@ function addCaptureStyles(page) {
   return page.addStyleTag({ content: HIDE_DEVELOPER_HANDLE_CSS + createFontScaleCss() });
 }
 
-async function captureVariants(page, session, stateName, scrollHandle) {
+async function captureVariants(page, session, stateName, scrollTarget) {
   const captures = [];
   const uncheckedSchemes = new Set(process.env.AXE === '0' ? [] : ['light', 'dark']);
   for (const variant of getSelectedVariants()) {
+    const scrollHandle = scrollTarget && (await resolveInEnglish(scrollTarget, session, variant));
     await applyVariant(page, session, variant);
     await scrollHandle?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     const imagePath = path.join(OUTPUT_DIRECTORY, stateName, `${variant.name}.png`);
@@ -53,6 +52,12 @@ async function captureVariants(page, session, stateName, scrollHandle) {
     captures.push({ variantName: variant.name, imagePath, findings });
   }
   return captures;
+}
+
+/** A locator names English text, and another layout may have replaced its element. */
+async function resolveInEnglish(locator, session, variant) {
+  await applyVariant(locator.page(), session, { ...variant, language: BASE_VARIANT.language });
+  return locator.elementHandle();
 }
 
 async function reportFindings(stateName, captures) {

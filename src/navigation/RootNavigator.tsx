@@ -9,12 +9,12 @@ import { EditorScreen } from '../features/editor';
 import { LabScreen } from '../features/learn';
 import { EveryTickScreen, ManifestScreen } from '../features/manifest';
 import { PreviewScreen } from '../features/preview';
-import { RecentlyDeletedScreen, WizardScreen } from '../features/projects';
+import { ProjectCover, RecentlyDeletedScreen, WizardScreen } from '../features/projects';
 import { PaywallScreen } from '../features/purchases';
 import { LicensesScreen, SupportScreen } from '../features/settings';
 import { useTheme, type Theme } from '../ui';
 import { HomeTabs } from './HomeTabs';
-import type { RootStackRoutes } from './routes';
+import type { RootStackRoutes, ScreenProps } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackRoutes>();
 
@@ -44,7 +44,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Lab" getComponent={() => LabScreen} />
-        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="Export" component={ExportRoute} />
         {/* Not a modal: the resumed action may open a picker, which iOS refuses while a modal closes. */}
         <Stack.Screen
           name="Paywall"
@@ -56,6 +56,10 @@ export function RootNavigator(): ReactNode {
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function ExportRoute(props: ScreenProps<'Export'>): ReactNode {
+  return <ExportScreen {...props} renderProjectCover={(project) => <ProjectCover project={project} />} />;
 }
 
 function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {

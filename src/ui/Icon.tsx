@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ColorName } from './theme/colors';
 import { size as sizeTokens } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
@@ -11,12 +11,16 @@ export interface IconProps {
   readonly size?: number;
 }
 
+/** Icons grow with the user's text size, but must still fit their buttons and marks. */
+const MAX_ICON_SCALE = 1.3;
+
 /** A decorative icon. The control around it carries the accessibility label. */
 export function Icon({ icon: Glyph, color = 'text', size = sizeTokens.icon }: IconProps): ReactNode {
   const { colors } = useTheme();
+  const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_ICON_SCALE);
   return (
     <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
+      <Glyph color={colors[color]} size={size * scale} />
     </View>
   );
 }

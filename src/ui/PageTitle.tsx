@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     flexShrink: 1,
+    alignItems: 'center',
     gap: spacing.sm,
   },
 });

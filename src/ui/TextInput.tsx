@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
+  useWindowDimensions,
   View,
   type StyleProp,
   type TextInputProps as NativeTextInputProps,
@@ -38,6 +39,8 @@ export const VERBATIM_INPUT_PROPS = {
   smartInsertDelete: false,
 } as const;
 
+const MIN_MULTILINE_HEIGHT = 2 * size.touchTarget;
+
 /** A bare input box. Forms use TextField, which adds the visible label and the error. */
 export function TextInput({
   label,
@@ -56,6 +59,7 @@ export function TextInput({
 }: TextInputProps): ReactNode {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const autoFocusProps = useAutoFocus(autoFocus, ref);
   return (
@@ -91,7 +95,7 @@ export function TextInput({
         style={[
           styles.input,
           isCode && styles.codeInput,
-          props.multiline && styles.multilineInput,
+          props.multiline && [styles.multilineInput, { minHeight: MIN_MULTILINE_HEIGHT * fontScale }],
           { textAlign },
         ]}
       />
@@ -125,5 +129,5 @@ const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   codeInput: { fontFamily: fontFamily.mono, fontSize: typography.code.fontSize },
-  multilineInput: { minHeight: 2 * size.touchTarget, paddingVertical: spacing.md, verticalAlign: 'top' },
+  multilineInput: { paddingVertical: spacing.md, verticalAlign: 'top' },
 }));

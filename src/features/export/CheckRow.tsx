@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ExportCheck } from '../../core/pack/export/exportCheck';
-import { Icon, radius, size, spacing, Text, TONE_COLORS, useTheme } from '../../ui';
+import { Icon, radius, size, spacing, Text, TONE_COLORS, useHasLargeText, useTheme } from '../../ui';
 
 export interface CheckRowProps {
   readonly title: string;
@@ -29,6 +29,7 @@ const MARK_SIZE = 28;
 export function CheckRow({ title, status, description, action, children }: CheckRowProps): ReactNode {
   const { t } = useLingui();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { icon, tone, label } = STATUS_MARKS[status];
   const { background, foreground } = TONE_COLORS[tone];
 
@@ -51,8 +52,9 @@ export function CheckRow({ title, status, description, action, children }: Check
             </Text>
           )}
         </View>
-        {action}
+        {!hasLargeText && action}
       </View>
+      {hasLargeText && action}
       {children}
     </View>
   );

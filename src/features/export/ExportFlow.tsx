@@ -14,10 +14,11 @@ import { useSendFile, type ExportTarget } from './useSendFile';
 export interface ExportFlowProps {
   readonly project: OpenProject;
   readonly name: string;
+  readonly cover: ReactNode;
 }
 
 /** The checklist, then the progress of the archive, then the steps to take in the game. */
-export function ExportFlow({ project, name }: ExportFlowProps): ReactNode {
+export function ExportFlow({ project, name, cover }: ExportFlowProps): ReactNode {
   const { t } = useLingui();
   const { requestPro } = useProGate();
   const [format, setFormat] = useState<ExportFormat>('mcpack');
@@ -55,6 +56,7 @@ export function ExportFlow({ project, name }: ExportFlowProps): ReactNode {
     <ExportReview
       project={project}
       name={name}
+      cover={cover}
       report={report}
       isChecking={isChecking}
       hasFailed={state.status === 'failed'}

@@ -11,7 +11,7 @@ import { fixFailingChecks } from '../../core/pack/export/fixFailingChecks';
 import type { FileChange } from '../../core/pack/packFiles';
 import { runTask } from '../../core/scheduler';
 import { useRootNavigation } from '../../navigation/routes';
-import { Card, Notice, playHaptic, ScrollPage, spacing, useIsWide } from '../../ui';
+import { Card, Notice, playHaptic, spacing, useIsShort, useIsWide } from '../../ui';
 import {
   SaveNotice,
   useProjectRepository,
@@ -21,6 +21,7 @@ import {
 } from '../storage';
 import { Checklist } from './Checklist';
 import { ExportActions } from './ExportActions';
+import { ExportLayout } from './ExportLayout';
 import { FormatPicker } from './FormatPicker';
 import { PackSummary } from './PackSummary';
 import type { ExportTarget } from './useSendFile';
@@ -28,6 +29,8 @@ import type { ExportTarget } from './useSendFile';
 export interface ExportReviewProps {
   readonly project: OpenProject;
   readonly name: string;
+  /** The project's picture, which only a tablet has room for. */
+  readonly cover: ReactNode;
   readonly report: ExportReport;
   /** True while `report` is older than the project's files. */
   readonly isChecking: boolean;
@@ -38,13 +41,14 @@ export interface ExportReviewProps {
 }
 
 export function ExportReview(props: ExportReviewProps): ReactNode {
-  const { project, name, report, isChecking, hasFailed, format, onChangeFormat, onExport } = props;
+  const { project, name, cover, report, isChecking, hasFailed, format, onChangeFormat, onExport } = props;
   const { t } = useLingui();
   const navigation = useRootNavigation();
   const { createUuid } = useProjectRepository();
   // A project beyond the free limit is read-only too, but it must stay exportable, so it can be fixed.
   const isOffline = useProjectValue(project, 'readOnlyReason') === 'cloudOffline';
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const applyUndoableChanges = useUndoableChanges(project);
   const version = format === 'mcpack' && report.nextVersion ? formatVersion(report.nextVersion) : undefined;
 
@@ -66,13 +70,16 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
 
   const summary = (
     <>
-      <Card isPadded>
-        <PackSummary name={name} files={report.files} />
-        {version !== undefined && (
-          <Notice
-            icon={ArrowUp}
-          >{t`The version goes up to ${version}, so that the game takes your changes.`}</Notice>
-        )}
+      <Card>
+        {isWide && !isShort && cover}
+        <View style={styles.details}>
+          <PackSummary name={name} files={report.files} />
+          {version !== undefined && (
+            <Notice
+              icon={ArrowUp}
+            >{t`The version goes up to ${version}, so that the game takes your changes.`}</Notice>
+          )}
+        </View>
       </Card>
       <SaveNotice project={project} />
     </>
@@ -89,23 +96,7 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
 
   return (
     <>
-      {isWide ? (
-        <ScrollPage isFullWidth>
-          <View style={styles.columns}>
-            <View style={styles.column}>
-              {summary}
-              {formatPicker}
-            </View>
-            <View style={styles.column}>{checklist}</View>
-          </View>
-        </ScrollPage>
-      ) : (
-        <ScrollPage>
-          {summary}
-          {checklist}
-          {formatPicker}
-        </ScrollPage>
-      )}
+      <ExportLayout summary={summary} checklist={checklist} formatPicker={formatPicker} />
       <ExportActions
         report={report}
         isChecking={isChecking}
@@ -117,7 +108,4 @@ export function ExportReview(props: ExportReviewProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.xl },
-  column: { flex: 1, gap: spacing.lg },
-});
+const styles = StyleSheet.create({ details: { gap: spacing.lg, padding: spacing.lg } });

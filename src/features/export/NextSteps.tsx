@@ -1,7 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { Image } from 'expo-image';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, type ReactNode } from 'react';
@@ -12,7 +11,6 @@ import type { PackSource } from '../../core/pack/packSource';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/Services';
 import {
-  ARTWORK,
   Button,
   createStyles,
   radius,
@@ -22,9 +20,11 @@ import {
   size,
   spacing,
   Text,
+  useIsShort,
   useTaskResult,
 } from '../../ui';
 import { CopyableCommand } from './CopyableCommand';
+import { SuccessHeading } from './SuccessHeading';
 import type { ExportTarget } from './useSendFile';
 
 export interface NextStepsProps {
@@ -42,11 +42,11 @@ const SETUP_STEPS: Readonly<Record<ExportFormat, MessageDescriptor>> = {
 const RUN_STEP = msg`Paste this into the chat:`;
 
 const MAX_COMMAND_COUNT = 3;
-const ARTWORK_HEIGHT = 200;
 
 export function NextSteps({ fileName, format, source, onSend }: NextStepsProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const isShort = useIsShort();
   const navigation = useRootNavigation();
   const { canOpenGame } = useServices().sharing;
   const { result: functionNames = [] } = useTaskResult(
@@ -57,28 +57,28 @@ export function NextSteps({ fileName, format, source, onSend }: NextStepsProps):
   return (
     <>
       <ScrollPage>
-        <View style={styles.heading}>
-          <Image source={ARTWORK.success} alt="" contentFit="contain" style={styles.artwork} />
-          <Text role="heading" variant="title" align="center">{t`Ready to play!`}</Text>
-          <Text variant="codeSmall" color="textMuted" align="center">
-            {fileName}
-          </Text>
+        <View style={[styles.content, isShort && styles.row]}>
+          <View style={isShort && styles.flexible}>
+            <SuccessHeading fileName={fileName} />
+          </View>
+          <View style={isShort && styles.stepColumn}>
+            <Section title={t`What next`} isPadded>
+              {steps.map((step, stepIndex) => (
+                <View key={step.id} style={styles.step}>
+                  <View style={styles.stepNumber}>
+                    <Text variant="captionStrong" color="accent">
+                      {stepIndex + 1}
+                    </Text>
+                  </View>
+                  <Text style={styles.flexible}>{t(step)}</Text>
+                </View>
+              ))}
+              {functionNames.slice(0, MAX_COMMAND_COUNT).map((functionName) => (
+                <CopyableCommand key={functionName} functionName={functionName} />
+              ))}
+            </Section>
+          </View>
         </View>
-        <Section title={t`What next`} isPadded>
-          {steps.map((step, stepIndex) => (
-            <View key={step.id} style={styles.step}>
-              <View style={styles.stepNumber}>
-                <Text variant="captionStrong" color="accent">
-                  {stepIndex + 1}
-                </Text>
-              </View>
-              <Text style={styles.flexible}>{t(step)}</Text>
-            </View>
-          ))}
-          {functionNames.slice(0, MAX_COMMAND_COUNT).map((functionName) => (
-            <CopyableCommand key={functionName} functionName={functionName} />
-          ))}
-        </Section>
       </ScrollPage>
       <ScreenFooter>
         {canOpenGame && (
@@ -106,8 +106,9 @@ export function NextSteps({ fileName, format, source, onSend }: NextStepsProps):
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  heading: { gap: spacing.xs },
-  artwork: { height: ARTWORK_HEIGHT, marginBottom: spacing.sm },
+  content: { marginVertical: 'auto', gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  stepColumn: { flex: 2 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   stepNumber: {
     minWidth: size.iconLarge,

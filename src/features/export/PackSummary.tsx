@@ -10,7 +10,7 @@ import { findManifest } from '../../core/pack/manifest';
 import type { PackFiles } from '../../core/pack/packFiles';
 import { getFunctionName, PACK_ICON_PATH } from '../../core/pack/packPaths';
 import { readPackTitle } from '../../core/pack/packTitle';
-import { Badge, createStyles, Icon, radius, size, spacing, Text } from '../../ui';
+import { Badge, createStyles, Icon, radius, size, spacing, Text, useHasLargeText } from '../../ui';
 
 export interface PackSummaryProps {
   readonly name: string;
@@ -32,10 +32,11 @@ const MAX_ICON_BYTE_COUNT = 512 * 1024;
 export function PackSummary({ name, files }: PackSummaryProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { description, version, functionCount, iconUri } = useMemo(() => readPackDetails(files), [files]);
 
   return (
-    <View style={styles.summary}>
+    <View style={hasLargeText ? styles.column : styles.row}>
       <View style={styles.icon}>
         {iconUri === undefined ? (
           <Icon icon={Package} color="textMuted" size={size.iconLarge} />
@@ -44,7 +45,7 @@ export function PackSummary({ name, files }: PackSummaryProps): ReactNode {
         )}
       </View>
       <View style={styles.texts}>
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={3}>
           {name}
         </Text>
         {description !== '' && description !== name && (
@@ -74,7 +75,8 @@ function readPackDetails(files: PackFiles): PackDetails {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  column: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: {
     width: ICON_SIZE,
     height: ICON_SIZE,
@@ -84,6 +86,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flexShrink: 1, gap: spacing.xxs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 }));

@@ -5,7 +5,7 @@ import type { Project } from '../storage';
 import { ProjectCard } from './card/ProjectCard';
 
 const MIN_PHONE_COLUMN_WIDTH = 160;
-const MIN_TABLET_COLUMN_WIDTH = 208;
+const MIN_TABLET_COLUMN_WIDTH = 180;
 const MIN_WIDE_CARD_WIDTH = 270;
 const MAX_COLUMN_COUNT = 3;
 const ESTIMATED_ROW_HEIGHT = 240;

@@ -85,9 +85,7 @@ function DeletedProjectCard({ project, onRestore, onPurge }: DeletedProjectCardP
     <Card role="group" aria-label={project.name} style={styles.card}>
       <ProjectIcon project={project} size={size.touchTarget} />
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
-          {project.name}
-        </Text>
+        <Text variant="label">{project.name}</Text>
         <Text variant="caption" color="textMuted">
           <Plural value={dayCount} one="# day left" other="# days left" />
         </Text>
@@ -111,6 +109,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
-  texts: { flexGrow: 1, flexBasis: MIN_NAME_WIDTH, gap: spacing.xxs },
-  actions: { flexDirection: 'row', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_NAME_WIDTH, gap: spacing.xxs },
+  actions: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
 });

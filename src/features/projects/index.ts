@@ -1,3 +1,4 @@
+export { ProjectCover } from './card/ProjectCover';
 export { ProjectIcon } from './card/ProjectIcon';
 export { createProjectNameSchema } from './projectName';
 export { ProjectsScreen, type ProjectsScreenProps } from './ProjectsScreen';

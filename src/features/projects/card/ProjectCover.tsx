@@ -14,7 +14,7 @@ import { useProjectImage } from './useProjectImage';
 interface ProjectCoverProps {
   readonly project: Project;
   /** Whether to lay the pack's icon over the picture of its last preview. */
-  readonly hasIconOverlay: boolean;
+  readonly hasIconOverlay?: boolean;
 }
 
 export function ProjectCover({ project, hasIconOverlay }: ProjectCoverProps): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { stripFormatting } from '../../../core/text';
-import { Card, radius, spacing, Text, useIsWide } from '../../../ui';
+import { Card, radius, spacing, Text, useHasLargeText, useIsWide } from '../../../ui';
 import { IconImage } from '../../icons';
 import { COVER_ASPECT_RATIO } from '../card/IconCover';
 import type { WizardValues } from './wizardSchema';
@@ -12,7 +12,9 @@ import type { WizardValues } from './wizardSchema';
 export function PackPreviewCard({ control }: { readonly control: Control<WizardValues> }): ReactNode {
   const { t } = useLingui();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
   const [name, description, icon] = useWatch({ control, name: ['name', 'description', 'icon'] });
+  if (hasLargeText && !isWide) return null;
 
   return (
     <Card aria-hidden style={!isWide && styles.narrowCard}>
