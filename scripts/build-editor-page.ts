@@ -3,14 +3,13 @@ import { build } from 'esbuild';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const SCRIPT_PATH = 'src/editor-page/main.ts';
-const STYLE_PATH = 'src/editor-page/page.css';
+const ENTRY_PATHS = ['src/editor-page/main.ts', 'src/editor-page/page.css'];
 const OUTPUT_PATH = 'src/generated/editorPage.ts';
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
 async function buildEditorPage(): Promise<void> {
-  const [script, style] = await Promise.all([bundleEntry(SCRIPT_PATH), bundleEntry(STYLE_PATH)]);
+  const [script, style] = await Promise.all(ENTRY_PATHS.map(bundleEntry));
   const html = `<!doctype html>
 <html>
 <head>
@@ -19,7 +18,7 @@ async function buildEditorPage(): Promise<void> {
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1">
 <style>${style}</style>
 </head>
-<body><script>${escapeNonAscii(script)}</script></body>
+<body><script>${script}</script></body>
 </html>`;
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
   await writeFile(OUTPUT_PATH, `export const EDITOR_PAGE_HTML: string = ${JSON.stringify(html)};\n`);
@@ -36,14 +35,6 @@ async function bundleEntry(entryPath: string): Promise<string> {
     loader: { '.ttf': 'dataurl' },
   });
   return outputFiles.map((file) => file.text).join('');
-}
-
-/** esbuild leaves regular expressions unescaped, and one non-ASCII character doubles a string's size in Hermes. */
-function escapeNonAscii(script: string): string {
-  return script.replace(
-    /[\u0080-\uffff]/g,
-    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
 }
 
 void buildEditorPage();
