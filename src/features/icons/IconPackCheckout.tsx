@@ -1,6 +1,5 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { getIconPackProductId, type IconPackId } from '../../core/entitlement/products';
 import { Button, Notice, Text } from '../../ui';
 import { PurchaseNotice, useEntitlement, usePurchase, type Purchase } from '../purchases';
@@ -14,10 +13,13 @@ interface IconPackCheckoutProps {
 
 /** Sells one icon pack and reports the outcome. Key it by `iconPackId`, so that no outcome carries over. */
 export function IconPackCheckout(props: IconPackCheckoutProps): ReactNode {
+  const { t } = useLingui();
   const purchase = usePurchase();
   const isOwned = useEntitlement().ownedIconPacks.includes(props.iconPackId);
   if (!isOwned) return <PurchaseControls {...props} purchase={purchase} />;
-  return purchase.status !== 'idle' && <SuccessNotice />;
+  return (
+    purchase.status !== 'idle' && <Notice tone="accent" isAnnounced>{t`These icons are yours now.`}</Notice>
+  );
 }
 
 function PurchaseControls({
@@ -49,13 +51,4 @@ function PurchaseControls({
       </Text>
     </>
   );
-}
-
-function SuccessNotice(): ReactNode {
-  const { t } = useLingui();
-  const message = t`These icons are yours now.`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  return <Notice tone="accent">{message}</Notice>;
 }

@@ -4,24 +4,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SubscriptionClaims } from '../../core/entitlement/entitlementClaims';
 import { useRootNavigation } from '../../navigation/routes';
-import { ARTWORK, Badge, Button, spacing, Text } from '../../ui';
+import { ARTWORK, Badge, Button, spacing, Text, useHasLargeText } from '../../ui';
 import { describeSubscription, PLAN_NAMES } from '../purchases';
 
 const ARTWORK_SIZE = 112;
 
 /** The current plan: what happens to a subscription next, or else the way to the Paywall. */
 export function PlanSummary({ subscription }: { readonly subscription?: SubscriptionClaims }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.summary}>
       <View style={styles.details}>
         {subscription ? <ProDetails subscription={subscription} /> : <FreeDetails />}
       </View>
-      <Image
-        source={subscription ? ARTWORK.success : ARTWORK.emptyProjects}
-        alt=""
-        contentFit="contain"
-        style={styles.artwork}
-      />
+      {!hasLargeText && (
+        <Image
+          source={subscription ? ARTWORK.success : ARTWORK.emptyProjects}
+          alt=""
+          contentFit="contain"
+          style={styles.artwork}
+        />
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Button, Card, spacing, Text } from '../../ui';
 import { USAGE_DATA_MESSAGE } from './usageDataMessage';
 
 /** Below the sum of these widths, the answers wrap to their own row. */
-const MIN_QUESTION_WIDTH = 320;
+const MIN_QUESTION_WIDTH = 280;
 const MIN_ANSWERS_WIDTH = 176;
 
 /** Asks once for consent to usage data. Both answers look the same, so that neither is suggested. */

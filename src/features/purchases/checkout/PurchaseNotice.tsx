@@ -1,8 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { Notice, type Tone } from '../../../ui';
 import type { Purchase, PurchaseStatus } from './usePurchase';
 
@@ -27,17 +26,11 @@ const STATUS_NOTICES: Readonly<Partial<Record<PurchaseStatus, StatusNotice>>> = 
 export function PurchaseNotice({ purchase }: { readonly purchase: Purchase }): ReactNode {
   const { t } = useLingui();
   const notice = STATUS_NOTICES[purchase.status];
-  const message = notice && t(notice.message);
-
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
   if (!notice) return null;
   const retryAction = { label: t`Try again`, onPress: purchase.retryRequest };
   return (
-    <Notice tone={notice.tone} action={notice.tone === 'error' ? retryAction : undefined}>
-      {message}
+    <Notice tone={notice.tone} isAnnounced action={notice.tone === 'error' ? retryAction : undefined}>
+      {t(notice.message)}
     </Notice>
   );
 }

@@ -1,59 +1,76 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ProReason } from '../../../core/entitlement/tierRules';
-import { ScreenFooter, ScrollPage, size, spacing, useIsWide } from '../../../ui';
+import { ScreenFooter, ScrollPage, size, spacing, useIsShort, useIsWide } from '../../../ui';
 import { LegalLinks } from '../checkout/LegalLinks';
 import { RestoreButton } from '../checkout/RestoreButton';
 import type { Purchase } from '../checkout/usePurchase';
 import { BenefitList } from './BenefitList';
+import { BuilderStrip } from './BuilderStrip';
 import { BuilderTiles } from './BuilderTiles';
 import { PaywallHeading } from './PaywallHeading';
 import { PlanPicker } from './PlanPicker';
 import { SubscribeControls } from './SubscribeControls';
-import { usePlanChoice } from './usePlanChoice';
+import { usePlanChoice, type PlanChoice } from './usePlanChoice';
 
 const MAX_COLUMNS_WIDTH = 1040;
 /** In a shorter window, measured at the user's text size, a pinned footer would hide too much of the page. */
 const MIN_HEIGHT_FOR_FOOTER = 600;
+/** In a shorter window, the tiles and benefits would push the prices out of view. */
+const MIN_HEIGHT_FOR_TILES = 800;
 
 interface PaywallOfferProps {
   readonly reason?: ProReason;
   readonly purchase: Purchase;
 }
 
-/** What Pro includes and what it costs: two columns on a wide landscape window, and otherwise one. */
-export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode {
+interface OfferLayoutProps extends PaywallOfferProps {
+  readonly choice: PlanChoice;
+}
+
+/** What Pro includes and what it costs. */
+export function PaywallOffer(props: PaywallOfferProps): ReactNode {
   const isWide = useIsWide();
-  const { width, height, fontScale } = useWindowDimensions();
-  const choice = usePlanChoice(purchase);
+  const { width, height } = useWindowDimensions();
+  const choice = usePlanChoice(props.purchase);
+  if (isWide && width > height) return <TwoColumnOffer {...props} choice={choice} />;
+  return <OneColumnOffer {...props} choice={choice} />;
+}
 
-  const controls = <SubscribeControls choice={choice} purchase={purchase} />;
-
-  if (isWide && width > height) {
-    return (
-      <ScrollPage isFullWidth>
-        <View style={styles.columns}>
-          <View style={styles.tileColumn}>
-            <BuilderTiles />
-          </View>
-          <View style={styles.planColumn}>
-            <PaywallHeading reason={reason} />
-            <BenefitList />
-            <PlanPicker choice={choice} />
-            {controls}
-            <View>
-              <RestoreButton purchase={purchase} />
-              <LegalLinks />
-            </View>
+function TwoColumnOffer({ reason, purchase, choice }: OfferLayoutProps): ReactNode {
+  const isShort = useIsShort();
+  const introduction = (
+    <>
+      <PaywallHeading reason={reason} />
+      {isShort && <BuilderStrip />}
+      <BenefitList />
+    </>
+  );
+  return (
+    <ScrollPage isFullWidth>
+      <View style={styles.columns}>
+        <View style={styles.column}>{isShort ? introduction : <BuilderTiles />}</View>
+        <View style={[styles.column, styles.planColumn]}>
+          {!isShort && introduction}
+          <PlanPicker choice={choice} />
+          <SubscribeControls choice={choice} purchase={purchase} />
+          <View>
+            <RestoreButton purchase={purchase} />
+            <LegalLinks />
           </View>
         </View>
-      </ScrollPage>
-    );
-  }
+      </View>
+    </ScrollPage>
+  );
+}
+
+function OneColumnOffer({ reason, purchase, choice }: OfferLayoutProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   const hasFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER;
+  const hasTiles = height / fontScale >= MIN_HEIGHT_FOR_TILES;
   const checkout = (
     <View>
-      {controls}
+      <SubscribeControls choice={choice} purchase={purchase} />
       <LegalLinks />
     </View>
   );
@@ -61,10 +78,11 @@ export function PaywallOffer({ reason, purchase }: PaywallOfferProps): ReactNode
     <>
       <ScrollPage>
         <PaywallHeading reason={reason} />
-        <BuilderTiles isCompact />
-        <BenefitList />
+        {hasTiles ? <BuilderTiles isCompact /> : <BuilderStrip />}
+        {hasTiles && <BenefitList />}
         <PlanPicker choice={choice} />
         {!hasFooter && checkout}
+        {!hasTiles && <BenefitList />}
         <RestoreButton purchase={purchase} />
       </ScrollPage>
       {hasFooter && <ScreenFooter>{checkout}</ScreenFooter>}
@@ -81,6 +99,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xxl,
   },
-  tileColumn: { flex: 1 },
-  planColumn: { flex: 1, maxWidth: size.dialogWidth, gap: spacing.lg },
+  column: { flex: 1, gap: spacing.lg },
+  planColumn: { maxWidth: size.dialogWidth },
 });

@@ -1,7 +1,6 @@
 import { Trans } from '@lingui/react/macro';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { Button, EmptyState, ScrollPage } from '../../../ui';
+import type { ReactNode } from 'react';
+import { Button, EmptyState, ScrollPage, useAnnouncement } from '../../../ui';
 
 interface PaywallOutcomeProps {
   readonly artwork: number;
@@ -12,10 +11,7 @@ interface PaywallOutcomeProps {
 
 /** Replaces the offer once a purchase has succeeded or awaits approval. */
 export function PaywallOutcome({ artwork, title, description, onContinue }: PaywallOutcomeProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
-
+  useAnnouncement(title);
   return (
     <ScrollPage>
       <EmptyState artwork={artwork} title={title} description={description}>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ARTWORK, Card, LoadingState, spacing, Text } from '../../../ui';
+import { ARTWORK, Card, LoadingState, spacing, Text, useHasLargeText } from '../../../ui';
 import { PlanCard } from './PlanCard';
 import type { PlanChoice } from './usePlanChoice';
 
@@ -11,6 +11,7 @@ const ARTWORK_SIZE = 112;
 /** The plans with their prices, or the reason why there are none. */
 export function PlanPicker({ choice }: { readonly choice: PlanChoice }): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
 
   if (choice.status === 'loading') {
     return (
@@ -35,7 +36,7 @@ export function PlanPicker({ choice }: { readonly choice: PlanChoice }): ReactNo
   }
   const isOffline = choice.status === 'offline';
   return (
-    <Card isPadded role="alert" style={styles.failure}>
+    <Card isPadded role="alert" style={!hasLargeText && styles.failureRow}>
       <Image
         source={isOffline ? ARTWORK.offline : ARTWORK.denied}
         alt=""
@@ -56,7 +57,7 @@ export function PlanPicker({ choice }: { readonly choice: PlanChoice }): ReactNo
 
 const styles = StyleSheet.create({
   plans: { gap: spacing.sm },
-  failure: { flexDirection: 'row', alignItems: 'center' },
+  failureRow: { flexDirection: 'row', alignItems: 'center' },
   artwork: { width: ARTWORK_SIZE, height: ARTWORK_SIZE },
-  failureTexts: { flex: 1, gap: spacing.xs },
+  failureTexts: { flexShrink: 1, gap: spacing.xs },
 });

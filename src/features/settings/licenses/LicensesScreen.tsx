@@ -1,17 +1,30 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LICENSE_ENTRIES, type LicenseEntry } from '../../../generated/licenses';
 import type { ScreenProps } from '../../../navigation/routes';
-import { Divider, ListRow, Screen, ScreenHeader, Sheet, size, spacing, Text, useDialog } from '../../../ui';
+import {
+  createStyles,
+  Divider,
+  ListRow,
+  radius,
+  Screen,
+  ScreenHeader,
+  Sheet,
+  size,
+  spacing,
+  Text,
+  useDialog,
+} from '../../../ui';
 import { splitParagraphs } from './splitParagraphs';
 
 const ESTIMATED_ROW_HEIGHT = 56;
 
 export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNode {
   const { t } = useLingui();
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { value: openEntry, isOpen, openDialog, closeDialog } = useDialog<LicenseEntry>();
   return (
@@ -30,10 +43,27 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
           </View>
         }
         ItemSeparatorComponent={Divider}
-        renderItem={({ item: entry }) => (
-          <ListRow title={entry.name} subtitle={entry.license} hasChevron onPress={() => openDialog(entry)} />
+        renderItem={({ item: entry, index }) => (
+          <View
+            style={[
+              styles.row,
+              index === 0 && styles.firstRow,
+              index === LICENSE_ENTRIES.length - 1 && styles.lastRow,
+            ]}
+          >
+            <ListRow
+              title={entry.name}
+              subtitle={entry.license}
+              hasChevron
+              onPress={() => openDialog(entry)}
+            />
+          </View>
         )}
-        contentContainerStyle={{ paddingBottom: bottom + spacing.xl }}
+        contentContainerStyle={{
+          paddingLeft: spacing.lg,
+          paddingRight: spacing.lg,
+          paddingBottom: bottom + spacing.xl,
+        }}
         style={styles.list}
       />
       <Sheet isOpen={isOpen} title={openEntry?.name ?? ''} onClose={closeDialog}>
@@ -47,7 +77,10 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   list: { flex: 1, width: '100%', maxWidth: size.formWidth, alignSelf: 'center' },
-  introduction: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});
+  introduction: { paddingBottom: spacing.lg },
+  row: { backgroundColor: colors.surface },
+  firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastRow: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+}));
