@@ -11,6 +11,7 @@ const COLOR_TOLERANCE = 48;
 // Uneven light changes a background's brightness gradually, and hardly changes its hue.
 const MAX_GRADIENT_STEP = 10;
 const MAX_GRADIENT_CHROMA_DISTANCE = 20;
+const MIN_SHADED_BORDER_RATIO = 0.05;
 /** Above a half, which the plain sky of a landscape can reach. */
 const MIN_TRANSPARENT_BORDER_RATIO = 0.6;
 const MAX_ROUGH_PAIR_RATIO = 0.2;
@@ -39,9 +40,10 @@ export function* clearBackground(image: RgbaImage): Task<void> {
     matchesBackground(getPixelColor(image, pixelIndex)),
   );
   for (const pixelIndex of clearedIndexes) clearPixel(image, pixelIndex);
-  const hasUnevenLight = clearedIndexes.some(
+  const shadedIndexes = clearedIndexes.filter(
     (pixelIndex) => getRgbDistance(getPixelColor(image, pixelIndex), backgroundColor) > MAX_GRADIENT_STEP,
   );
+  const hasUnevenLight = shadedIndexes.length >= MIN_SHADED_BORDER_RATIO * clearedIndexes.length;
   // In one pass, a gradient could start on the subject's soft edge and follow its outline inwards.
   if (hasUnevenLight) yield* clearConnectedPixels(image, clearedIndexes, continuesGradient);
   yield* clearConnectedPixels(image, clearedIndexes, matchesBackground);
