@@ -41,6 +41,13 @@ test('leaving an unsent support message asks first', async ({ page }) => {
   await expect(page.getByRole('dialog', { name: 'Discard what you typed?' })).toBeVisible();
 });
 
+test('Discard leaves an unsent support message', async ({ page }) => {
+  await fillSupportForm(page);
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Discard');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
 test('a row of Licences opens its notice', async ({ page }) => {
   await openSettings(page);
   await tapButton(page, 'Licences');

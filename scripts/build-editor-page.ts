@@ -1,10 +1,10 @@
-// Bundles src/editor-page, with its fonts, into one HTML string that needs no network.
+// Bundles src/editor-page, with its fonts, into one HTML asset that needs no network.
 import { build } from 'esbuild';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const ENTRY_PATHS = ['src/editor-page/main.ts', 'src/editor-page/page.css'];
-const OUTPUT_PATH = 'src/generated/editorPage.ts';
+const OUTPUT_PATH = 'src/generated/editorPage.html';
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:; img-src data:";
 
@@ -21,7 +21,7 @@ async function buildEditorPage(): Promise<void> {
 <body><script>${script}</script></body>
 </html>`;
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
-  await writeFile(OUTPUT_PATH, `export const EDITOR_PAGE_HTML: string = ${JSON.stringify(html)};\n`);
+  await writeFile(OUTPUT_PATH, html);
 }
 
 /** esbuild escapes `</script>` and `</style>`, so the result is safe to inline. */

@@ -1,5 +1,7 @@
-import { type ReactElement, useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { Asset } from 'expo-asset';
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react';
 import type { PageViewProps } from '../../src/services/webview/PageView';
+import { usePageHtml } from '../../src/services/webview/usePageHtml';
 
 /** Dispatch this event on `window` to act as if the system had ended the page's process. */
 export const TERMINATE_PAGE_EVENT = 'terminatepage';
@@ -10,13 +12,13 @@ const IFRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', bord
 /** Stands in for the WebView in a browser. */
 export function IframePageView({
   ref,
-  html,
+  htmlAsset,
   accessibilityLabel,
   onMessage,
   onTerminate,
-}: PageViewProps): ReactElement {
+}: PageViewProps): ReactNode {
   const iframeRef = useRef<HTMLIFrameElement>(null);
-  const bridgedHtml = useMemo(() => html.replace('<head>', `<head>${BRIDGE_SCRIPT}`), [html]);
+  const bridgedHtml = usePageHtml(htmlAsset, fetchBridgedHtml);
 
   useImperativeHandle(
     ref,
@@ -46,5 +48,11 @@ export function IframePageView({
     return () => listeners.abort();
   }, [onMessage, onTerminate]);
 
+  if (!bridgedHtml) return null;
   return <iframe ref={iframeRef} title={accessibilityLabel} srcDoc={bridgedHtml} style={IFRAME_STYLE} />;
+}
+
+async function fetchBridgedHtml(asset: number): Promise<string> {
+  const response = await fetch(Asset.fromModule(asset).uri);
+  return (await response.text()).replace('<head>', `<head>${BRIDGE_SCRIPT}`);
 }

@@ -22,6 +22,12 @@ describeCloudDrive(
   () => new AndroidCloudDrive(new MemoryFileStorage(), async () => createDirectory()),
 );
 
+it('percent-encodes the characters that java.net.URI refuses', async () => {
+  const fileStorage = new DeviceFileStorage(createDirectory());
+  await fileStorage.writeFile('[BP] a/b|c^.txt', new Uint8Array());
+  expect(await fileStorage.getFileUri('[BP] a/b|c^.txt')).toContain('/%5BBP%5D%20a/b%7Cc%5E.txt');
+});
+
 describe('iCloud', () => {
   it('is unavailable when the user is signed out', async () => {
     const container = createFakeCloudContainer();

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DirectoryEntry, FileStorage } from './FileStorage';
-import { assertSafeRelativePath, getBaseName } from './relativePaths';
+import { assertSafeRelativePath, getBaseName, getParentPath } from './relativePaths';
 
 /** Stores files in the app's document directory, which the system backs up and never purges. */
 export class DeviceFileStorage implements FileStorage {
@@ -13,7 +13,7 @@ export class DeviceFileStorage implements FileStorage {
 
   async writeFile(path: string, bytes: Uint8Array): Promise<void> {
     const file = this.getFile(path);
-    createDirectory(file.parentDirectory);
+    createDirectory(new Directory(getParentPath(file.uri)));
     await file.write(bytes);
   }
 
@@ -47,13 +47,18 @@ export class DeviceFileStorage implements FileStorage {
   }
 
   private getFile(path: string): File {
-    assertSafeRelativePath(path);
-    return new File(this.rootDirectory, path);
+    return new File(this.getUri(path));
   }
 
   private getDirectory(path: string): Directory {
+    return new Directory(this.getUri(path));
+  }
+
+  /** expo-file-system's own joining, and `parentDirectory`, leave `[`, `]` and `|` unescaped, which Android refuses. */
+  private getUri(path: string): string {
     assertSafeRelativePath(path);
-    return new Directory(this.rootDirectory, path);
+    const rootUri = this.rootDirectory.uri.replace(/\/$/, '');
+    return [rootUri, ...path.split('/').map(encodeURIComponent)].join('/');
   }
 }
 

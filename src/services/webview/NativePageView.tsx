@@ -1,7 +1,10 @@
-import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import { type ReactNode, useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { PageViewProps } from './PageView';
+import { usePageHtml } from './usePageHtml';
 
 const PAGE_URL = 'about:blank';
 // The library opens a URL outside this list in the browser, so every URL must reach the request filter.
@@ -9,13 +12,14 @@ const ORIGIN_WHITELIST = ['*'];
 
 export function NativePageView({
   ref,
-  html,
+  htmlAsset,
   accessibilityLabel,
   onMessage,
   onTerminate,
-}: PageViewProps): ReactElement {
+}: PageViewProps): ReactNode {
   const webViewRef = useRef<WebView<object>>(null);
-  const source = useMemo(() => ({ html }), [html]);
+  const html = usePageHtml(htmlAsset, readAsset);
+  const source = useMemo(() => html && { html }, [html]);
 
   useImperativeHandle(
     ref,
@@ -30,6 +34,7 @@ export function NativePageView({
     [],
   );
 
+  if (!source) return null;
   return (
     <WebView<object>
       ref={webViewRef}
@@ -51,6 +56,13 @@ export function NativePageView({
       textZoom={100}
     />
   );
+}
+
+/** In a release build, `downloadAsync` only locates or copies the bundled file. */
+async function readAsset(asset: number): Promise<string> {
+  const { localUri } = await Asset.fromModule(asset).downloadAsync();
+  if (localUri === null) throw new Error(`asset ${asset} has no local file`);
+  return new File(localUri).text();
 }
 
 const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });

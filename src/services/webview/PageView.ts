@@ -8,7 +8,8 @@ export type PageView = ComponentType<PageViewProps>;
 
 export interface PageViewProps {
   readonly ref: Ref<PageViewHandle>;
-  readonly html: string;
+  /** An imported `.html` file. */
+  readonly htmlAsset: number;
   readonly accessibilityLabel: string;
   readonly onMessage: (message: string) => void;
   /** Called when the system ends the page's process. The view stays blank until it is remounted. */

@@ -1,4 +1,7 @@
-import { render } from '@testing-library/react-native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { render, waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
 import { runInNewContext } from 'node:vm';
 import { createRef } from 'react';
 import { WebView } from 'react-native-webview';
@@ -6,10 +9,26 @@ import { NativePageView } from '../../../src/services/webview/NativePageView';
 
 jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
 
+const HTML = '<p>Page</p>';
+
 async function renderPageView(props = {}) {
-  await render(<NativePageView html="" {...props} />);
+  const file = new File(Paths.cache, 'page.html');
+  await file.write(HTML);
+  jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: async () => ({ localUri: file.uri }) });
+  WebView.mockClear();
+  await render(
+    <QueryClientProvider client={new QueryClient()}>
+      <NativePageView htmlAsset={1} {...props} />
+    </QueryClientProvider>,
+  );
+  await waitFor(() => expect(WebView).toHaveBeenCalled());
   return WebView.mock.lastCall[0];
 }
+
+it('shows the HTML of the asset', async () => {
+  const { source } = await renderPageView();
+  expect(source).toEqual({ html: HTML });
+});
 
 it('delivers a message that looks like code as text', async () => {
   const ref = createRef();

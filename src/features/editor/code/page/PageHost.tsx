@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { getFunctionName } from '../../../../core/pack/packPaths';
-import { EDITOR_PAGE_HTML } from '../../../../generated/editorPage';
+import editorPageAsset from '../../../../generated/editorPage.html';
 import { useServices } from '../../../../services/Services';
 import { usePreference } from '../../../../store';
 import { type ColorName, typography, useTheme } from '../../../../ui';
@@ -48,7 +48,7 @@ export const PageHost = memo(function PageHost({
     <PageView
       key={`${project.id}/${restartCount}`}
       ref={setPageView}
-      html={EDITOR_PAGE_HTML}
+      htmlAsset={editorPageAsset}
       accessibilityLabel={t`Code`}
       onMessage={receiveMessage}
       onTerminate={restartPage}
