@@ -25,8 +25,13 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
-    { name: 'tablet', use: { viewport: { width: 1180, height: 820 } } },
+    { name: 'phone', grepInvert: /@tablet/, use: { viewport: { width: 390, height: 844 } } },
+    // The tablet repeats the acceptance checks and the specs whose layout differs from the phone's.
+    {
+      name: 'tablet',
+      grep: /acceptance|@tablet|workspace|accessibility/,
+      use: { viewport: { width: 1180, height: 820 } },
+    },
   ],
   webServer: process.env.APP_URL
     ? undefined

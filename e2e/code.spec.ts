@@ -1,6 +1,6 @@
 import { expectCode, getEditorPage, getTextArea, setCode, typeCode } from './support/code';
 import { createProject } from './support/projects';
-import { expect, isTablet, tapButton, test } from './support/test';
+import { expect, tapButton, test } from './support/test';
 import { getFileTab } from './support/workspace';
 
 function getSuggestion(page, name) {
@@ -58,18 +58,21 @@ test('one tap fixes a misspelled item', async ({ page }) => {
   await expectCode(page, 'give @p torch 16');
 });
 
-test('the problem card sits between its line and the next on a tablet', async ({ page }) => {
-  test.skip(!isTablet(page));
-  await setCode(page, 'give @p torche 16\nsay next');
-  await page.keyboard.press('ArrowUp');
-  await expect(async () => {
-    const card = await page.getByRole('group', { name: 'Problem' }).boundingBox();
-    const lines = await getTextArea(page).locator('.cm-line').all();
-    const [problemLine, nextLine] = await Promise.all(lines.map((line) => line.boundingBox()));
-    expect(card.y).toBeGreaterThanOrEqual(problemLine.y + problemLine.height);
-    expect(card.y + card.height).toBeLessThanOrEqual(nextLine.y);
-  }).toPass();
-});
+test(
+  'the problem card sits between its line and the next on a tablet',
+  { tag: '@tablet' },
+  async ({ page }) => {
+    await setCode(page, 'give @p torche 16\nsay next');
+    await page.keyboard.press('ArrowUp');
+    await expect(async () => {
+      const card = await page.getByRole('group', { name: 'Problem' }).boundingBox();
+      const lines = await getTextArea(page).locator('.cm-line').all();
+      const [problemLine, nextLine] = await Promise.all(lines.map((line) => line.boundingBox()));
+      expect(card.y).toBeGreaterThanOrEqual(problemLine.y + problemLine.height);
+      expect(card.y + card.height).toBeLessThanOrEqual(nextLine.y);
+    }).toPass();
+  },
+);
 
 test('the suggestions do not cover the last line of a long file', async ({ page }) => {
   await setCode(page, 'say hello\n'.repeat(80));

@@ -63,8 +63,6 @@ test('a tapped block leads to the function that placed it', async ({ page }) => 
 });
 
 test.describe('on its own screen', () => {
-  test.skip(({ viewport }) => viewport.width >= 700, 'A tablet shows the same panel beside the code');
-
   test('a step shows the scene as that command left it', async ({ page }) => {
     await previewCode(page, `${RED_CUBE}fill -2 0 -2 2 4 2 stone\n`);
     await expectPixelShare(page, isStoneGray).toBeGreaterThan(0.3);
@@ -162,9 +160,7 @@ test.describe('on its own screen', () => {
   });
 });
 
-test.describe('beside the code', () => {
-  test.skip(({ viewport }) => viewport.width < 700, 'A phone shows the preview on its own screen');
-
+test.describe('beside the code', { tag: '@tablet' }, () => {
   test('the camera stays put across an edit', async ({ page }) => {
     await previewRedCube(page);
     await dragFingers(page, [[0, 60]]);

@@ -96,7 +96,7 @@ function describeLimit(limit: ImportLimit): MessageDescriptor {
     case 'entryCount':
       return msg`It holds too many files. The limit is ${maximum}.`;
     case 'pathLength':
-      return msg`A file name in it is too long. The limit is ${maximum}.`;
+      return msg`A file name in it is too long. The limit is ${maximum} characters.`;
     case 'archiveDepth':
       return msg`It has too many zip files inside each other. The limit is ${maximum}.`;
   }

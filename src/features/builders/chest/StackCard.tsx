@@ -63,7 +63,7 @@ export function StackCard({ stack, editor, onChangeItem }: StackCardProps): Reac
             <Trans comment="Puts this item in every empty slot of the chest">Fill</Trans>
           </Button>
           <Button icon={Eraser} onPress={() => editor.setStack(null)} style={styles.action}>
-            <Trans>Clear</Trans>
+            <Trans context="Empties a chest slot">Clear</Trans>
           </Button>
         </View>
       </View>

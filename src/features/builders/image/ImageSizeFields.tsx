@@ -23,7 +23,11 @@ export function ImageSizeFields({ subject }: { readonly subject: Subject }): Rea
   const size = buildSize ? `${buildSize.width} × ${buildSize.height}` : '';
 
   return (
-    <Section title={t`Size`} footnote={buildSize && t`Builds ${size} blocks to the north of you.`} isPadded>
+    <Section
+      title={t`Size`}
+      footnote={buildSize && t`The build is ${size} blocks and appears north of you.`}
+      isPadded
+    >
       <FieldRow>
         <IntegerField
           control={control}

@@ -12,7 +12,7 @@ export const CLONE_DRILL = defineDrill({
       example: 'clone ~1 ~ ~ ~1 ~3 ~ ~1 ~ ~4',
       starter: 'clone ~2 ~ ~ ~2 ~2 ~ ',
       solution: 'clone ~2 ~ ~ ~2 ~2 ~ ~5 ~ ~',
-      explanation: msg`Two corners pick what to copy. The third position is the lowest corner of the copy.`,
+      explanation: msg`Two corners pick what to copy. The third position is the copy’s corner with the smallest numbers.`,
       runs: [
         {
           scene: {
@@ -44,7 +44,7 @@ export const CLONE_DRILL = defineDrill({
       instruction: msg`The tower runs from <code>~2 ~ ~</code> to <code>~3 ~3 ~1</code>. Move it 4 blocks east, and leave nothing behind.`,
       example: 'clone ~1 ~ ~ ~1 ~3 ~ ~1 ~ ~4 replace move',
       solution: 'clone ~2 ~ ~ ~3 ~3 ~1 ~6 ~ ~ replace move',
-      explanation: msg`Add 4 to the first number of the lowest corner. <code>move</code> turns the original into air.`,
+      explanation: msg`Add 4 to the first number of the corner with the smallest numbers. <code>move</code> turns the original into air.`,
       runs: [
         {
           scene: {
