@@ -42,6 +42,7 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { TextInput, type TextInputHandle } from './TextInput';
+export { CHEST_COLORS } from './theme/chestColors';
 export { COLORS, type ColorName, type Colors, type ColorScheme } from './theme/colors';
 export { createStyles } from './theme/createStyles';
 export { loadFonts } from './theme/loadFonts';
