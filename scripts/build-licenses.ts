@@ -1,6 +1,7 @@
 // Collects the license notices of the packages, fonts and data in the app, for the Licences screen.
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { splitParagraphs } from './splitParagraphs';
 
 const OUTPUT_PATH = 'src/generated/licenses.ts';
 const DATA_NOTICE_PATH = 'src/core/catalog/tables/LICENSES.txt';
@@ -24,7 +25,8 @@ interface PackageManifest {
 interface LicenseEntry {
   readonly name: string;
   readonly license: string;
-  readonly text: string;
+  /** Most notices share their paragraphs, and Hermes stores each distinct string once. */
+  readonly paragraphs: readonly string[];
 }
 
 function buildLicenses(): void {
@@ -37,14 +39,14 @@ function buildLicenses(): void {
     {
       name: 'Microsoft, PrismarineJS, Blockception, PMMP',
       license: 'MIT, BSD-3-Clause, CC0-1.0',
-      text: readFileSync(DATA_NOTICE_PATH, 'utf8'),
+      paragraphs: splitParagraphs(readFileSync(DATA_NOTICE_PATH, 'utf8')),
     },
     ...[...entriesByName.values()].sort((first, second) => first.name.localeCompare(second.name, 'en')),
   ];
   mkdirSync(path.dirname(OUTPUT_PATH), { recursive: true });
   writeFileSync(
     OUTPUT_PATH,
-    'export interface LicenseEntry { readonly name: string; readonly license: string; readonly text: string }\n' +
+    'export interface LicenseEntry { readonly name: string; readonly license: string; readonly paragraphs: readonly string[] }\n' +
       `export const LICENSE_ENTRIES: readonly LicenseEntry[] = ${JSON.stringify(entries)};\n`,
   );
 }
@@ -80,7 +82,7 @@ function readEntry(directory: string): LicenseEntry {
   return {
     name,
     license: typeof license === 'string' ? license : '',
-    text: notices.join('\n\n') || `https://www.npmjs.com/package/${name}`,
+    paragraphs: splitParagraphs(notices.join('\n\n') || `https://www.npmjs.com/package/${name}`),
   };
 }
 

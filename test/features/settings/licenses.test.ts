@@ -1,5 +1,5 @@
 import { dependencies } from '../../../package.json';
-import { splitParagraphs } from '../../../src/features/settings/licenses/splitParagraphs';
+import { splitParagraphs } from '../../../scripts/splitParagraphs';
 import { LICENSE_ENTRIES } from '../../../src/generated/licenses';
 
 it('credits every dependency of the app', () => {
@@ -8,8 +8,8 @@ it('credits every dependency of the app', () => {
 });
 
 it('includes the license of a font beside that of its package', () => {
-  const { text } = LICENSE_ENTRIES.find(({ name }) => name === '@expo-google-fonts/inter');
-  expect(text).toContain('SIL OPEN FONT LICENSE');
+  const { paragraphs } = LICENSE_ENTRIES.find(({ name }) => name === '@expo-google-fonts/inter');
+  expect(paragraphs.join()).toContain('SIL OPEN FONT LICENSE');
 });
 
 it.each(['\n', '\r\n'])('reflows paragraphs whose lines end in %j', (lineEnd) => {

@@ -18,7 +18,6 @@ import {
   Text,
   useDialog,
 } from '../../../ui';
-import { splitParagraphs } from './splitParagraphs';
 
 const ESTIMATED_ROW_HEIGHT = 56;
 
@@ -67,7 +66,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
         style={styles.list}
       />
       <Sheet isOpen={isOpen} title={openEntry?.name ?? ''} onClose={closeDialog}>
-        {splitParagraphs(openEntry?.text ?? '').map((paragraph, paragraphIndex) => (
+        {openEntry?.paragraphs.map((paragraph, paragraphIndex) => (
           <Text key={paragraphIndex} variant="bodySmall" selectable accessibilityLanguage="en">
             {paragraph}
           </Text>
