@@ -109,7 +109,7 @@ test('Japanese composition commits its text once', async ({ page, context }) => 
 test('a picked colour shows in the message preview', async ({ page }) => {
   await typeCode(page, 'say You ');
   await page.getByRole('switch', { name: 'Text colours' }).tap();
-  await tapButton(page, 'gold');
+  await tapButton(page, 'Gold');
   await expectCode(page, 'say You §6');
   await page.keyboard.type('win');
   const preview = page.getByRole('group', { name: 'Message preview' });

@@ -100,6 +100,14 @@ test.describe('on its own screen', () => {
     await expectPixelShare(page, isRed).toBeGreaterThan(0.95);
   });
 
+  test('a button zooms in without a pinch', async ({ page }) => {
+    await previewRedCube(page);
+    const initialShare = getPixelShare(await captureSceneCenter(page), isRed);
+    await page.getByRole('switch', { name: 'Camera' }).tap();
+    await tapButton(page, 'Zoom in');
+    await expectPixelShare(page, isRed).toBeGreaterThan(initialShare + 0.05);
+  });
+
   test('an unsupported command is listed with its line', async ({ page }) => {
     await previewCode(page, `${RED_CUBE}camerashake stop @a`);
     await tapButton(page, '1 warning');

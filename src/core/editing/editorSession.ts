@@ -40,6 +40,24 @@ export function closeTab(tabs: SessionTabs, path: string): SessionTabs {
   };
 }
 
+/** Puts the tabs of `paths` back where `previousTabs` had them. Tabs that were opened or closed since stay so. */
+export function reopenTabs(
+  tabs: SessionTabs,
+  previousTabs: SessionTabs,
+  paths: readonly string[],
+): SessionTabs {
+  const reopenedTabs = previousTabs.openTabs.filter(
+    (tab) => paths.includes(tab) && !tabs.openTabs.includes(tab),
+  );
+  const openTabs = [...tabs.openTabs];
+  for (const tab of reopenedTabs) openTabs.splice(previousTabs.openTabs.indexOf(tab), 0, tab);
+  const selectTab = (paneId: PaneId): string | undefined =>
+    reopenedTabs.find((tab) => tab === getPaneTab(previousTabs, paneId)) ??
+    getPaneTab(tabs, paneId) ??
+    openTabs[0];
+  return { openTabs, activeTab: selectTab('primary'), secondaryTab: selectTab('secondary') };
+}
+
 /** Follows the moves in `changes`, then closes the tabs whose files are not among `paths`. */
 export function reconcileTabs(
   tabs: SessionTabs,

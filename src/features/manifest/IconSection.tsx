@@ -1,9 +1,8 @@
 import { Trans, useLingui } from '@lingui/react/macro';
-import { base64 } from '@scure/base';
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash2 from 'lucide-react-native/icons/trash';
-import { useMemo, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { PACK_ICON_PATH } from '../../core/pack/packPaths';
 import {
@@ -17,25 +16,29 @@ import {
   size,
   spacing,
   Text,
+  useHasLargeText,
 } from '../../ui';
 import { IconPicker, useChangeProjectIcon, type IconChoice } from '../icons';
-import { useProject, useProjectValue, useUndoableChanges, type OpenProject } from '../storage';
+import {
+  usePackIconUri,
+  useProject,
+  useProjectValue,
+  useUndoableChanges,
+  type OpenProject,
+} from '../storage';
 
 const ICON_SIZE = 88;
 
 export function IconSection({ project }: { readonly project: OpenProject }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const applyUndoableChanges = useUndoableChanges(project);
   const changeProjectIcon = useChangeProjectIcon();
   const metadata = useProject(project.id);
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const iconBytes = useSyncExternalStore(project.subscribe, () => project.readBytes(PACK_ICON_PATH));
-  const iconUri = useMemo(
-    () => iconBytes && `data:image/png;base64,${base64.encode(iconBytes)}`,
-    [iconBytes],
-  );
+  const iconUri = usePackIconUri(project);
 
   function changeIcon(choice: IconChoice): void {
     setIsPickerOpen(false);
@@ -48,7 +51,7 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
 
   return (
     <Section title={t`Pack icon`} isPadded>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <View style={styles.frame}>
           {iconUri ? (
             <Image source={iconUri} alt={t`Pack icon`} contentFit="contain" style={styles.image} />
@@ -77,7 +80,7 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
         </View>
       </View>
       <Sheet isOpen={isPickerOpen} title={t`Choose icon`} onClose={() => setIsPickerOpen(false)}>
-        <IconPicker value={iconBytes && metadata} onChange={changeIcon} />
+        <IconPicker value={iconUri ? metadata : undefined} onChange={changeIcon} />
       </Sheet>
     </Section>
   );
@@ -85,6 +88,7 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  column: { gap: spacing.lg },
   frame: {
     width: ICON_SIZE,
     height: ICON_SIZE,
@@ -95,6 +99,6 @@ const useStyles = createStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   image: { width: ICON_SIZE, height: ICON_SIZE },
-  details: { flex: 1, gap: spacing.sm },
+  details: { flexShrink: 1, gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -68,7 +68,7 @@ export function UuidSection({ project, manifest }: UuidSectionProps): ReactNode 
               error={isUsable(row) ? undefined : t`The game won’t accept this UUID. Make a new one.`}
               style={styles.field}
             >
-              <Text selectable variant="codeSmall" color="textMuted" numberOfLines={2}>
+              <Text selectable variant="codeSmall" color="textMuted">
                 {row.uuid}
               </Text>
             </Field>

@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PackSource } from '../../core/pack/packSource';
 import type { SourceLocation } from '../../core/simulator';
-import { IconButton, size, spacing } from '../../ui';
+import { IconButton, size, spacing, Touchable, useHasLargeText } from '../../ui';
 import { BuildProgress } from './controls/BuildProgress';
 import { BuildSummary } from './controls/BuildSummary';
-import { Compass } from './controls/Compass';
+import { CameraButtons } from './controls/CameraButtons';
+import { CompassDial } from './controls/CompassDial';
 import { LayerSlider } from './controls/LayerSlider';
 import { CORNER_STACK_WIDTH, getOverlayLayout } from './controls/overlayLayout';
 import { overlayStyles } from './controls/overlayStyles';
@@ -48,9 +49,12 @@ export function PreviewOverlay({
   const { t } = useLingui();
   const { result, finalResult } = timeline;
   const layout = getOverlayLayout(scene.viewport);
-  const isTall = layout === 'tall';
+  const hasLargeText = useHasLargeText();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const showsCameraButtons = isCameraOpen && layout !== 'compact';
+  const isTall = layout === 'tall' && !hasLargeText;
   const direction = layout === 'landscape' ? 'row' : 'column';
-  const showsGameText = result !== undefined && !selection && scene.maxY === undefined;
+  const showsGameText = result !== undefined && !selection && scene.maxY === undefined && !showsCameraButtons;
   return (
     <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
       <View style={overlayStyles.topRow}>
@@ -73,7 +77,16 @@ export function PreviewOverlay({
             />
             <IconButton icon={ClipboardList} label={t`Inspector`} onPress={() => onOpenSheet('inspector')} />
           </SceneToolbar>
-          {layout !== 'compact' && <Compass scene={scene} />}
+          {layout !== 'compact' && (
+            <Touchable
+              role="switch"
+              aria-label={t`Camera`}
+              aria-checked={isCameraOpen}
+              onPress={() => setIsCameraOpen(!isCameraOpen)}
+            >
+              <CompassDial controller={scene.controller} isHighlighted={isCameraOpen} />
+            </Touchable>
+          )}
         </View>
       </View>
       <View style={[overlayStyles.middle, layout === 'landscape' && styles.landscapeMiddle]}>
@@ -94,6 +107,7 @@ export function PreviewOverlay({
         )}
         {(isTall || !selection) && (
           <>
+            {showsCameraButtons && <CameraButtons scene={scene} />}
             <LayerSlider scene={scene} />
             <TimelineBar
               timeline={timeline}

@@ -4,12 +4,22 @@ import { Text } from '../../ui';
 import type { OpenProject } from './OpenProject';
 import { useProjectValue } from './useOpenProject';
 
+/** For a header's subtitle, whose limit on the font scale it inherits. */
 export function SaveStatusText({ project }: { readonly project: OpenProject }): ReactNode {
   const { t } = useLingui();
   const saveStatus = useProjectValue(project, 'saveStatus');
-  const labels = { saved: t`Saved`, saving: t`Saving…`, failed: t`Couldn’t save` };
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
+  const labels = {
+    saved: isReadOnly ? t`Read only` : t`Saved`,
+    saving: t`Saving…`,
+    failed: t`Couldn’t save`,
+  };
   return (
-    <Text variant="caption" color={saveStatus === 'failed' ? 'error' : 'textMuted'}>
+    <Text
+      variant="caption"
+      color={saveStatus === 'failed' ? 'error' : 'textMuted'}
+      maxFontSizeMultiplier={undefined}
+    >
       {labels[saveStatus]}
     </Text>
   );

@@ -16,6 +16,7 @@ export { SaveNotice } from './SaveNotice';
 export { SaveStatusText } from './SaveStatusText';
 export { StorageProvider, useProjectRepository, useStorage } from './StorageProvider';
 export { useOpenProject, useProjectValue, type OpenProjectState } from './useOpenProject';
+export { usePackIconUri } from './usePackIconUri';
 export { useDeletedProjects, useProject, useProjects } from './useProjects';
 export { useIsProjectLocked, useStorageStatus } from './useStorageStatus';
 export { useUndoableChanges } from './useUndoableChanges';

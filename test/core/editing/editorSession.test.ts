@@ -1,4 +1,10 @@
-import { closeTab, openTab, reconcileTabs, restoreTabs } from '../../../src/core/editing/editorSession';
+import {
+  closeTab,
+  openTab,
+  reconcileTabs,
+  reopenTabs,
+  restoreTabs,
+} from '../../../src/core/editing/editorSession';
 
 const TABS = { openTabs: ['a', 'b', 'c'], activeTab: 'b', secondaryTab: 'c' };
 
@@ -12,6 +18,19 @@ it('selects the tab on the right of a closed tab', () => {
 
 it('selects the tab on the left of a closed last tab', () => {
   expect(closeTab(TABS, 'c').secondaryTab).toBe('b');
+});
+
+it('reopens a tab at its previous index in its previous pane', () => {
+  expect(reopenTabs(closeTab(TABS, 'b'), TABS, ['b'])).toEqual(TABS);
+});
+
+it('opens no tab for a restored file that had none', () => {
+  expect(reopenTabs(TABS, TABS, ['z'])).toEqual(TABS);
+});
+
+it('does not reopen a tab that the user closed after the deletion', () => {
+  const tabs = closeTab(closeTab(TABS, 'b'), 'c');
+  expect(reopenTabs(tabs, TABS, ['b']).openTabs).toEqual(['a', 'b']);
 });
 
 it('follows a moved file', () => {

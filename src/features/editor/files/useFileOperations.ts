@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { reopenTabs } from '../../../core/editing/editorSession';
 import { findCopyPath, findPathProblem } from '../../../core/editing/findPathProblem';
 import { getEntryName, listEntryFiles, type PackEntry } from '../../../core/editing/packEntry';
 import type { FileChange } from '../../../core/pack/packFiles';
@@ -17,7 +18,7 @@ export interface FileOperations {
 
 export function useFileOperations(): FileOperations {
   const { t } = useLingui();
-  const { project } = useWorkspace();
+  const { project, session, updateSession } = useWorkspace();
   const showToast = useToast();
   const applyUndoableChanges = useUndoableChanges(project);
 
@@ -47,11 +48,11 @@ export function useFileOperations(): FileOperations {
 
   function deleteEntry(entry: PackEntry): void {
     const name = getEntryName(entry);
-    const changes = listEntryFiles(project.paths, entry).map((path): FileChange => ({
-      kind: 'delete',
-      path,
-    }));
-    applyUndoableChanges(changes, t`Deleted “${name}”`);
+    const paths = listEntryFiles(project.paths, entry);
+    const changes = paths.map((path): FileChange => ({ kind: 'delete', path }));
+    applyUndoableChanges(changes, t`Deleted “${name}”`, () =>
+      updateSession((currentSession) => reopenTabs(currentSession, session, paths)),
+    );
   }
 
   return { getPathError, createFunction, duplicateEntry, deleteEntry };

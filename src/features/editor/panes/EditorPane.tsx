@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { closeTab, getPaneTab, type PaneId } from '../../../core/editing/editorSession';
 import { changeManifest } from '../../../core/pack/editManifest';
-import { Button, createStyles, EmptyState, radius, useIsWide } from '../../../ui';
+import { ARTWORK, Button, createStyles, EmptyState, radius, useIsWide } from '../../../ui';
 import { CodePane, type PackFix, type ScreenShortcutId } from '../code';
 import { useFileOperations } from '../files/useFileOperations';
 import { useHasRoomForBars } from '../workspace/useHasRoomForBars';
@@ -74,7 +74,7 @@ function NoOpenFile(): ReactNode {
   const { quickOpen, newTab } = useWorkspaceActions();
   return (
     <ScrollView contentContainerStyle={styles.emptyContent}>
-      <EmptyState title={t`No file is open`}>
+      <EmptyState artwork={ARTWORK.emptyScene} title={t`No file is open`}>
         <Button icon={quickOpen.icon} onPress={quickOpen.onPress}>
           {quickOpen.label}
         </Button>

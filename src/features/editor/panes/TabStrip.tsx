@@ -2,6 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { closeTab, getPaneTab, type PaneId } from '../../../core/editing/editorSession';
 import { getBaseName, getFileTitle } from '../../../core/editing/packEntry';
 import { hasError } from '../../../core/language';
@@ -27,13 +28,17 @@ export function TabStrip({ paneId }: { readonly paneId: PaneId }): ReactNode {
   const { session, updateSession, focusedPaneId, openLocation } = useWorkspace();
   const { newTab } = useWorkspaceActions();
   const selectedPath = getPaneTab(session, paneId);
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [selectedTabCenter, setSelectedTabCenter] = useState(0);
   const [viewportWidth, setViewportWidth] = useState(0);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedTabCenter - viewportWidth / 2) });
-  }, [selectedTabCenter, viewportWidth]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedTabCenter - viewportWidth / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedTabCenter, viewportWidth, isMotionReduced]);
 
   return (
     <View style={styles.strip}>

@@ -1,7 +1,18 @@
 import { useLingui } from '@lingui/react/macro';
 import { Fragment, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, Divider, Icon, radius, Sheet, size, spacing, Text, Touchable } from '../../../ui';
+import {
+  createStyles,
+  Divider,
+  Icon,
+  radius,
+  Sheet,
+  size,
+  spacing,
+  Text,
+  Touchable,
+  useHasLargeText,
+} from '../../../ui';
 import { useToolSheet } from '../workspace/useWorkspace';
 import {
   useWorkspaceActions,
@@ -51,13 +62,14 @@ export function ToolMenu(): ReactNode {
 
 function MenuItem({ label, icon, isChecked, isDisabled, onPress }: WorkspaceAction): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.item}
+      style={[styles.item, { width: hasLargeText ? '100%' : '50%' }]}
     >
       <View style={[styles.iconFrame, isChecked && styles.checkedIconFrame]}>
         <Icon icon={icon} color={isChecked ? 'onAccent' : 'text'} />
@@ -77,7 +89,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
   },
   item: {
-    width: '50%',
     minHeight: size.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

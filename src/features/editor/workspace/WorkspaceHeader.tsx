@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
-import { Button, IconButton, ScreenHeader, spacing, useIsWide, type ButtonProps } from '../../../ui';
+import {
+  Button,
+  IconButton,
+  ScreenHeader,
+  spacing,
+  useHasLargeText,
+  useIsWide,
+  type ButtonProps,
+} from '../../../ui';
 import { SaveStatusText, useProject } from '../../storage';
+import { PackIcon } from './PackIcon';
 import { useWorkspace } from './useWorkspace';
 import { useWorkspaceActions, type WorkspaceAction } from './useWorkspaceActions';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
@@ -12,25 +21,29 @@ export function WorkspaceHeader(): ReactNode {
   const { project } = useWorkspace();
   const actions = useWorkspaceActions();
   const isWide = useIsWide();
+  const hasLargeText = useHasLargeText();
+  const hasButtonLabels = isWide && !hasLargeText;
   const { hasSidebar } = useWorkspaceLayout();
   const projectName = useProject(project.id)?.name ?? '';
   return (
     <ScreenHeader
       title={projectName}
       subtitle={<SaveStatusText project={project} />}
+      leading={isWide && <PackIcon project={project} />}
       onBack={navigation.goBack}
     >
       <View style={styles.iconButtons}>
         {!hasSidebar && <IconButton {...actions.files} />}
         {isWide && <IconButton {...actions.openFind} />}
         {isWide && <IconButton {...actions.split} />}
-        {isWide && !hasSidebar && <IconButton {...actions.builders} />}
+        {isWide && !(hasSidebar && hasButtonLabels) && <IconButton {...actions.builders} />}
         {hasSidebar && <IconButton {...actions.theme} />}
         {actions.preview.isChecked && <IconButton {...actions.pinPreview} />}
-        {!isWide && <IconButton {...actions.preview} variant="link" />}
+        {!hasButtonLabels && <IconButton {...actions.preview} variant="link" />}
+        {isWide && !hasButtonLabels && <IconButton {...actions.export} />}
         <IconButton {...actions.menu} />
       </View>
-      {isWide && (
+      {hasButtonLabels && (
         <View style={styles.buttons}>
           {hasSidebar && <ActionButton action={actions.builders} variant="secondary" />}
           <ActionButton

@@ -13,6 +13,9 @@ export interface EditorSession extends SessionTabs {
   readonly previewPinned: boolean;
 }
 
+/** The changed fields, or a function that derives them from the current session. */
+export type SessionUpdate = Partial<EditorSession> | ((session: EditorSession) => Partial<EditorSession>);
+
 const INITIAL_SESSION: EditorSession = {
   openTabs: [],
   splitEnabled: false,
@@ -23,9 +26,7 @@ const INITIAL_SESSION: EditorSession = {
 };
 
 /** The project's tabs and panes. They are persisted, and follow files that are moved or deleted. */
-export function useEditorSession(
-  project: OpenProject,
-): [EditorSession, (changes: Partial<EditorSession>) => void] {
+export function useEditorSession(project: OpenProject): [EditorSession, (update: SessionUpdate) => void] {
   const store = useAppStore();
   const [session, setSession] = useState((): EditorSession => {
     const row = store.getRow('editorSessions', project.id);
@@ -48,7 +49,8 @@ export function useEditorSession(
   );
 
   const updateSession = useCallback(
-    (changes: Partial<EditorSession>) => setSession((current) => ({ ...current, ...changes })),
+    (update: SessionUpdate) =>
+      setSession((current) => ({ ...current, ...(typeof update === 'function' ? update(current) : update) })),
     [],
   );
   return [session, updateSession];

@@ -5,7 +5,7 @@ import type { DialogState } from '../../../ui';
 import type { ObservableValue } from '../../../core/observable/ObservableValue';
 import type { OpenProject } from '../../storage';
 import type { CaretPosition, CodePaneHandle } from '../code';
-import type { EditorSession } from './useEditorSession';
+import type { EditorSession, SessionUpdate } from './useEditorSession';
 
 export interface CodeLocation {
   readonly path: string;
@@ -36,7 +36,7 @@ export interface EntryDialog {
 export interface Workspace {
   readonly project: OpenProject;
   readonly session: EditorSession;
-  readonly updateSession: (changes: Partial<EditorSession>) => void;
+  readonly updateSession: (update: SessionUpdate) => void;
   readonly focusedPaneId: PaneId;
   readonly setFocusedPaneId: (paneId: PaneId) => void;
   readonly paneRefs: Readonly<Record<PaneId, RefObject<CodePaneHandle | null>>>;

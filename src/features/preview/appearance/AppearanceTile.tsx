@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, radius, spacing, Text, Touchable, useIsWide } from '../../../ui';
+import { createStyles, radius, spacing, Text, Touchable, useHasLargeText, useIsWide } from '../../../ui';
 import type { AppearanceOption } from './appearanceOptions';
 
 export interface AppearanceTileProps {
@@ -12,16 +12,20 @@ export interface AppearanceTileProps {
   readonly onPress: () => void;
 }
 
+/** Below 100, so that rounding never wraps the last column. */
+const ROW_WIDTH_PERCENT = 99.9;
+
 export function AppearanceTile({ option, contentFit, isSelected, onPress }: AppearanceTileProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const isWide = useIsWide();
+  const maxColumnCount = useIsWide() ? 6 : 4;
+  const columnCount = useHasLargeText() ? maxColumnCount / 2 : maxColumnCount;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={{ width: isWide ? '16.6%' : '25%' }}
+      style={{ width: `${ROW_WIDTH_PERCENT / columnCount}%` }}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>
         <View style={[styles.picture, contentFit === 'contain' && styles.paddedPicture]}>

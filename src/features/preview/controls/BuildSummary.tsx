@@ -1,25 +1,19 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { getBoxSize } from '../../../core/geometry/box';
 import type { SimulationResult } from '../../../core/simulator';
 import { Text } from '../../../ui';
+import { describeBuild } from '../scene/describeScene';
 import { OverlayPanel } from './OverlayPanel';
 import { overlayStyles } from './overlayStyles';
 
-export function BuildSummary({
-  result: { world, bounds },
-}: {
-  readonly result: SimulationResult;
-}): ReactNode {
-  const { t } = useLingui();
-  if (bounds === undefined) return null;
-  const { blockCount } = world;
-  const { x, y, z } = getBoxSize(bounds);
+export function BuildSummary({ result }: { readonly result: SimulationResult }): ReactNode {
+  const { i18n } = useLingui();
+  const description = describeBuild(result, i18n);
+  if (description === undefined) return null;
   return (
     <OverlayPanel style={overlayStyles.chip}>
       <Text variant="captionStrong" style={overlayStyles.shrinking}>
-        {t({ message: plural(blockCount, { one: '# block', other: '# blocks' }) })} · {x} × {y} × {z}
+        {description}
       </Text>
     </OverlayPanel>
   );

@@ -5,7 +5,7 @@ import type { Viewport } from '../camera/orbitCamera';
 export type OverlayLayout = 'tall' | 'landscape' | 'compact';
 
 /** The width, in points, of the timeline in the landscape layout. */
-export const CORNER_STACK_WIDTH = 300;
+export const CORNER_STACK_WIDTH = 320;
 
 const MIN_TALL_HEIGHT = 520;
 const MIN_LANDSCAPE_WIDTH = 600;

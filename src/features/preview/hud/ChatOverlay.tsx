@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { formatChatMessage, type SimulationResult } from '../../../core/simulator';
 import { spacing } from '../../../ui';
 import { OverlayPanel } from '../controls/OverlayPanel';
-import { FormattedText } from './FormattedText';
+import { HudText } from './HudText';
 
 export interface ChatOverlayProps {
   readonly result: SimulationResult;
@@ -24,13 +24,13 @@ export function ChatOverlay({
     <>
       {screenText.actionbar !== undefined && (
         <OverlayPanel style={[styles.panel, styles.actionBar]}>
-          <FormattedText align="center" numberOfLines={4} text={screenText.actionbar} />
+          <HudText align="center" numberOfLines={4} text={screenText.actionbar} />
         </OverlayPanel>
       )}
       {messages.length > 0 && (
         <OverlayPanel role="log" aria-label={t`Chat`} style={[styles.panel, styles.chat]}>
           {messages.map((message, messageIndex) => (
-            <FormattedText key={messageIndex} numberOfLines={2} text={formatChatMessage(message)} />
+            <HudText key={messageIndex} numberOfLines={2} text={formatChatMessage(message)} />
           ))}
         </OverlayPanel>
       )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SimulationResult } from '../../../core/simulator';
-import { spacing, Text } from '../../../ui';
+import { spacing } from '../../../ui';
 import { OverlayPanel } from '../controls/OverlayPanel';
-import { FormattedText } from './FormattedText';
+import { HudText } from './HudText';
 
 export interface SidebarScoresProps {
   readonly result: SimulationResult;
@@ -14,13 +14,11 @@ export function SidebarScores({ result: { sidebar }, maxRowCount }: SidebarScore
   if (sidebar === undefined) return null;
   return (
     <OverlayPanel style={styles.panel}>
-      <FormattedText variant="captionStrong" align="center" numberOfLines={1} text={sidebar.displayName} />
+      <HudText variant="captionStrong" align="center" numberOfLines={1} text={sidebar.displayName} />
       {sidebar.scores.slice(0, maxRowCount).map(({ holderName, value }, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          <FormattedText numberOfLines={1} text={holderName} style={styles.holderName} />
-          <Text variant="codeSmall" color="error">
-            {value}
-          </Text>
+          <HudText numberOfLines={1} text={holderName} style={styles.holderName} />
+          <HudText color="error" text={String(value)} />
         </View>
       ))}
     </OverlayPanel>

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { SimulationResult } from '../../../core/simulator';
 import { spacing } from '../../../ui';
 import { OverlayPanel } from '../controls/OverlayPanel';
-import { FormattedText } from './FormattedText';
+import { HudText } from './HudText';
 
 export interface TitleOverlayProps {
   readonly result: SimulationResult;
@@ -19,10 +19,10 @@ export function TitleOverlay({ result, isLarge = false, style }: TitleOverlayPro
     <View style={[styles.container, style]}>
       <OverlayPanel style={styles.panel}>
         {title !== undefined && (
-          <FormattedText {...textProps} variant={isLarge ? 'display' : 'title'} text={title} />
+          <HudText {...textProps} variant={isLarge ? 'display' : 'title'} text={title} />
         )}
         {subtitle !== undefined && (
-          <FormattedText {...textProps} variant={isLarge ? 'heading' : 'captionStrong'} text={subtitle} />
+          <HudText {...textProps} variant={isLarge ? 'heading' : 'captionStrong'} text={subtitle} />
         )}
       </OverlayPanel>
     </View>

@@ -7,8 +7,8 @@ import { COLORS, radius, spacing, typography } from '../../../ui';
 import type { CameraController } from '../camera/CameraController';
 import { projectPosition, type Viewport } from '../camera/orbitCamera';
 import { FormattedText } from '../hud/FormattedText';
-import { getEntityName } from '../inspector/displayNames';
 import type { SceneContent } from './buildSceneContent';
+import { describeEntityGroup } from './describeScene';
 import { getFigureHeight } from './getFigureHeight';
 import { getEntityBox, type EntityGroup } from './groupEntities';
 import { placeLabels, type LabelFrame } from './placeLabels';
@@ -69,10 +69,10 @@ function getLabelledGroups({ result, entityGroups }: SceneContent): readonly Ent
   return isPlayerAlone && !isPlayerHidden ? [] : entityGroups;
 }
 
-function createLabel({ entity, count }: EntityGroup, fontScale: number): EntityLabel {
-  const { id, position, type } = entity;
+function createLabel(group: EntityGroup, fontScale: number): EntityLabel {
+  const { id, position, type } = group.entity;
   const { fontSize, lineHeight } = typography.tab;
-  const text = count > 1 ? `${getEntityName(entity)} ×${count}` : getEntityName(entity);
+  const text = describeEntityGroup(group);
   const textWidth = stripFormatting(text).length * ESTIMATED_CHARACTER_WIDTH * fontSize * fontScale;
   return {
     entityId: id,

@@ -9,6 +9,7 @@ import type { ScreenPoint } from '../camera/orbitCamera';
 import { useCameraGestures } from '../camera/useCameraGestures';
 import { SceneCanvas, type SceneCanvasProps } from '../gl/SceneCanvas';
 import { EntityLabels } from './EntityLabels';
+import { describeScene } from './describeScene';
 import { RendererFailure } from './RendererFailure';
 
 interface InteractiveCanvasProps extends SceneCanvasProps {
@@ -45,13 +46,15 @@ export function SceneViewport({ style, children, ...canvasProps }: SceneViewport
 }
 
 function InteractiveCanvas({ onTap, ...canvasProps }: InteractiveCanvasProps): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const { scene, viewport } = canvasProps;
   const gesture = useCameraGestures(scene, viewport, onTap);
+  const summary = scene.content ? describeScene(scene.content, i18n) : '';
+  const label = [t`3D view`, summary].join('. ');
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={t`3D view`} collapsable={false} style={styles.canvas}>
+        <View accessible role="img" aria-label={label} collapsable={false} style={styles.canvas}>
           <SceneCanvas {...canvasProps} />
         </View>
       </GestureDetector>

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Completion } from '../../../../core/language';
 import type { CompletionStatus } from '../../../../editor-page/protocol';
 import { CompletionRow } from './CompletionRow';
-import { LIST_PADDING, ROW_HEIGHT } from './listLayout';
+import { LIST_PADDING } from './listLayout';
+import { useRowHeight } from './useRowHeight';
 
 interface CompletionListProps {
   readonly completion: CompletionStatus;
@@ -17,6 +18,7 @@ export function CompletionList({
   onAccept,
 }: CompletionListProps): ReactNode {
   const { t } = useLingui();
+  const rowHeight = useRowHeight();
   const listRef = useRef<LegendListRef>(null);
   const selectedLabel = items[selectedIndex]?.label;
 
@@ -35,8 +37,8 @@ export function CompletionList({
         renderItem={({ item, index }) => (
           <CompletionRow item={item} isSelected={index === selectedIndex} onAccept={onAccept} />
         )}
-        estimatedItemSize={ROW_HEIGHT}
-        drawDistance={ROW_HEIGHT}
+        estimatedItemSize={rowHeight}
+        drawDistance={rowHeight}
         recycleItems
         keyboardShouldPersistTaps="always"
       />

@@ -5,8 +5,8 @@ import type { Completion } from '../../../../core/language';
 import { createStyles, fontFamily, radius, spacing, Text, Touchable, typography } from '../../../../ui';
 import { describeCompletion } from '../../../commands';
 import { CompletionIcon } from './CompletionIcon';
-import { ROW_HEIGHT } from './listLayout';
 import { splitMatchedText } from './splitMatchedText';
+import { useRowHeight } from './useRowHeight';
 
 interface CompletionRowProps {
   readonly item: Completion;
@@ -17,6 +17,7 @@ interface CompletionRowProps {
 export function CompletionRow({ item, isSelected, onAccept }: CompletionRowProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
+  const minHeight = useRowHeight();
   const description = describeCompletion(item);
   const detail = description ? t(description) : item.detail;
   // A snippet's label is a title, and every other label is code.
@@ -29,7 +30,7 @@ export function CompletionRow({ item, isSelected, onAccept }: CompletionRowProps
       accessibilityHint={detail}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onAccept(item)}
-      style={[styles.row, isSelected && styles.selectedRow]}
+      style={[styles.row, { minHeight }, isSelected && styles.selectedRow]}
     >
       <CompletionIcon kind={item.kind} label={item.label} />
       <View style={styles.texts}>
@@ -61,7 +62,6 @@ export function CompletionRow({ item, isSelected, onAccept }: CompletionRowProps
 
 const useStyles = createStyles(({ colors }) => ({
   row: {
-    minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -5,6 +5,7 @@ import type { CaretProblem } from '../../../../editor-page/protocol';
 import { createStyles, playHaptic, radius, shadow, spacing, useIsWide } from '../../../../ui';
 import { CompletionList } from '../completion/CompletionList';
 import { getDockedListHeight, getFloatingListFrame } from '../completion/listLayout';
+import { useRowHeight } from '../completion/useRowHeight';
 import type { PageConnection } from '../page/PageConnection';
 import { useEditorStatus } from '../page/useEditorStatus';
 import { MessagePreview } from './MessagePreview';
@@ -33,12 +34,13 @@ export function CaretOverlay({
   const styles = useStyles();
   const status = useEditorStatus(connection);
   const isWide = useIsWide();
+  const rowHeight = useRowHeight();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [dockedHeight, setDockedHeight] = useState(0);
   const hasRoom = area.height - dockedHeight >= MIN_UNCOVERED_HEIGHT;
   const bottomInset = hasRoom ? dockedHeight : 0;
   const { completion, problemLineBottom = Infinity, formattedText, find, isFocused } = status ?? {};
-  const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area) : undefined;
+  const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area, rowHeight) : undefined;
   const hasDockedList = completion !== undefined && !floatingFrame;
   // The find bar needs the room for its matches.
   const isFinding = find !== undefined && !isFocused;
@@ -67,7 +69,7 @@ export function CaretOverlay({
   function renderDockedContent(): ReactNode {
     if (hasDockedList) {
       return (
-        <View style={[styles.dockedList, { height: getDockedListHeight(completion, area) }]}>
+        <View style={[styles.dockedList, { height: getDockedListHeight(completion, area, rowHeight) }]}>
           <CompletionList completion={completion} onAccept={acceptCompletion} />
         </View>
       );

@@ -6,16 +6,25 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FORMATTING_PREFIX, STYLE_CODES, TEXT_COLORS, type TextColor } from '../../../../core/text';
+import { FORMATTING_PREFIX, STYLE_CODES, TEXT_COLORS } from '../../../../core/text';
 import { createStyles, Icon, radius, size } from '../../../../ui';
 import { Key } from './Key';
 import { KeyStrip } from './KeyStrip';
+import { TEXT_COLOR_NAMES } from './textColorNames';
 
 interface FormattingKeyRowProps {
   /** Receives a whole code, such as `§a`. */
   readonly onSelect: (formattingCode: string) => void;
   readonly onClose: () => void;
 }
+
+/** The colours that read well in chat. */
+const BRIGHT_COLOR_CODES = '69abcdef';
+
+const SORTED_COLORS = [
+  ...TEXT_COLORS.filter(({ code }) => BRIGHT_COLOR_CODES.includes(code)),
+  ...TEXT_COLORS.filter(({ code }) => !BRIGHT_COLOR_CODES.includes(code)),
+];
 
 /** The § picker. It replaces the key row, so the keyboard stays open. */
 export function FormattingKeyRow({ onSelect, onClose }: FormattingKeyRowProps): ReactNode {
@@ -41,10 +50,10 @@ export function FormattingKeyRow({ onSelect, onClose }: FormattingKeyRowProps): 
       trailingKey={renderCodeKey(STYLE_CODES.reset, t`Plain text`, <Icon icon={RemoveFormatting} />)}
     >
       {renderCodeKey(STYLE_CODES.bold, t`Bold`, <Icon icon={Bold} />)}
-      {sortColors().map(({ code, id, hex }) =>
+      {SORTED_COLORS.map(({ code, id, hex }) =>
         renderCodeKey(
           code,
-          id.replaceAll('_', ' '),
+          t(TEXT_COLOR_NAMES[id]),
           <View style={[styles.swatch, { backgroundColor: hex }]} />,
         ),
       )}
@@ -52,16 +61,6 @@ export function FormattingKeyRow({ onSelect, onClose }: FormattingKeyRowProps): 
       {renderCodeKey(STYLE_CODES.obfuscated, t`Scrambled`, <Icon icon={Shuffle} />)}
     </KeyStrip>
   );
-}
-
-/** The colours that read well in chat. */
-const BRIGHT_COLOR_CODES = '69abcdef';
-
-function sortColors(): TextColor[] {
-  return [
-    ...TEXT_COLORS.filter(({ code }) => BRIGHT_COLOR_CODES.includes(code)),
-    ...TEXT_COLORS.filter(({ code }) => !BRIGHT_COLOR_CODES.includes(code)),
-  ];
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -27,6 +27,9 @@ interface KeyRowProps {
 /** The characters that commands need and phone keyboards hide, most frequent first. */
 const CHARACTERS = [...'@~^[]=,-{}":!_./#1234567890'];
 
+/** Like the keyboard below them, the keys keep their size. */
+const MAX_CHARACTER_SCALE = 1.5;
+
 export const KeyRow = memo(function KeyRow({
   connection,
   canUndo,
@@ -56,7 +59,9 @@ export const KeyRow = memo(function KeyRow({
     >
       {CHARACTERS.map((text) => (
         <Key key={text} label={text} onPress={() => connection.sendCommand({ kind: 'typeText', text })}>
-          <Text style={styles.character}>{text}</Text>
+          <Text maxFontSizeMultiplier={MAX_CHARACTER_SCALE} style={styles.character}>
+            {text}
+          </Text>
         </Key>
       ))}
       {renderActionKey('moveLeft', ArrowLeft, t`Move left`)}
