@@ -9,9 +9,9 @@ function describeLines(lines) {
 }
 
 it('gives the size of the build', () => {
-  expect(describeLines(['fill 1 0 1 2 2 4 stone'])).toBe('24 blocks · 2 × 3 × 4, You');
+  expect(describeLines(['fill 1 0 1 2 2 4 stone'])).toBe('24 blocks · 2 × 3 × 4, Player');
 });
 
 it('names an entity without its formatting codes', () => {
-  expect(describeLines(['summon pig "§6Rosie" 3 0 3'])).toBe('You, Rosie');
+  expect(describeLines(['summon pig "§6Rosie" 3 0 3'])).toBe('Player, Rosie');
 });
