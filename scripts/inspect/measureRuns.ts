@@ -1,4 +1,4 @@
-import { getPercentile } from '../../bench/measure';
+import { getPercentile } from '../../bench/getPercentile';
 
 /** Times one run, or with `runCount`, the median of that many runs after one warm-up. */
 export function measureRuns<Result>(
