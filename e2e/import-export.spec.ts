@@ -1,6 +1,8 @@
+import jpeg from 'jpeg-js';
 import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
 import { expectCode, setCode } from './support/code';
 import { runPanelAction } from './support/developerPanel';
+import { getPixelShare } from './support/preview';
 import { createProject, getProjectCard, runProjectAction } from './support/projects';
 import { getPaywallHeading, grantPro } from './support/purchases';
 import { expect, tapButton, test } from './support/test';
@@ -69,6 +71,21 @@ test('a command error on the checklist opens its file', async ({ page }) => {
   await openExport(page);
   await page.getByRole('link', { name: 'gate, line 2' }).tap();
   await expectCode(page, 'say Open\ngive @p torche');
+});
+
+test('a JPEG icon is exported as a PNG of the same picture', async ({ page }) => {
+  const redPixels = Buffer.alloc(600 * 600 * 4, Buffer.from([255, 0, 0, 255]));
+  const contents = {
+    'manifest.json': createManifest('Castle'),
+    'pack_icon.png': jpeg.encode({ width: 600, height: 600, data: redPixels }).data,
+    'functions/main.mcfunction': 'say hi',
+  };
+  await pickArchive(page, await createArchive('castle.mcpack', contents));
+  await expectCode(page, 'say hi');
+  await openExport(page);
+  await tapButton(page, 'Fix');
+  const files = await readArchive(await exportArchive(page));
+  expect(getPixelShare(files['pack_icon.png'], (red, green) => red > 240 && green < 15)).toBe(1);
 });
 
 test('another file can be chosen after a refusal', async ({ page }) => {

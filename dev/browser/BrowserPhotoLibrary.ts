@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../src/core/art/image';
-import type { PixelRectangle, PixelSize } from '../../src/core/geometry/pixelGeometry';
+import { shrinkToFit, type PixelRectangle, type PixelSize } from '../../src/core/geometry/pixelGeometry';
 import type { Photo, PhotoLibrary, PhotoPickResult } from '../../src/services/photos/PhotoLibrary';
 import { pickFile } from './pickFile';
 
@@ -12,9 +12,7 @@ export class BrowserPhotoLibrary implements PhotoLibrary {
     if (this.state === 'unreadable') throw new Error('Injected failure: the photo is unreadable');
     const file = await pickFile('image/*');
     if (!file) return { kind: 'cancelled' };
-    const uri = URL.createObjectURL(file);
-    const { naturalWidth, naturalHeight } = await loadImage(uri);
-    return { kind: 'picked', photo: { uri, width: naturalWidth, height: naturalHeight } };
+    return { kind: 'picked', photo: await createPhoto(file) };
   }
 
   async readPixels(
@@ -39,10 +37,22 @@ export class BrowserPhotoLibrary implements PhotoLibrary {
     return { width, height, data: new Uint8Array(context.getImageData(0, 0, width, height).data) };
   }
 
+  async decodeImage(bytes: Uint8Array, maxSize: number): Promise<RgbaImage> {
+    const photo = await createPhoto(new Blob([bytes.slice()]));
+    const outputSize = shrinkToFit(photo, { width: maxSize, height: maxSize });
+    return this.readPixels(photo, { ...photo, left: 0, top: 0 }, outputSize);
+  }
+
   /** Acts as a user who allows access in the system settings. */
   async openSettings(): Promise<void> {
     this.state = 'allowed';
   }
+}
+
+async function createPhoto(blob: Blob): Promise<Photo> {
+  const uri = URL.createObjectURL(blob);
+  const { naturalWidth, naturalHeight } = await loadImage(uri);
+  return { uri, width: naturalWidth, height: naturalHeight };
 }
 
 async function loadImage(uri: string): Promise<HTMLImageElement> {

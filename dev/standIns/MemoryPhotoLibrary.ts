@@ -1,3 +1,4 @@
+import { decodePng } from '../../src/core/art/decodePng';
 import type { RgbaImage } from '../../src/core/art/image';
 import type { PixelRectangle, PixelSize } from '../../src/core/geometry/pixelGeometry';
 import type { Photo, PhotoLibrary, PhotoPickResult } from '../../src/services/photos/PhotoLibrary';
@@ -19,6 +20,11 @@ export class MemoryPhotoLibrary implements PhotoLibrary {
     { width, height }: PixelSize,
   ): Promise<RgbaImage> {
     return { width, height, data: new Uint8Array(width * height * 4).fill(255) };
+  }
+
+  /** Reads only PNG, and does not scale. */
+  async decodeImage(bytes: Uint8Array): Promise<RgbaImage> {
+    return decodePng(bytes);
   }
 
   async openSettings(): Promise<void> {

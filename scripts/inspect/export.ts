@@ -9,6 +9,7 @@ import { canExport, runExportChecks } from '../../src/core/pack/export/runExport
 import type { PackFiles } from '../../src/core/pack/packFiles';
 import { readPackTitle } from '../../src/core/pack/packTitle';
 import { completeTask, runTaskSync } from '../../src/core/scheduler';
+import { decodeIcon } from './decodeIcon';
 import { InspectError } from './InspectError';
 
 export async function inspectExport(
@@ -21,7 +22,13 @@ export async function inspectExport(
 
   const name = readPackTitle(originalFiles).name || path.parse(outputPath).name;
   const fixes = shouldFix
-    ? runTaskSync(fixFailingChecks(originalFiles, { name, createUuid: randomUUID }))
+    ? runTaskSync(
+        fixFailingChecks(originalFiles, {
+          name,
+          createUuid: randomUUID,
+          iconImage: decodeIcon(originalFiles),
+        }),
+      )
     : [];
   const files = applyFileChanges(originalFiles, fixes);
   const results = runTaskSync(runExportChecks(files));

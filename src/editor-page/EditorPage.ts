@@ -23,6 +23,7 @@ export class EditorPage {
   private readonly documents: DocumentSet;
   private configuration: PageConfiguration = {};
   private language: DocumentLanguage = 'text';
+  private fixAllController: AbortController | undefined;
   private lastStatusJson = '';
   private readonly statusRequest = { key: 'status', read: () => this.postStatus() };
 
@@ -79,6 +80,8 @@ export class EditorPage {
         return replaceLine(view, command.replacement);
       case 'fixAll':
         return void this.fixAll();
+      case 'cancelFixAll':
+        return this.fixAllController?.abort();
     }
   }
 
@@ -120,8 +123,15 @@ export class EditorPage {
   }
 
   private async fixAll(): Promise<void> {
-    const fixCount = await fixAllProblems(this.view);
-    if (fixCount !== undefined) this.postEvent({ kind: 'fixAllCompleted', fixCount });
+    if (this.fixAllController) return;
+    this.fixAllController = new AbortController();
+    const fixCount = await fixAllProblems(this.view, {
+      signal: this.fixAllController.signal,
+      onProgress: (progress) => this.postEvent({ kind: 'fixAllProgressed', progress }),
+    }).finally(() => (this.fixAllController = undefined));
+    this.postEvent(
+      fixCount === undefined ? { kind: 'fixAllCancelled' } : { kind: 'fixAllCompleted', fixCount },
+    );
   }
 
   private requestStatus(): void {

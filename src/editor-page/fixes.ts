@@ -1,7 +1,7 @@
 import { isolateHistory } from '@codemirror/commands';
 import type { EditorView } from '@codemirror/view';
 import { fixAll } from '../core/language/fixAll';
-import { runTask } from '../core/scheduler';
+import { runTask, type RunTaskOptions } from '../core/scheduler';
 import { getCaretLine, getNearestLine } from './documentLines';
 import { lineContextFacet } from './languageFacets';
 import type { LineReplacement } from './protocol';
@@ -18,13 +18,19 @@ export function replaceLine(view: EditorView, { line, oldText, newText }: LineRe
   });
 }
 
-/** Applies every automatic fix as one undoable change. Resolves to undefined if the text changed meanwhile. */
-export async function fixAllProblems(view: EditorView): Promise<number | undefined> {
+/**
+ * Applies every automatic fix as one undoable change, and resolves to their count. Changes nothing and resolves
+ * to undefined when it is cancelled, or when the text changed meanwhile.
+ */
+export async function fixAllProblems(
+  view: EditorView,
+  taskOptions: RunTaskOptions,
+): Promise<number | undefined> {
   const { doc, readOnly } = view.state;
   const context = view.state.facet(lineContextFacet);
   if (!context || readOnly) return 0;
   const oldText = doc.toString();
-  const outcome = await runTask(fixAll(oldText, context));
+  const outcome = await runTask(fixAll(oldText, context), taskOptions);
   if (outcome.kind === 'cancelled' || view.state.doc !== doc) return undefined;
 
   const changes = getTextChanges(oldText, outcome.result.text);

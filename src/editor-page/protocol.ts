@@ -28,7 +28,7 @@ export type PageCommand = Readonly<
   | { kind: 'acceptCompletion'; completion: Pick<Completion, 'kind' | 'label'> }
   | { kind: 'insertSnippet'; body: string }
   | { kind: 'replaceLine'; replacement: LineReplacement }
-  | { kind: 'fixAll' | 'focus' | 'blur' }
+  | { kind: 'fixAll' | 'cancelFixAll' | 'focus' | 'blur' }
 >;
 
 /** From the page to the app. */
@@ -39,7 +39,9 @@ export type PageEvent = Readonly<
   | { kind: 'statusChanged'; documentId: number; status: EditorStatus }
   | { kind: 'functionCallPressed'; functionName: string }
   | { kind: 'shortcutPressed'; shortcutId: AppShortcutId }
+  | { kind: 'fixAllProgressed'; progress: number }
   | { kind: 'fixAllCompleted'; fixCount: number }
+  | { kind: 'fixAllCancelled' }
 >;
 
 /** An omitted key keeps its current value, and null clears it. */

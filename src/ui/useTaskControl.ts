@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { RunTaskOptions } from '../core/scheduler';
+import { throttleProgress } from './throttleProgress';
 
 export interface TaskControl {
   readonly progress: number;
@@ -18,7 +19,7 @@ export function useTaskControl(): TaskControl {
   function createTaskOptions(): Required<RunTaskOptions> {
     controllerRef.current = new AbortController();
     setProgress(0);
-    return { signal: controllerRef.current.signal, onProgress: setProgress };
+    return { signal: controllerRef.current.signal, onProgress: throttleProgress(setProgress) };
   }
 
   return { progress, createTaskOptions, cancelTask };

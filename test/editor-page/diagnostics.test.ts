@@ -66,6 +66,18 @@ describe('fixes', () => {
     expect(editor.getText()).toBe('/say hello');
   });
 
+  it('changes nothing when fixing the whole file is cancelled', async () => {
+    const editor = createEditor('/say a\n/say b|');
+    // Each reading of the clock ends a slice of the task.
+    let time = 0;
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => (time += 10));
+    editor.connection.sendCommand({ kind: 'fixAll' });
+    clock.mockRestore();
+    editor.connection.sendCommand({ kind: 'cancelFixAll' });
+    await jest.advanceTimersByTimeAsync(100);
+    expect(editor.getText()).toBe('/say a\n/say b');
+  });
+
   it('keeps the caret on its line when it fixes the whole file', async () => {
     const editor = createEditor('/say a\n/say b|\n/say c');
     editor.connection.sendCommand({ kind: 'fixAll' });

@@ -35,9 +35,9 @@ function* fixLine(text: string, context: LineContext, maxFixCount: number): Task
 
 function* findAutomaticFix(text: string, context: LineContext): Task<LineFix | undefined> {
   for (const diagnostic of validateLine(text, context)) {
+    yield;
     const [bestFix] = getFixes(text, diagnostic, context);
     if (bestFix?.kind === 'replaceLine' && bestFix.isAutomatic) return bestFix;
-    yield;
   }
   return undefined;
 }

@@ -1,20 +1,17 @@
-import { encode, hasPngSignature } from 'fast-png';
+import { hasPngSignature } from 'fast-png';
+import { encodePng } from '../art/encodePng';
+import { encodeDrawing } from '../art/icons/encodeDrawing';
+import type { RgbaImage } from '../art/image';
+import type { Task } from '../scheduler';
 
 export const PACK_ICON_SIZE = 256;
-
-export interface IconImage {
-  readonly width: number;
-  readonly height: number;
-  /** RGBA, row by row from the top. */
-  readonly pixels: Uint8Array | Uint8ClampedArray;
-}
 
 /**
  * Encodes `image` as a 256×256 PNG. Nearest-neighbour scaling keeps pixel art crisp, and an image
  * that is not square is centred on a transparent background.
  */
-export function encodePackIcon({ width, height, pixels }: IconImage): Uint8Array {
-  const sourceColors = new Uint32Array(new Uint8Array(pixels).buffer);
+export function* encodePackIcon({ width, height, data }: RgbaImage): Task<Uint8Array> {
+  const sourceColors = new Uint32Array(new Uint8Array(data).buffer);
   const colors = new Uint32Array(PACK_ICON_SIZE * PACK_ICON_SIZE);
   const sourceSize = Math.max(width, height);
   const scale = sourceSize / PACK_ICON_SIZE;
@@ -26,8 +23,13 @@ export function encodePackIcon({ width, height, pixels }: IconImage): Uint8Array
       colors[y * PACK_ICON_SIZE + x] =
         sourceRow[Math.floor((x + 0.5) * scale - (sourceSize - width) / 2)] ?? 0;
     }
+    yield;
   }
-  return encode({ width: PACK_ICON_SIZE, height: PACK_ICON_SIZE, data: new Uint8Array(colors.buffer) });
+  return yield* encodePng({
+    width: PACK_ICON_SIZE,
+    height: PACK_ICON_SIZE,
+    data: new Uint8Array(colors.buffer),
+  });
 }
 
 const PNG_WIDTH_OFFSET = 16;
@@ -59,19 +61,22 @@ const DEFAULT_ICON_ROWS = [
   '0111111111111112',
   '1222222222222222',
 ];
-const DEFAULT_ICON_PALETTE = [
-  [140, 232, 164, 255],
-  [72, 190, 108, 255],
-  [35, 134, 70, 255],
-  [23, 84, 46, 255],
-  [16, 42, 27, 255],
-  [240, 250, 242, 255],
-];
+const DEFAULT_ICON_PALETTE = [0x8ce8a4, 0x48be6c, 0x238646, 0x17542e, 0x102a1b, 0xf0faf2];
 
 export function createDefaultPackIcon(): Uint8Array {
-  const size = DEFAULT_ICON_ROWS.length;
-  const pixels = [...DEFAULT_ICON_ROWS.join('')].flatMap(
-    (digit) => DEFAULT_ICON_PALETTE[Number(digit)] ?? [],
+  const cellSize = PACK_ICON_SIZE / DEFAULT_ICON_ROWS.length;
+  const cells = DEFAULT_ICON_ROWS.flatMap((row, y) =>
+    [...row].map((digit, x) => ({
+      digit,
+      x: x * cellSize,
+      y: y * cellSize,
+      width: cellSize,
+      height: cellSize,
+    })),
   );
-  return encodePackIcon({ width: size, height: size, pixels: Uint8Array.from(pixels) });
+  const layers = DEFAULT_ICON_PALETTE.map((color, paletteIndex) => ({
+    color,
+    rectangles: cells.filter(({ digit }) => Number(digit) === paletteIndex),
+  }));
+  return encodeDrawing({ width: PACK_ICON_SIZE, height: PACK_ICON_SIZE, layers });
 }

@@ -22,7 +22,7 @@ export function ExportFlow({ project, name, cover }: ExportFlowProps): ReactNode
   const { t } = useLingui();
   const { requestPro } = useProGate();
   const [format, setFormat] = useState<ExportFormat>('mcpack');
-  const { result: report, isRunning: isChecking } = useExportReport(project);
+  const { result: report, isRunning: isChecking, progress } = useExportReport(project);
   const sendFile = useSendFile();
   const { state, startExport, cancelExport } = usePackExport(project, name);
 
@@ -37,7 +37,7 @@ export function ExportFlow({ project, name, cover }: ExportFlowProps): ReactNode
     startExport({ report, format }, (file) => sendFile(file, target));
   }
 
-  if (!report) return <LoadingState label={t`Checking your pack…`} />;
+  if (!report) return <LoadingState label={t`Checking your pack…`} progress={progress} />;
   if (state.status === 'running') {
     return <LoadingState label={t`Packing your files…`} progress={state.progress} onCancel={cancelExport} />;
   }

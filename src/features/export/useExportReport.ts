@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { ValidationCache } from '../../core/language';
 import { createExportReport, type ExportReport } from '../../core/pack/export/exportReport';
-import { useTaskResult } from '../../ui';
-import type { TaskResultState } from '../../ui/useTaskResult';
+import { useTaskWithProgress, type TaskState } from '../../ui';
 import { useProjectRepository, type OpenProject } from '../storage';
 
 /** Checks the project now, and again after each change. */
-export function useExportReport(project: OpenProject): TaskResultState<ExportReport> {
+export function useExportReport(project: OpenProject): TaskState<ExportReport> {
   const repository = useProjectRepository();
   const [files, setFiles] = useState(() => project.readFiles());
   const [validationCache] = useState(() => new ValidationCache());
@@ -19,7 +18,7 @@ export function useExportReport(project: OpenProject): TaskResultState<ExportRep
     [project],
   );
 
-  return useTaskResult(
+  return useTaskWithProgress(
     useCallback(
       () =>
         createExportReport({

@@ -7,7 +7,7 @@ import type { ImportResult } from '../../core/pack/import/importResult';
 import { runTask } from '../../core/scheduler';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/Services';
-import { LoadingState, Screen, ScreenHeader } from '../../ui';
+import { LoadingState, Screen, ScreenHeader, throttleProgress } from '../../ui';
 import { useProjectRepository } from '../storage';
 import { describeImportFailure, UNREADABLE_FILE_MESSAGE } from './describeImportFailure';
 import { ImportFailureState } from './ImportFailureState';
@@ -25,7 +25,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     const bytes = await documents.readDocument(document, IMPORT_LIMITS.fileSize);
     if (!bytes) return { kind: 'limitExceeded', limit: 'fileSize' };
     const task = importArchive({ name: document.name, bytes }, { createUuid });
-    const outcome = await runTask(task, { signal, onProgress: setProgress });
+    const outcome = await runTask(task, { signal, onProgress: throttleProgress(setProgress) });
     return outcome.kind === 'completed' ? outcome.result : null;
   }
 

@@ -4,5 +4,4 @@ export { PreviewScreen } from './PreviewScreen';
 export { SceneView, type SceneViewProps } from './SceneView';
 export { useDebouncedSource } from './simulation/useDebouncedSource';
 export { useSimulation } from './simulation/useSimulation';
-export { useTaskWithProgress, type TaskState } from './simulation/useTaskWithProgress';
 export { describeWarning } from './warnings/describeWarning';

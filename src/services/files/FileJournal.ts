@@ -41,7 +41,9 @@ export class FileJournal {
   runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
     return this.mutex.runExclusive(async () => {
       await this.fileStorage.deleteEntry(this.stagingPath);
-      await this.applyCommittedTransaction();
+      // Launch recovers every project, so the usual case takes one call and not the four of a replay.
+      const committedEntries = await this.fileStorage.listDirectory(getParentPath(this.committedPath));
+      if (committedEntries.length > 0) await this.applyCommittedTransaction();
       return operation();
     });
   }

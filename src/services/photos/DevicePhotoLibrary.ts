@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
@@ -7,9 +7,9 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { decodePng } from '../../core/art/decodePng';
 import type { RgbaImage } from '../../core/art/image';
 import type { PixelRectangle, PixelSize } from '../../core/geometry/pixelGeometry';
-import { decodeImage } from '../../core/pack/decodeImage';
 import type { Photo, PhotoLibrary, PhotoPickResult } from './PhotoLibrary';
 
 /** In pixels. Enough for the smallest crop, and it keeps a 48-megapixel photo from exhausting memory. */
@@ -45,16 +45,26 @@ export class DevicePhotoLibrary implements PhotoLibrary {
     const context = ImageManipulator.manipulate(uri)
       .crop({ originX: left, originY: top, width, height })
       .resize(outputSize);
-    const file = new File((await savePng(context)).uri);
-    const image = decodeImage(await file.bytes());
-    file.delete();
-    if (!image) throw new Error(`${file.uri} is not a valid PNG file`);
-    return { width: image.width, height: image.height, data: new Uint8Array(image.pixels) };
+    return renderPixels(context);
+  }
+
+  async decodeImage(bytes: Uint8Array, maxSize: number): Promise<RgbaImage> {
+    // The name is new each time, because an image loader may cache by URI.
+    const file = new File(Paths.cache, `decoded-image-${Date.now()}`);
+    await file.write(bytes);
+    const context = ImageManipulator.manipulate(file.uri, { maxWidth: maxSize, maxHeight: maxSize });
+    return renderPixels(context).finally(() => file.delete());
   }
 
   openSettings(): Promise<void> {
     return openSettings();
   }
+}
+
+/** The manipulator has no access to pixels, so they pass through a PNG file. */
+async function renderPixels(context: ImageManipulatorContext): Promise<RgbaImage> {
+  const file = new File((await savePng(context)).uri);
+  return decodePng(await file.bytes().finally(() => file.delete()));
 }
 
 /** Writes the result to the cache directory, and releases the native bitmaps. */

@@ -19,6 +19,9 @@ export interface PhotoLibrary {
   /** Returns `rectangle` of the photo, scaled to `outputSize`. Rejects when the image is unreadable. */
   readPixels(photo: Photo, rectangle: PixelRectangle, outputSize: PixelSize): Promise<RgbaImage>;
 
+  /** Decodes an image file, scaled down so that no side exceeds `maxSize`. Rejects when it is unreadable. */
+  decodeImage(bytes: Uint8Array, maxSize: number): Promise<RgbaImage>;
+
   /** Opens the app's page in the system settings, where the user can allow access. */
   openSettings(): Promise<void>;
 }

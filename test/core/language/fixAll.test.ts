@@ -13,6 +13,11 @@ it('fixes the mistakes that an earlier fix uncovers', () => {
   });
 });
 
+it('yields between the fixes of one line', () => {
+  const steps = [...fixAll(`execute ${'as @a[limit=1] '.repeat(5)}run say hi`, CONTEXT)];
+  expect(steps.length).toBeGreaterThanOrEqual(5);
+});
+
 it('leaves valid lines as they are', () => {
   const text = VALID_LINES.join('\n');
   expect(fixText(text)).toEqual({ text, fixCount: 0 });

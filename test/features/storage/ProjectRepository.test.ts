@@ -73,7 +73,8 @@ describe('opening', () => {
 
   it('opens a project while the disk is full', async () => {
     const { device, projectId } = await launchWithProject();
-    const { disk } = await relaunchDevice(device);
+    const { disk, persistedStore } = await relaunchDevice(device);
+    await persistedStore.flush();
     disk.faults.isDiskFull = true;
     expect(await (await launchDevice({ disk })).readFunctions(projectId)).toEqual({ main: 'say old' });
   });

@@ -4,7 +4,7 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-i
 import { encode } from 'fast-png';
 import { DevicePhotoLibrary } from '../../../src/services/photos/DevicePhotoLibrary';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: {} }));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -26,6 +26,8 @@ const context = {
 };
 const file = {
   bytes: async () => encode({ width: 1, height: 1, channels: 3, data: Uint8Array.of(10, 20, 30) }),
+  uri: 'file:///cache/input',
+  write: jest.fn(),
   delete: jest.fn(),
 };
 
@@ -79,4 +81,14 @@ it('reads a PNG without an alpha channel as opaque pixels', async () => {
 it('deletes the cropped file after reading it', async () => {
   await readOnePixel();
   expect(file.delete).toHaveBeenCalledTimes(1);
+});
+
+it('scales an image file down while the platform decodes it', async () => {
+  await library.decodeImage(Uint8Array.of(1), 256);
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(file.uri, { maxWidth: 256, maxHeight: 256 });
+});
+
+it('deletes the input and the output of a decoded image', async () => {
+  await library.decodeImage(Uint8Array.of(1), 256);
+  expect(file.delete).toHaveBeenCalledTimes(2);
 });

@@ -36,29 +36,37 @@ export function* inflateSilhouette(mosaic: Mosaic, depthPercent: number): Task<U
  * Solves ∇²u = −4 inside the silhouette, with u = 0 outside, by successive over-relaxation. For a circle of radius
  * R this gives u = R² − r², so √u is a sphere. The result has one cell of padding on every side.
  */
-function* solvePoissonEquation({ width, height, cells }: Mosaic): Task<Float32Array> {
-  const stride = width + 2;
-  const values = new Float32Array(stride * (height + 2));
+function* solvePoissonEquation(mosaic: Mosaic): Task<Float32Array> {
+  const { width, height } = mosaic;
+  const values = new Float32Array((width + 2) * (height + 2));
   // With the optimal relaxation factor, a grid of n cells across converges in about n sweeps.
   const sweepCount = Math.min(width, height) + 1;
   const relaxationFactor = 2 / (1 + Math.sin(Math.PI / sweepCount));
 
-  function relaxRow(y: number): void {
-    let index = getPaddedIndex(width, 0, y);
-    const endCellIndex = (y + 1) * width;
-    for (let cellIndex = y * width; cellIndex < endCellIndex; cellIndex++, index++) {
-      if (cells[cellIndex] === 0) continue;
-      const neighborSum =
-        values[index - 1]! + values[index + 1]! + values[index - stride]! + values[index + stride]!;
-      values[index]! += relaxationFactor * (neighborSum / 4 + 1 - values[index]!);
-    }
-  }
-
   for (let sweepIndex = 0; sweepIndex < sweepCount; sweepIndex++) {
-    for (let y = 0; y < height; y++) relaxRow(y);
+    for (let y = 0; y < height; y++) relaxRow(values, mosaic, y, relaxationFactor);
     yield sweepIndex / sweepCount;
   }
   return values;
+}
+
+function relaxRow(values: Float32Array, { width, cells }: Mosaic, y: number, relaxationFactor: number): void {
+  const stride = width + 2;
+  const endCellIndex = (y + 1) * width;
+  let index = getPaddedIndex(width, 0, y);
+  // Without a JIT each read of a float allocates, so the values of this row are read once and carried along.
+  let left = 0;
+  let center = values[index]!;
+  for (let cellIndex = y * width; cellIndex < endCellIndex; cellIndex++, index++) {
+    const right = values[index + 1]!;
+    if (cells[cellIndex] !== 0) {
+      const neighborSum = left + right + values[index - stride]! + values[index + stride]!;
+      center += relaxationFactor * (neighborSum / 4 + 1 - center);
+      values[index] = center;
+    }
+    left = center;
+    center = right;
+  }
 }
 
 function getPaddedIndex(width: number, x: number, y: number): number {

@@ -76,14 +76,15 @@ function getRgbVector(color: Color): ColorVector {
 }
 
 function findNearestIndex(candidates: readonly ColorVector[], target: ColorVector): number {
+  const [firstTarget, secondTarget, thirdTarget] = target;
   let nearestIndex = 0;
   let minSquaredDistance = Infinity;
   for (let index = 0; index < candidates.length; index++) {
     const candidate = candidates[index]!;
-    const first = candidate[0] - target[0];
+    const first = candidate[0] - firstTarget;
     if (first * first >= minSquaredDistance) continue;
-    const second = candidate[1] - target[1];
-    const third = candidate[2] - target[2];
+    const second = candidate[1] - secondTarget;
+    const third = candidate[2] - thirdTarget;
     const squaredDistance = first * first + second * second + third * third;
     if (squaredDistance < minSquaredDistance) {
       minSquaredDistance = squaredDistance;

@@ -20,40 +20,42 @@ export class OverloadMatcher {
 
   /** Returns the node at which the command or clause ends, or undefined when no overload matches. */
   matchNode(node: GrammarNode): GrammarNode | undefined {
-    const { reader, arguments: matchedArguments } = this;
-    const { text, caret, diagnostics } = reader;
+    const { reader } = this;
     const from = reader.skipSpaces();
-    const isCaretRecorded = caret !== undefined && this.recordExpectations(node);
-    if (from === text.length) {
+    const tracksCaret = reader.caret !== undefined && !this.recordExpectations(node);
+    if (from === reader.text.length) {
       return node.canEnd || node.continuation ? node : this.recordFailure(node, from, node.edges);
     }
+    // An `execute` clause with no further parameter ends here, whatever follows.
+    if (node.continuation && node.edges.length === 0) return node;
 
     // A keyword is never read as a name: `clear` in `effect @s clear` is not an effect.
     const word = node.hasKeywords ? reader.readWord().toLowerCase() : '';
     const keywordEdges = word === '' ? undefined : node.edgesByKeyword.get(word);
     const edges = keywordEdges ?? node.valueEdges;
+    const matchedArguments = this.arguments;
     // Without a JIT, for…of allocates an iterator, and this loop runs once per argument.
     for (let index = 0, edge = edges[0]; edge; edge = edges[++index]) {
       const { parameter } = edge;
-      const diagnosticCount = diagnostics.length;
+      const diagnosticCount = reader.diagnostics.length;
       reader.offset = keywordEdges ? from + word.length : from;
       const value = keywordEdges
         ? createKeywordNode(parameter, word, from)
         : readValue(reader, parameter, matchedArguments);
-      if (caret && !isCaretRecorded && reader.offset === text.length) this.recordActiveEdge(edge);
+      if (tracksCaret && reader.offset === reader.text.length) this.recordActiveEdge(edge);
       if (value) {
         matchedArguments.push({ parameter, value });
         const endNode = this.matchNode(edge.next);
         if (endNode) return endNode;
         matchedArguments.pop();
-        diagnostics.length = diagnosticCount;
+        reader.diagnostics.length = diagnosticCount;
       } else if (reader.offset > from) {
         this.recordFailure(node, from, [edge]);
       }
     }
 
     reader.offset = from;
-    const isComplete = node.continuation ? !keywordEdges : node.canEnd && text[from] === '#';
+    const isComplete = node.continuation ? !keywordEdges : node.canEnd && reader.text[from] === '#';
     return isComplete ? node : this.recordFailure(node, from, node.edges);
   }
 

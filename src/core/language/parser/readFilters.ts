@@ -46,7 +46,7 @@ function readFilter(reader: LineReader, schema: FilterSchema): Filter | undefine
   }
 
   const from = reader.skipSpaces();
-  reader.getCaretInToken()?.expectations.push({ kind: 'value', from, parameter });
+  if (reader.caret) reader.getCaretInToken()?.expectations.push({ kind: 'value', from, parameter });
   const value = readFilterValue(reader, parameter);
   if (!value) reader.reportExpectedValue(getExpectedValue([parameter]));
   return value && { parameter, value, key, isNegated };

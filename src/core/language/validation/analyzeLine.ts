@@ -47,10 +47,12 @@ export function analyzeLine(
   const punctuation = findSmartPunctuation(check);
   if (punctuation)
     return { diagnostics: [punctuation], references: [], isCommand, calledFunction: undefined };
-  if (isCommand && diagnostics.length === 0 && references.length === 0) return PLAIN_COMMAND;
+  const isClean = diagnostics.length === 0;
+  if (isCommand && isClean && references.length === 0) return PLAIN_COMMAND;
   return {
-    diagnostics: sortDiagnostics(limitDiagnostics(diagnostics)),
-    references,
+    diagnostics: isClean ? PLAIN_COMMAND.diagnostics : sortDiagnostics(limitDiagnostics(diagnostics)),
+    // The result is cached, and a copy drops the spare capacity that `push` reserved.
+    references: references.slice(),
     isCommand,
     calledFunction: findCalledFunction(line),
   };

@@ -76,6 +76,7 @@ function checkRange(check: LineCheck, { from, to, min, max }: RangeNode): void {
   }
   const lowest = min === -Infinity ? max : min;
   const highest = max === Infinity ? min : max;
+  if (lowest >= MIN_INT32 && highest <= MAX_INT32) return;
   checkBounds(check, { from, to, value: lowest < MIN_INT32 ? lowest : highest }, MIN_INT32, MAX_INT32);
 }
 

@@ -32,19 +32,22 @@ export function checkSelector(check: LineCheck, selector: SelectorNode, paramete
   }
 
   checkRepeatedKeys(check, filters);
-  filters.forEach((filter) => {
-    if (filter.parameter.name === 'c') checkCount(check, filter);
-    if (filter.value.kind === 'number') checkBoundOrder(check, filter, filters);
-    if (filter.parameter.name === 'type' && definition?.isAlwaysPlayer) {
-      const createDiagnostic = requiresPlayer(filter) ? createWarning : createError;
-      check.diagnostics.push(
-        createDiagnostic(
-          { from: filter.key.from, to: filter.value.to },
-          { code: 'badSelector', reason: 'typeOnPlayers', name: `@${variable}` },
-        ),
-      );
-    }
-  });
+  for (let index = 0, filter = filters[0]; filter; filter = filters[++index]) {
+    const { name } = filter.parameter;
+    if (name === 'c') checkCount(check, filter);
+    else if (filter.value.kind === 'number') checkBoundOrder(check, filter, filters);
+    else if (name === 'type' && definition?.isAlwaysPlayer) reportTypeOnPlayers(check, filter, variable);
+  }
+}
+
+function reportTypeOnPlayers(check: LineCheck, filter: Filter, variable: string): void {
+  const createDiagnostic = requiresPlayer(filter) ? createWarning : createError;
+  check.diagnostics.push(
+    createDiagnostic(
+      { from: filter.key.from, to: filter.value.to },
+      { code: 'badSelector', reason: 'typeOnPlayers', name: `@${variable}` },
+    ),
+  );
 }
 
 export function checkFilterGroup(check: LineCheck, group: FilterGroupNode): void {

@@ -1,6 +1,7 @@
+import type { RgbaImage } from '../../art/image';
 import { DEFAULT_ENGINE_VERSION } from '../../catalog/gameVersion';
+import type { Task } from '../../scheduler';
 import { INITIAL_PACK_VERSION, MAIN_FUNCTION_PATH } from '../createPackFiles';
-import { decodeImage } from '../decodeImage';
 import { changeManifest, type ManifestChanges } from '../editManifest';
 import type { Manifest } from '../manifest';
 import type { FileChange, PackFiles } from '../packFiles';
@@ -15,6 +16,8 @@ export interface FixContext {
   /** The name for a manifest that has none. */
   readonly name: string;
   readonly createUuid: UuidGenerator;
+  /** The pixels of the present icon. Without them, a failing icon is replaced with the default. */
+  readonly iconImage?: RgbaImage;
 }
 
 /** A new UUID would detach a pack from its worlds, and the other problems need the author's decision. */
@@ -30,7 +33,11 @@ export function hasExportFix(problem: ExportProblem): boolean {
 }
 
 /** Returns the changes that resolve `problem`. A file that a fix cannot read is kept as a backup. */
-export function getExportFix(problem: ExportProblem, files: PackFiles, context: FixContext): FileChange[] {
+export function* planExportFix(
+  problem: ExportProblem,
+  files: PackFiles,
+  context: FixContext,
+): Task<FileChange[]> {
   switch (problem.code) {
     case 'missingManifest':
     case 'incompleteManifest':
@@ -46,7 +53,7 @@ export function getExportFix(problem: ExportProblem, files: PackFiles, context: 
     case 'missingIcon':
     case 'iconNotPng':
     case 'iconNotSquare':
-      return fixIcon(files);
+      return yield* fixIcon(files, context);
     case 'noFunctions':
       return [{ kind: 'writeText', path: MAIN_FUNCTION_PATH, text: '' }];
     case 'byteOrderMark':
@@ -86,10 +93,9 @@ function fillMissingVersions(manifest: Manifest): ManifestChanges {
   return { version, minEngineVersion, modules };
 }
 
-function fixIcon(files: PackFiles): FileChange[] {
-  const bytes = files.get(PACK_ICON_PATH);
-  const image = bytes && decodeImage(bytes);
-  if (image) return [{ kind: 'writeBytes', path: PACK_ICON_PATH, bytes: encodePackIcon(image) }];
+function* fixIcon(files: PackFiles, { iconImage }: FixContext): Task<FileChange[]> {
+  if (iconImage)
+    return [{ kind: 'writeBytes', path: PACK_ICON_PATH, bytes: yield* encodePackIcon(iconImage) }];
   return [
     ...createBackup(files, PACK_ICON_PATH),
     { kind: 'writeBytes', path: PACK_ICON_PATH, bytes: createDefaultPackIcon() },

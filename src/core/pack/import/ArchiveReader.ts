@@ -62,17 +62,21 @@ export class ArchiveReader {
     return yield* this.omitDirectoryEntries(entries);
   }
 
-  async *readEntry({ path, zipObject, declaredChecksums }: ArchiveEntry): AsyncTask<Uint8Array> {
+  /** `mapProgress` converts the progress within the entry to that of the caller's task. */
+  async *readEntry(
+    { path, zipObject, declaredChecksums }: ArchiveEntry,
+    mapProgress?: (entryProgress: number) => number,
+  ): AsyncTask<Uint8Array> {
     const chunks: Uint8Array[] = [];
     let checksum = 0;
     try {
-      for await (const { bytes } of iterateZipStream(zipObject.internalStream('uint8array'))) {
+      for await (const { bytes, progress } of iterateZipStream(zipObject.internalStream('uint8array'))) {
         this.inflatedSize += bytes.length;
         this.checkLimit('inflatedSize', this.inflatedSize);
         // JSZip's own `checkCRC32` option inflates the whole archive at once, with no size limit.
         checksum = crc32.buf(bytes, checksum);
         chunks.push(bytes);
-        yield;
+        yield mapProgress?.(progress);
       }
     } catch (error) {
       throw error instanceof ImportError ? error : new ImportError({ kind: 'corruptEntry', entryPath: path });

@@ -44,15 +44,17 @@ async function* extractContents(reader: ArchiveReader, contents: ArchiveContent[
   const skippedContents = contents.filter((content) => content.kind !== 'behaviorPack');
   const totalEntryCount = behaviorPacks.reduce((count, { entries }) => count + entries.length, 0);
   let extractedEntryCount = 0;
+  const getProgress = (entryProgress: number): number =>
+    (extractedEntryCount + entryProgress) / totalEntryCount;
 
   async function* extractFiles(entries: readonly ArchiveEntry[]): AsyncTask<PackFiles> {
     const files = new Map<string, Uint8Array>();
     for (const entry of entries) {
       const path = getPackPath(entry, entries);
       if (files.has(path)) throw new ImportError({ kind: 'duplicateEntry' });
-      files.set(path, yield* reader.readEntry(entry));
+      files.set(path, yield* reader.readEntry(entry, getProgress));
       extractedEntryCount += 1;
-      yield extractedEntryCount / totalEntryCount;
+      yield getProgress(0);
     }
     return files;
   }

@@ -10,7 +10,7 @@ import {
   type DemolitionParameters,
 } from '../../../core/builders/demolition/demolitionParameters';
 import { runTask } from '../../../core/scheduler';
-import { Button, SearchSheet, useTaskControl, useToast } from '../../../ui';
+import { Button, SearchSheet, TaskProgress, useTaskControl, useToast } from '../../../ui';
 import type { OpenProject } from '../../storage';
 import { useBuilderRuns } from '../runs/useBuilderRuns';
 
@@ -19,7 +19,7 @@ export function RegionPicker({ project }: { readonly project: OpenProject }): Re
   const { t } = useLingui();
   const showToast = useToast();
   const { getValues, reset } = useFormContext<DemolitionParameters>();
-  const { createTaskOptions } = useTaskControl();
+  const { progress, createTaskOptions, cancelTask } = useTaskControl();
   const [isOpen, setIsOpen] = useState(false);
   const { mutate, isPending } = useMutation({ mutationFn: applyRegionOf, throwOnError: true });
   const runs = useBuilderRuns(project.id);
@@ -44,6 +44,7 @@ export function RegionPicker({ project }: { readonly project: OpenProject }): Re
       <Button variant="tonal" icon={Scan} isBusy={isPending} onPress={() => setIsOpen(true)}>
         <Trans>Use a build from this pack</Trans>
       </Button>
+      {isPending && <TaskProgress label={t`Building…`} progress={progress} onCancel={cancelTask} />}
       <SearchSheet
         isOpen={isOpen}
         title={t`Choose a function`}

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import type { Builder } from '../../../core/builders';
 import { useRootNavigation } from '../../../navigation/routes';
-import { Button, DiscardGuard, Screen, ScreenHeader, useToast } from '../../../ui';
+import { Button, DiscardGuard, Screen, ScreenHeader, TaskProgress, useToast } from '../../../ui';
 import { SceneView, type SceneViewProps } from '../../preview';
 import { SaveNotice, useProjectValue } from '../../storage';
 import type { BuilderProps } from '../BuilderProps';
@@ -50,7 +50,7 @@ export function BuilderForm<Parameters extends FieldValues>({
   const { form, validParameters } = useParametersForm(builder, initialParameters);
   const { result: content, progress } = useBuildPreview(builder, validParameters, getPreviewAdditions);
   const output = useBuildOutput(project, builder.kind, run);
-  const { saveBuild, isSaving, savedFunction, overwriteDialog } = useSaveBuild(project, builder);
+  const { saveBuild, isSaving, generation, savedFunction, overwriteDialog } = useSaveBuild(project, builder);
   const hasUnsavedParameters = form.formState.isDirty || initialParameters !== run?.parameters;
 
   // Navigating from an effect lets DiscardGuard release the screen first.
@@ -88,6 +88,7 @@ export function BuilderForm<Parameters extends FieldValues>({
           action={
             <>
               {content && <EngineVersionNotice project={project} program={content.program} />}
+              {generation && <TaskProgress label={t`Building…`} {...generation} />}
               <Button
                 variant="primary"
                 icon={output.isUpdate ? undefined : Plus}

@@ -19,6 +19,8 @@ import { useCommitBuild, type PlannedBuild } from './useCommitBuild';
 interface BuildSaver<Parameters> {
   readonly saveBuild: (parameters: Parameters, destination: BuildDestination) => void;
   readonly isSaving: boolean;
+  /** Defined while the commands are generated. Writing them cannot be cancelled. */
+  readonly generation: { readonly progress: number; readonly onCancel: () => void } | undefined;
   /** What to preview, once the build is in the pack. */
   readonly savedFunction: string | undefined;
   readonly overwriteDialog: OverwriteDialogProps;
@@ -32,7 +34,7 @@ export function useSaveBuild<Parameters extends FieldValues>(
   const { t, i18n } = useLingui();
   const showToast = useToast();
   const { requestPro } = useProGate();
-  const { createTaskOptions } = useTaskControl();
+  const { progress, createTaskOptions, cancelTask } = useTaskControl();
   const dialog = useDialog<PlannedBuild>();
   const commit = useCommitBuild(project);
   const planning = useMutation({ mutationFn: planBuild, throwOnError: true });
@@ -54,9 +56,7 @@ export function useSaveBuild<Parameters extends FieldValues>(
     destination: BuildDestination;
   }): Promise<void> {
     if (!(await requestPro('builders'))) return;
-    const outcome = await runTask(generateProgram(parameters, destination), {
-      signal: createTaskOptions().signal,
-    });
+    const outcome = await runTask(generateProgram(parameters, destination), createTaskOptions());
     if (outcome.kind === 'cancelled') return;
 
     const plan = planBuildChanges(project, outcome.result, destination);
@@ -81,6 +81,7 @@ export function useSaveBuild<Parameters extends FieldValues>(
   return {
     saveBuild: (parameters, destination) => planning.mutate({ parameters, destination }),
     isSaving: planning.isPending || commit.isPending || commit.isSuccess,
+    generation: planning.isPending && progress > 0 ? { progress, onCancel: cancelTask } : undefined,
     savedFunction: commit.data,
     overwriteDialog: {
       isOpen: dialog.isOpen,

@@ -8,7 +8,7 @@ import {
 import type { Box } from '../../../core/geometry/box';
 import { scaleProgress, type Task } from '../../../core/scheduler';
 import { simulate, type SimulationResult, type StartingScene } from '../../../core/simulator';
-import { useTaskWithProgress, type TaskState } from '../../preview';
+import { useTaskWithProgress, type TaskState } from '../../../ui';
 
 /** What a builder shows around its output. */
 export interface PreviewAdditions {

@@ -8,6 +8,7 @@ import type { CodePaneProps } from './CodePaneProps';
 import { CaretOverlay } from './dock/CaretOverlay';
 import { Dock } from './dock/Dock';
 import { FindBar } from './find/FindBar';
+import { FixAllProgress } from './FixAllProgress';
 import { LanguageContextSync } from './page/LanguageContextSync';
 import { PageHost } from './page/PageHost';
 import { usePageConnection } from './page/usePageConnection';
@@ -60,6 +61,7 @@ export function CodePane({ ref, ...props }: CodePaneProps): ReactNode {
           onClose={tools.closeFind}
         />
       )}
+      <FixAllProgress connection={connection} />
       <View style={styles.textArea}>
         <PageHost
           connection={connection}

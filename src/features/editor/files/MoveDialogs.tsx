@@ -13,7 +13,16 @@ import {
   type PackEntry,
 } from '../../../core/editing/packEntry';
 import { planMove } from '../../../core/editing/planMove';
-import { ListRow, PromptDialog, SearchSheet, Sheet, Text, useDialog, useToast } from '../../../ui';
+import {
+  ListRow,
+  PromptDialog,
+  SearchSheet,
+  Sheet,
+  TaskProgress,
+  Text,
+  useDialog,
+  useToast,
+} from '../../../ui';
 import { useProjectValue, useUndoableChanges } from '../../storage';
 import { getSymbolCache } from '../code/useSymbolIndex';
 import { usePackPlanner } from '../workspace/usePackPlanner';
@@ -30,7 +39,7 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
   const { t } = useLingui();
   const { project, entryDialog, showLocation } = useWorkspace();
   const { getPathError } = useFileOperations();
-  const { isPlanning, runPlan } = usePackPlanner(project);
+  const { isPlanning, progress, runPlan, cancelPlan } = usePackPlanner(project);
   const applyUndoableChanges = useUndoableChanges(project);
   const showToast = useToast();
   const mentionDialog = useDialog<readonly string[]>();
@@ -57,6 +66,11 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
     );
   }
 
+  function cancelRename(): void {
+    cancelPlan();
+    entryDialog.closeDialog();
+  }
+
   function openMentioningFile(path: string): void {
     mentionDialog.closeDialog();
     showLocation({ path });
@@ -75,8 +89,10 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
         isBusy={isPlanning}
         getError={(name) => getPathError(getRenamedPath(entry, name), entry)}
         onSubmit={(name) => moveEntry(getRenamedPath(entry, name))}
-        onClose={entryDialog.closeDialog}
-      />
+        onClose={cancelRename}
+      >
+        {isPlanning && <TaskProgress label={t`Checking your pack…`} progress={progress} />}
+      </PromptDialog>
       <SearchSheet
         isOpen={openKind === 'move'}
         title={t`Move to folder`}

@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { createLineReader } from '../../../core/editing/getLineExcerpt';
 import { findSymbolAt, indexPackSymbols, type PackSymbol, type SymbolIndex } from '../../../core/language';
-import { ARTWORK, Badge, EmptyState, ListRow, LoadingState, Sheet, useTaskResult } from '../../../ui';
+import { ARTWORK, Badge, EmptyState, ListRow, LoadingState, Sheet, useTaskWithProgress } from '../../../ui';
 import { useProjectValue } from '../../storage';
 import { getSymbolCache } from '../code/useSymbolIndex';
 import { useToolSheet, useWorkspace, type Workspace } from '../workspace/useWorkspace';
@@ -27,10 +27,10 @@ function SymbolBrowser(): ReactNode {
   const { project } = workspace;
   const source = useProjectValue(project, 'source');
   const createTask = useCallback(() => indexPackSymbols(source, getSymbolCache(project)), [source, project]);
-  const { result: index, isRunning } = useTaskResult(createTask);
+  const { result: index, isRunning, progress } = useTaskWithProgress(createTask);
   const [symbol, setSymbol] = useState(() => findSymbolAtCaret(workspace));
 
-  if (!index || isRunning) return <LoadingState label={t`Checking your pack…`} />;
+  if (!index || isRunning) return <LoadingState label={t`Checking your pack…`} progress={progress} />;
   if (symbol)
     return (
       <SymbolReferences symbol={symbol} source={source} index={index} onBack={() => setSymbol(undefined)} />

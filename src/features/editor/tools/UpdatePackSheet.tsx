@@ -22,7 +22,7 @@ import {
   Sheet,
   spacing,
   Text,
-  useTaskResult,
+  useTaskWithProgress,
   useToast,
 } from '../../../ui';
 import { useProjectValue, useUndoableChanges, type OpenProject } from '../../storage';
@@ -49,8 +49,13 @@ function UpdatePlan({ project, onClose }: UpdatePackSheetProps): ReactNode {
   const showToast = useToast();
   const applyUndoableChanges = useUndoableChanges(project);
   const source = useProjectValue(project, 'source');
-  const { result: plan, isRunning } = useTaskResult(useCallback(() => planPackUpdate(source), [source]));
-  if (!plan || isRunning) return <LoadingState label={t`Checking your pack…`} onCancel={onClose} />;
+  const {
+    result: plan,
+    isRunning,
+    progress,
+  } = useTaskWithProgress(useCallback(() => planPackUpdate(source), [source]));
+  if (!plan || isRunning)
+    return <LoadingState label={t`Checking your pack…`} progress={progress} onCancel={onClose} />;
 
   const lineCount = plan.lineChanges.length;
   if (lineCount === 0 && compareVersions(plan.engineVersion, source.engineVersion) === 0) {

@@ -2,7 +2,7 @@ import { renderBlockThumbnail } from '../../../core/mesh';
 import { createPackFiles, MAIN_FUNCTION_PATH } from '../../../core/pack/createPackFiles';
 import { encodePackIcon } from '../../../core/pack/packIcon';
 import { getFunctionName, TICK_JSON_PATH } from '../../../core/pack/packPaths';
-import { runTaskSync } from '../../../core/scheduler';
+import { runTask, type Task } from '../../../core/scheduler';
 import type { ProjectRepository } from '../../storage';
 import type { Lab } from '../content/Lab';
 
@@ -13,11 +13,15 @@ export async function ensureLabPack(repository: ProjectRepository, lab: Lab, nam
   const existingProject = repository.findLabPack(lab.id);
   if (existingProject) return existingProject.id;
 
-  const { width, height, data } = runTaskSync(renderBlockThumbnail(lab.blockId, ICON_SOURCE_SIZE));
-  const iconBytes = encodePackIcon({ width, height, pixels: new Uint8Array(data) });
+  const outcome = await runTask(renderLabIcon(lab));
+  const iconBytes = outcome.kind === 'completed' ? outcome.result : undefined;
   const files = createPackFiles({ name, iconBytes, createUuid: repository.createUuid });
   files.delete(MAIN_FUNCTION_PATH);
   return (await repository.createProject({ files, labId: lab.id })).id;
+}
+
+function* renderLabIcon({ blockId }: Lab): Task<Uint8Array> {
+  return yield* encodePackIcon(yield* renderBlockThumbnail(blockId, ICON_SOURCE_SIZE));
 }
 
 /** Deletes all functions. The manifest stays, so that the game takes the next export for an update. */

@@ -6,7 +6,7 @@ import {
   type SimulationOptions,
   type SimulationResult,
 } from '../../../core/simulator';
-import { useTaskWithProgress, type TaskState } from './useTaskWithProgress';
+import { useTaskWithProgress, type TaskState } from '../../../ui';
 
 /**
  * Simulates `source` in slices, and again whenever it or an option changes. Nothing runs while `source`

@@ -1,11 +1,11 @@
 import type { CharacterLook } from '../../../core/art';
+import { encodePng } from '../../../core/art/encodePng';
 import type { Vector3 } from '../../../core/geometry/box';
 import { meshCharacter, meshEntityMarker, renderScene, type PlacedMesh } from '../../../core/mesh';
 import type { Task } from '../../../core/scheduler';
 import { CHUNK_SIZE } from '../../../core/simulator';
 import type { SceneContent } from '../scene/buildSceneContent';
 import { getGap } from '../scene/getFocusBounds';
-import { encodePng } from './encodePng';
 
 const THUMBNAIL_SIZE = { width: 540, height: 360 };
 

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { getStagingTickCount } from '../../../core/builders/output/getStagingTickCount';
 import type { PackSource } from '../../../core/pack/packSource';
 import { InstructionCache, type SimulationResult } from '../../../core/simulator';
+import type { TaskState } from '../../../ui';
 import { useSimulation } from '../simulation/useSimulation';
-import type { TaskState } from '../simulation/useTaskWithProgress';
 import type { RunSummary, TimelinePosition } from './timelinePosition';
 
 /** `result` is the state of the game at `position`. */

@@ -1,7 +1,7 @@
-import { encode } from 'fast-png';
+import { decode, encode } from 'fast-png';
 import { applyFileChanges } from '../../../../src/core/pack/applyFileChanges';
 import { createPackFiles } from '../../../../src/core/pack/createPackFiles';
-import { getExportFix } from '../../../../src/core/pack/export/exportFixes';
+import { planExportFix } from '../../../../src/core/pack/export/exportFixes';
 import { fixFailingChecks } from '../../../../src/core/pack/export/fixFailingChecks';
 import { runExportChecks } from '../../../../src/core/pack/export/runExportChecks';
 import { findManifest } from '../../../../src/core/pack/manifest';
@@ -102,6 +102,14 @@ describe('fixes', () => {
     );
   });
 
+  it('keep the picture of an icon that was decoded', () => {
+    const iconImage = { width: 1, height: 1, data: Uint8Array.of(255, 0, 0, 255) };
+    const files = createTestPack({ 'pack_icon.png': 'GIF89a' });
+    const changes = runTaskSync(fixFailingChecks(files, { ...FIX_CONTEXT, iconImage }));
+    const { data } = decode(applyFileChanges(files, changes).get('pack_icon.png'));
+    expect([...data.subarray(0, 4)]).toEqual([255, 0, 0, 255]);
+  });
+
   it('back up an icon that cannot be converted', () => {
     expect(readText(fixPack({ 'pack_icon.png': 'GIF89a' }), 'pack_icon.png.bak')).toBe('GIF89a');
   });
@@ -109,7 +117,7 @@ describe('fixes', () => {
   it('remove nothing but the BOM', () => {
     const path = 'functions/a.mcfunction';
     const files = createTestPack({ [path]: '\ufeffa\r\nb\n' });
-    const changes = getExportFix({ code: 'byteOrderMark', paths: [path] }, files, FIX_CONTEXT);
+    const changes = runTaskSync(planExportFix({ code: 'byteOrderMark', paths: [path] }, files, FIX_CONTEXT));
     expect(applyFileChanges(files, changes)).toEqual(createTestPack({ [path]: 'a\r\nb\n' }));
   });
 });

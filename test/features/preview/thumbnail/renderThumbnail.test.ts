@@ -1,15 +1,8 @@
 import { decode } from 'fast-png';
-import { getBackdrop, getCharacterLook, paintBackdrop } from '../../../../src/core/art';
+import { getCharacterLook } from '../../../../src/core/art';
 import { runTaskSync } from '../../../../src/core/scheduler';
-import { encodePng } from '../../../../src/features/preview/thumbnail/encodePng';
 import { renderThumbnail } from '../../../../src/features/preview/thumbnail/renderThumbnail';
 import { buildContent } from '../buildContent';
-
-it('encodes a PNG that another decoder reads back unchanged', () => {
-  const image = paintBackdrop(getBackdrop(2), 300, 200);
-  const { data } = decode(runTaskSync(encodePng(image)), { checkCrc: true });
-  expect(Buffer.from(data).equals(image.data)).toBe(true);
-});
 
 it('centres a build that is far from the character', () => {
   const content = buildContent(['fill 5000 0 0 5009 9 9 red_concrete']);

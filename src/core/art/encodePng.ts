@@ -1,8 +1,8 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { buf as computeCrc32 } from 'crc-32';
 import { Zlib } from 'fflate';
-import type { RgbaImage } from '../../../core/art';
-import type { Task } from '../../../core/scheduler';
+import type { Task } from '../scheduler';
+import type { RgbaImage } from './image';
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** 8 bits per channel, RGBA, deflate, per-row filters, no interlacing. */

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
-import type { Task } from '../../../core/scheduler';
-import { useTaskResult } from '../../../ui';
+import type { Task } from '../core/scheduler';
+import { throttleProgress } from './throttleProgress';
+import { useTaskResult } from './useTaskResult';
 
 export interface TaskState<Result> {
   /** The last completed result. It stays available while a newer task runs. */
@@ -9,8 +10,6 @@ export interface TaskState<Result> {
   /** In [0, 1]. Undefined unless the task has run for long enough to need an indicator. */
   readonly progress: number | undefined;
 }
-
-const REPORT_INTERVAL_MS = 200;
 
 /** Adds throttled progress to `useTaskResult`. Without `createTask`, the result is undefined. */
 export function useTaskWithProgress<Result>(createTask: (() => Task<Result>) | undefined): TaskState<Result> {
@@ -24,15 +23,12 @@ function* reportProgress<Result>(
   task: Task<Result> | undefined,
   onProgress: (progress: number | undefined) => void,
 ): Task<Result | undefined> {
-  let nextReportTime = Date.now() + REPORT_INTERVAL_MS;
+  const onThrottledProgress = throttleProgress(onProgress);
   let progress = 0;
   let step = task?.next();
   while (step && !step.done) {
     progress = step.value ?? progress;
-    if (Date.now() >= nextReportTime) {
-      onProgress(progress);
-      nextReportTime = Date.now() + REPORT_INTERVAL_MS;
-    }
+    onThrottledProgress(progress);
     yield;
     step = task?.next();
   }
