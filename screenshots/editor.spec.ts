@@ -41,6 +41,7 @@ test('an editor that cannot save', async ({ page, captureState }) => {
   await runPanelAction(page, 'Disk', 'Full');
   await typeCode(page, '# Gate');
   await expect(page.getByText('Couldn’t save', { exact: true })).toBeVisible();
+  await expect(page.getByRole('alert')).toHaveCount(1);
   await captureState('editor-save-failed');
   await runPanelAction(page, 'Disk', 'Working');
   await getTextArea(page).press('Control+s');

@@ -1,4 +1,5 @@
-import { runMenuAction } from '../e2e/support/workspace';
+import { setCode } from '../e2e/support/code';
+import { openFile, runMenuAction } from '../e2e/support/workspace';
 import { importSamplePack } from './support/samplePack';
 import { tapButton, test } from './support/test';
 
@@ -15,6 +16,14 @@ test('the manifest form', async ({ page, captureState }) => {
   await captureState('manifest-no-icon');
   await tapButton(page, 'Regenerate Pack UUID');
   await captureState('manifest-regenerate');
+});
+
+test('a manifest that is not JSON', async ({ page, captureState }) => {
+  await importSamplePack(page);
+  await openFile(page, 'manifest.json');
+  await setCode(page, '{ "header": ');
+  await runMenuAction(page, 'Manifest');
+  await captureState('manifest-unreadable');
 });
 
 test('the functions of every tick', async ({ page, captureState }) => {

@@ -34,7 +34,8 @@ test('the preview of a game', async ({ page, captureState }) => {
   await page.getByRole('switch', { name: 'Layers' }).tap();
   await page.getByRole('switch', { name: 'Camera' }).tap();
   await captureState('preview-controls');
-  await tapButton(page, 'Next command');
+  await page.getByRole('switch', { name: 'Camera' }).tap();
+  await page.getByRole('slider', { name: 'Commands' }).tap();
   await captureState('preview-step');
 });
 
@@ -42,6 +43,10 @@ test('a preview with nothing to show', async ({ page, captureState }) => {
   await createProject(page);
   await openPreview(page);
   await captureState('preview-empty');
+  await tapButton(page, 'Inspector');
+  await page.getByRole('radio', { name: 'Scores' }).tap();
+  await captureState('preview-inspector-empty');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Back');
   await page.evaluate(() => Object.assign(HTMLCanvasElement.prototype, { getContext: () => null }));
   await tapButton(page, 'Preview');

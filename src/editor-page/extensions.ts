@@ -66,6 +66,7 @@ export function createConfigurationEffect(
     EditorState.readOnly.of(isReadOnly),
     EditorView.contentAttributes.of({
       'aria-label': labels?.textArea ?? '',
+      tabindex: '0',
       inputmode: isReadOnly ? 'none' : 'text',
     }),
     appearance?.hasSoftWrap ? EditorView.lineWrapping : [],

@@ -1,5 +1,6 @@
 import { Trans, useLingui } from '@lingui/react/macro';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import FileCode from 'lucide-react-native/icons/file-code';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -98,6 +99,7 @@ function TickFunctionList({ project }: { readonly project: OpenProject }): React
         isOpen={isPickerOpen}
         title={t`Add function`}
         names={unlistedNames}
+        getRowProps={() => ({ icon: FileCode })}
         onSelect={(name) => saveNames([...names, name])}
         onClose={() => setIsPickerOpen(false)}
       />

@@ -100,5 +100,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   image: { width: ICON_SIZE, height: ICON_SIZE },
   details: { flexShrink: 1, gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }));

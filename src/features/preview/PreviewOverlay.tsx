@@ -36,6 +36,9 @@ export interface PreviewOverlayProps {
   readonly onOpenSheet: (sheetName: SheetName) => void;
 }
 
+/** In a shorter view, the game's text shrinks and a selection replaces the timeline. */
+const MIN_SPARE_HEIGHT = 640;
+
 /** The controls and the game's text over the preview. */
 export function PreviewOverlay({
   scene,
@@ -52,9 +55,10 @@ export function PreviewOverlay({
   const hasLargeText = useHasLargeText();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const showsCameraButtons = isCameraOpen && layout !== 'compact';
-  const isTall = layout === 'tall' && !hasLargeText;
+  const hasSpareHeight = (scene.viewport?.height ?? Infinity) >= MIN_SPARE_HEIGHT && !hasLargeText;
   const direction = layout === 'landscape' ? 'row' : 'column';
-  const showsGameText = result !== undefined && !selection && scene.maxY === undefined && !showsCameraButtons;
+  const hasOpenTool = selection !== undefined || scene.maxY !== undefined || showsCameraButtons;
+  const showsGameText = result !== undefined && !hasOpenTool && !scene.hasRendererFailed;
   return (
     <View style={[overlayStyles.layer, { paddingBottom: Math.max(spacing.md, bottomInset) }]}>
       <View style={overlayStyles.topRow}>
@@ -65,7 +69,7 @@ export function PreviewOverlay({
           )}
           <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
           {showsGameText && direction === 'column' && (
-            <TitleOverlay result={result} isLarge={isTall} style={styles.titleBesideTools} />
+            <TitleOverlay result={result} isLarge={hasSpareHeight} style={styles.titleBesideTools} />
           )}
         </View>
         <View style={[styles.tools, { flexDirection: direction }]}>
@@ -91,33 +95,35 @@ export function PreviewOverlay({
       </View>
       <View style={[overlayStyles.middle, layout === 'landscape' && styles.landscapeMiddle]}>
         {showsGameText && direction === 'row' && <TitleOverlay result={result} />}
-        {showsGameText && <SidebarScores result={result} maxRowCount={isTall ? 8 : 3} />}
+        {showsGameText && <SidebarScores result={result} maxRowCount={hasSpareHeight ? 8 : 3} />}
       </View>
-      <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
-        {showsGameText && <ChatOverlay result={result} maxMessageCount={isTall ? 4 : 1} />}
-        {finalResult && <EmptyNotice result={finalResult} />}
-        {!selection && <CappedNotice content={scene.content} />}
-        {selection && (
-          <SelectionCard
-            selection={selection}
-            source={source}
-            onOpenLine={onOpenLine}
-            onClose={clearSelection}
-          />
-        )}
-        {(isTall || !selection) && (
-          <>
-            {showsCameraButtons && <CameraButtons scene={scene} />}
-            <LayerSlider scene={scene} />
-            <TimelineBar
-              timeline={timeline}
+      {!scene.hasRendererFailed && (
+        <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
+          {showsGameText && <ChatOverlay result={result} maxMessageCount={hasSpareHeight ? 4 : 1} />}
+          {finalResult && <EmptyNotice result={finalResult} />}
+          {!selection && <CappedNotice content={scene.content} />}
+          {selection && (
+            <SelectionCard
+              selection={selection}
               source={source}
-              isMeshing={scene.isMeshing}
               onOpenLine={onOpenLine}
+              onClose={clearSelection}
             />
-          </>
-        )}
-      </View>
+          )}
+          {(hasSpareHeight || !selection) && (
+            <>
+              {showsCameraButtons && <CameraButtons scene={scene} />}
+              <LayerSlider scene={scene} />
+              <TimelineBar
+                timeline={timeline}
+                source={source}
+                isMeshing={scene.isMeshing}
+                onOpenLine={onOpenLine}
+              />
+            </>
+          )}
+        </View>
+      )}
     </View>
   );
 }

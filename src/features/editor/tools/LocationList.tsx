@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createLineReader, getLineExcerpt } from '../../../core/editing/getLineExcerpt';
 import { getFileTitle } from '../../../core/editing/packEntry';
-import { createStyles, fontFamily, size, spacing, Text, Touchable } from '../../../ui';
+import { createStyles, fontFamily, size, spacing, Text, Touchable, useHasLargeText } from '../../../ui';
 import { useWorkspace, type CodeLocation } from '../workspace/useWorkspace';
 
 interface LocationListProps<Location> {
@@ -19,6 +19,7 @@ export function LocationList<Location extends Required<CodeLocation>>({
   renderCaption,
 }: LocationListProps<Location>): ReactNode {
   const styles = useStyles();
+  const excerptLineCount = useHasLargeText() ? 3 : 1;
   const { project, showLocation, toolDialog } = useWorkspace();
   // eslint-disable-next-line react-hooks/exhaustive-deps -- New locations refer to newer text.
   const readLine = useMemo(() => createLineReader(project), [project, locations]);
@@ -51,7 +52,7 @@ export function LocationList<Location extends Required<CodeLocation>>({
           </Text>
           <View style={styles.details}>
             {renderCaption?.(location)}
-            <Text variant="codeSmall" color="textMuted" numberOfLines={1}>
+            <Text variant="codeSmall" color="textMuted" numberOfLines={excerptLineCount}>
               {before}
               <Text variant="codeSmall" style={styles.match}>
                 {match}
@@ -67,7 +68,7 @@ export function LocationList<Location extends Required<CodeLocation>>({
   return (
     <LegendList
       data={locations}
-      extraData={locations}
+      extraData={renderLocation}
       renderItem={renderLocation}
       keyExtractor={(_, index) => String(index)}
       keyboardShouldPersistTaps="handled"

@@ -1,9 +1,9 @@
 import { plural } from '@lingui/core/macro';
-import { Trans, useLingui } from '@lingui/react/macro';
+import { useLingui } from '@lingui/react/macro';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import Replace from 'lucide-react-native/icons/replace';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   MAX_MATCH_COUNT,
   planReplacement,
@@ -11,6 +11,7 @@ import {
   type SearchQuery,
 } from '../../../core/editing/searchPack';
 import {
+  ARTWORK,
   Button,
   EmptyState,
   IconButton,
@@ -19,6 +20,7 @@ import {
   spacing,
   Text,
   TextInput,
+  useHasLargeText,
   useTaskResult,
 } from '../../../ui';
 import { useProjectValue, useUndoableChanges } from '../../storage';
@@ -76,7 +78,11 @@ function SearchResults({ query }: { readonly query: SearchQuery }): ReactNode {
           <LocationList locations={matches} />
         </>
       )}
-      {matchCount === 0 && !isRunning && query.text !== '' && <EmptyState title={t`No matches`} />}
+      {matchCount === 0 && !isRunning && query.text !== '' && (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <EmptyState artwork={ARTWORK.emptyScene} title={t`No matches`} />
+        </ScrollView>
+      )}
     </>
   );
 }
@@ -92,6 +98,7 @@ function ReplaceRow({
   const { project, toolDialog } = useWorkspace();
   const { isPlanning, runPlan } = usePackPlanner(project);
   const applyUndoableChanges = useUndoableChanges(project);
+  const hasLargeText = useHasLargeText();
   const [replacement, setReplacement] = useState('');
 
   function replaceAll(): void {
@@ -121,12 +128,13 @@ function ReplaceRow({
       />
       <Button
         variant="tonal"
+        accessibilityLabel={t`Replace all`}
         isDisabled={isDisabled}
         isBusy={isPlanning}
         onPress={replaceAll}
         style={styles.replaceButton}
       >
-        <Trans>Replace all</Trans>
+        {hasLargeText ? t`All` : t`Replace all`}
       </Button>
     </View>
   );

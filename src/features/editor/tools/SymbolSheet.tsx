@@ -52,7 +52,7 @@ function SymbolList({
   readonly index: SymbolIndex;
   readonly onSelect: (symbol: PackSymbol) => void;
 }): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const rows = useMemo(
     () =>
       [index.objective, index.tag, index.scoreHolder, index.function]
@@ -74,6 +74,7 @@ function SymbolList({
   return (
     <LegendList
       data={rows}
+      extraData={i18n.locale}
       keyExtractor={({ symbol }) => `${symbol.kind} ${symbol.name}`}
       renderItem={({ item: { symbol, referenceCount } }) => (
         <ListRow

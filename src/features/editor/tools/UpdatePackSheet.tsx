@@ -72,23 +72,26 @@ function UpdatePlan({ project, onClose }: UpdatePackSheetProps): ReactNode {
 
   const version = formatVersion(plan.engineVersion);
   const errorCount = plan.remainingErrorCount;
+  const summary = (
+    <View style={styles.block}>
+      <Text color="textMuted">
+        {t`The pack will need game version ${version} or newer.`}{' '}
+        {t`${plural(lineCount, { one: '# line will change.', other: '# lines will change.' })}`}
+      </Text>
+      {errorCount > 0 && (
+        <Notice tone="warning">{t`${plural(errorCount, { one: '# line will still have a mistake.', other: '# lines will still have a mistake.' })}`}</Notice>
+      )}
+    </View>
+  );
   return (
     <>
-      <View style={styles.block}>
-        <Text color="textMuted">
-          {t`The pack will need game version ${version} or newer.`}{' '}
-          {t`${plural(lineCount, { one: '# line will change.', other: '# lines will change.' })}`}
-        </Text>
-        {errorCount > 0 && (
-          <Notice tone="warning">{t`${plural(errorCount, { one: '# line will still have a mistake.', other: '# lines will still have a mistake.' })}`}</Notice>
-        )}
-      </View>
       <LegendList
         data={plan.lineChanges}
         keyExtractor={({ path, line }) => `${path}:${line}`}
         renderItem={({ item }) => <LineDifference {...item} />}
+        ListHeaderComponent={summary}
         recycleItems
-        style={styles.list}
+        style={styles.fill}
       />
       <View style={styles.block}>
         <Button variant="primary" onPress={() => applyPlan(plan)}>
@@ -107,18 +110,28 @@ function LineDifference({ path, line, before, after }: LineChange): ReactNode {
     <View style={styles.block}>
       <Text variant="captionStrong">{t`${name}, line ${line}`}</Text>
       <View style={styles.difference}>
-        <Text variant="codeSmall" style={[styles.line, styles.removedLine]}>{`− ${before}`}</Text>
-        <Text variant="codeSmall" style={[styles.line, styles.addedLine]}>{`+ ${after}`}</Text>
+        <View accessible style={[styles.line, styles.removedLine]}>
+          <Text variant="codeSmall">−</Text>
+          <Text variant="codeSmall" style={styles.fill}>
+            {before}
+          </Text>
+        </View>
+        <View accessible style={[styles.line, styles.addedLine]}>
+          <Text variant="codeSmall">+</Text>
+          <Text variant="codeSmall" style={styles.fill}>
+            {after}
+          </Text>
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { flex: 1 },
+  fill: { flex: 1 },
   block: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   difference: { borderRadius: radius.small, overflow: 'hidden' },
-  line: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  line: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   removedLine: { backgroundColor: colors.errorSurface },
   addedLine: { backgroundColor: colors.accentSurface },
 }));

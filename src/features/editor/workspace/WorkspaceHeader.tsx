@@ -24,6 +24,7 @@ export function WorkspaceHeader(): ReactNode {
   const hasLargeText = useHasLargeText();
   const hasButtonLabels = isWide && !hasLargeText;
   const { hasSidebar } = useWorkspaceLayout();
+  const hasPinButton = actions.preview.isChecked && (hasSidebar || actions.pinPreview.isChecked);
   const projectName = useProject(project.id)?.name ?? '';
   return (
     <ScreenHeader
@@ -34,11 +35,11 @@ export function WorkspaceHeader(): ReactNode {
     >
       <View style={styles.iconButtons}>
         {!hasSidebar && <IconButton {...actions.files} />}
-        {isWide && <IconButton {...actions.openFind} />}
+        {hasSidebar && <IconButton {...actions.openFind} />}
         {isWide && <IconButton {...actions.split} />}
         {isWide && !(hasSidebar && hasButtonLabels) && <IconButton {...actions.builders} />}
         {hasSidebar && <IconButton {...actions.theme} />}
-        {actions.preview.isChecked && <IconButton {...actions.pinPreview} />}
+        {hasPinButton && <IconButton {...actions.pinPreview} />}
         {!hasButtonLabels && <IconButton {...actions.preview} variant="link" />}
         {isWide && !hasButtonLabels && <IconButton {...actions.export} />}
         <IconButton {...actions.menu} />

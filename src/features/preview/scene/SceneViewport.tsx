@@ -24,7 +24,7 @@ export interface SceneViewportProps extends Omit<InteractiveCanvasProps, 'viewpo
 
 /** The 3D view with its gestures and labels. The controls keep working when GL fails. */
 export function SceneViewport({ style, children, ...canvasProps }: SceneViewportProps): ReactNode {
-  const { backdrop, viewport, setViewport } = canvasProps.scene;
+  const { backdrop, viewport, setViewport, setHasRendererFailed } = canvasProps.scene;
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -37,7 +37,11 @@ export function SceneViewport({ style, children, ...canvasProps }: SceneViewport
       onLayout={handleLayout}
       style={[styles.viewport, { backgroundColor: formatColor(backdrop.skyColors[1]!) }, style]}
     >
-      <ErrorBoundary FallbackComponent={RendererFailure}>
+      <ErrorBoundary
+        FallbackComponent={RendererFailure}
+        onError={() => setHasRendererFailed(true)}
+        onReset={() => setHasRendererFailed(false)}
+      >
         {viewport && <InteractiveCanvas {...canvasProps} viewport={viewport} />}
       </ErrorBoundary>
       <ColorSchemeContext value="dark">{children}</ColorSchemeContext>

@@ -20,6 +20,8 @@ export interface Scene extends SceneCamera {
   /** The highest visible layer. Undefined while the layer slider is closed. */
   readonly maxY: number | undefined;
   readonly setMaxY: (maxY: number | undefined) => void;
+  readonly hasRendererFailed: boolean;
+  readonly setHasRendererFailed: (hasRendererFailed: boolean) => void;
 }
 
 export interface SceneOptions extends CameraOptions {
@@ -33,6 +35,7 @@ export function useScene(
 ): Scene {
   const { backdrop } = useAppearance();
   const [requestedMaxY, setMaxY] = useState<number>();
+  const [hasRendererFailed, setHasRendererFailed] = useState(false);
   const buildBounds = (finalResult ?? result)?.bounds;
   const maxY =
     buildBounds && requestedMaxY !== undefined
@@ -56,5 +59,7 @@ export function useScene(
     meshingProgress: meshing.progress,
     maxY,
     setMaxY,
+    hasRendererFailed,
+    setHasRendererFailed,
   };
 }

@@ -41,7 +41,7 @@ export function SelectionCard({ selection, source, onOpenLine, onClose }: Select
             text={isBlock ? formatIdentifier(selection.block.id) : getEntityName(selection.entity)}
           />
           <Text variant="codeSmall" color="coordinate">
-            X {x} · Y {y} · Z {z}
+            X&nbsp;{x} · Y&nbsp;{y} · Z&nbsp;{z}
           </Text>
           {selection.items.length > 0 && (
             <Text variant="caption" numberOfLines={2}>

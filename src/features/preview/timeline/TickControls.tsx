@@ -32,12 +32,14 @@ export function TickControls({ tick, position, run, onMove }: TickControlsProps)
       <Text variant="captionStrong" style={[overlayStyles.counter, styles.label]}>
         <Trans>Tick {tick}</Trans>
       </Text>
-      <Button {...buttonProps} onPress={() => onMove(advanceTicks(position, 1))}>
-        <Trans>+1 tick</Trans>
-      </Button>
-      <Button {...buttonProps} onPress={() => onMove(advanceTicks(position, TICKS_PER_SECOND))}>
-        <Trans>+1 second</Trans>
-      </Button>
+      <View style={styles.buttons}>
+        <Button {...buttonProps} onPress={() => onMove(advanceTicks(position, 1))}>
+          <Trans>+1 tick</Trans>
+        </Button>
+        <Button {...buttonProps} onPress={() => onMove(advanceTicks(position, TICKS_PER_SECOND))}>
+          <Trans>+1 second</Trans>
+        </Button>
+      </View>
     </View>
   );
 }
@@ -45,5 +47,6 @@ export function TickControls({ tick, position, run, onMove }: TickControlsProps)
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   label: { flexGrow: 1 },
+  buttons: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   button: { paddingHorizontal: spacing.sm },
 });

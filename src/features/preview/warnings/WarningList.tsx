@@ -15,7 +15,7 @@ export interface WarningListProps {
 
 /** Lists what would fail in the game, and then where the preview differs from it. */
 export function WarningList({ warnings, onOpenLine }: WarningListProps): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const rows = useMemo(
     () =>
       [warnings.filter((warning) => !isPreviewNotice(warning)), warnings.filter(isPreviewNotice)].flatMap(
@@ -26,6 +26,7 @@ export function WarningList({ warnings, onOpenLine }: WarningListProps): ReactNo
   return (
     <LegendList
       data={rows}
+      extraData={i18n.locale}
       recycleItems
       keyExtractor={({ warning }) => `${warning.path}:${warning.line}:${warning.code}`}
       renderItem={({ item: { warning, startsGroup } }) => (

@@ -7,7 +7,8 @@ import TextSearch from 'lucide-react-native/icons/text-search';
 import { type ReactNode, useCallback, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { PackSymbol } from '../../../../core/language';
-import { Button, createStyles, IconButton } from '../../../../ui';
+import { Button, createStyles, IconButton, useHasLargeText } from '../../../../ui';
+import type { IconButtonProps } from '../../../../ui/IconButton';
 import { FormattingKeyRow } from '../keys/FormattingKeyRow';
 import { KeyRow } from '../keys/KeyRow';
 import type { PageConnection } from '../page/PageConnection';
@@ -63,12 +64,8 @@ export function Dock({
           {signatureHelp && <SignatureBar help={signatureHelp} onPress={tools.openHelp} />}
           {!signatureHelp && isFunction && (
             <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
-              <Button variant="link" icon={Puzzle} onPress={tools.openSnippets}>
-                {t`Snippets`}
-              </Button>
-              <Button variant="link" icon={BookOpen} onPress={tools.openHelp}>
-                {t`Commands`}
-              </Button>
+              <SheetButton icon={Puzzle} label={t`Snippets`} onPress={tools.openSnippets} />
+              <SheetButton icon={BookOpen} label={t`Commands`} onPress={tools.openHelp} />
             </ScrollView>
           )}
           {symbol && onShowSymbol && !status.completion && (
@@ -103,6 +100,17 @@ export function Dock({
         />
       )}
     </View>
+  );
+}
+
+/** Two labels in large text do not fit on the bar. */
+function SheetButton({ label, ...props }: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactNode {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText) return <IconButton {...props} variant="link" label={label} />;
+  return (
+    <Button {...props} variant="link">
+      {label}
+    </Button>
   );
 }
 

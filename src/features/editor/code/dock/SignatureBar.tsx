@@ -24,6 +24,7 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
   const activeIndex = activeParameterIndex ?? parameterLabels.length;
   const precedingLabels = parameterLabels.slice(0, activeIndex);
   const [activeLabel, ...followingLabels] = parameterLabels.slice(activeIndex);
+  const counterText = `${signatureIndex + 1}/${signatures.length}`;
 
   return (
     <View role="group" aria-label={t`Command help`} style={styles.bar}>
@@ -46,15 +47,14 @@ export function SignatureBar({ help: { commandName, signatures }, onPress }: Sig
       </Touchable>
       {nextSignature && signatures.length > 1 && (
         <Touchable
-          aria-label={t`Next way to write it`}
+          aria-label={[counterText, t`Next way to write it`].join(', ')}
           onPress={() => setChosenText(formatSignature(nextSignature))}
           style={styles.stepper}
         >
           <View style={styles.stepperBadge}>
-            <Text
-              variant="captionStrong"
-              color="textMuted"
-            >{`${signatureIndex + 1}/${signatures.length}`}</Text>
+            <Text variant="captionStrong" color="textMuted">
+              {counterText}
+            </Text>
           </View>
         </Touchable>
       )}

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Replace from 'lucide-react-native/icons/replace';
@@ -119,9 +120,13 @@ export function FindBar({ connection, request, isReadOnly, onClose }: FindBarPro
             onSubmitEditing={() => connection.runAction('replaceNext')}
             style={styles.replacementInput}
           />
-          <Button isDisabled={!canReplace} onPress={() => connection.runAction('replaceNext')}>
-            {t`Replace`}
-          </Button>
+          <IconButton
+            icon={Check}
+            label={t`Replace`}
+            variant="secondary"
+            isDisabled={!canReplace}
+            onPress={() => connection.runAction('replaceNext')}
+          />
           <Button
             accessibilityLabel={t`Replace all`}
             isDisabled={!canReplace}
