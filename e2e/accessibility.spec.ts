@@ -1,8 +1,8 @@
 import { findSeriousViolations } from './support/accessibility';
+import { openBuilder } from './support/builders';
 import { typeCode } from './support/code';
 import { openLab } from './support/labs';
 import { openPreview } from './support/preview';
-import { openBuilder } from './support/builders';
 import { createProject } from './support/projects';
 import { grantPro } from './support/purchases';
 import { expect, tapButton, test } from './support/test';

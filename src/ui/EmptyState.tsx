@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { StateArtwork } from './StateArtwork';
 import { Text } from './Text';
 import { size, spacing } from './theme/tokens';
 
@@ -13,21 +13,11 @@ export interface EmptyStateProps {
   readonly children?: ReactNode;
 }
 
-const MAX_ARTWORK_HEIGHT = 220;
-
 /** An empty, offline, locked, denied or failed state. */
 export function EmptyState({ artwork, title, description, children }: EmptyStateProps): ReactNode {
-  const artworkHeight = Math.min(MAX_ARTWORK_HEIGHT, useWindowDimensions().height / 4);
   return (
     <View style={styles.container}>
-      {artwork !== undefined && (
-        <Image
-          source={artwork}
-          alt=""
-          contentFit="contain"
-          style={[styles.artwork, { height: artworkHeight }]}
-        />
-      )}
+      {artwork !== undefined && <StateArtwork source={artwork} />}
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>
@@ -51,7 +41,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  artwork: { width: '100%', marginBottom: spacing.sm },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

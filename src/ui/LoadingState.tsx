@@ -3,21 +3,25 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
+import { StateArtwork } from './StateArtwork';
 import { Text } from './Text';
 import { size, spacing } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
 export interface LoadingStateProps {
+  /** An image from `artwork.ts`, for a state that fills the screen. */
+  readonly artwork?: number;
   readonly label: string;
   /** In [0, 1]. Without it, a spinner shows. */
   readonly progress?: number;
   readonly onCancel?: () => void;
 }
 
-export function LoadingState({ label, progress, onCancel }: LoadingStateProps): ReactNode {
+export function LoadingState({ artwork, label, progress, onCancel }: LoadingStateProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
+      {artwork !== undefined && <StateArtwork source={artwork} />}
       {progress === undefined ? (
         <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
       ) : (

@@ -27,11 +27,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  title: { flexShrink: 1 },
+  // The title takes the spare width, so the actions grow only in a row of their own.
+  title: { flexGrow: 1000, flexShrink: 1 },
   actions: {
+    flexGrow: 1,
     minHeight: size.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',

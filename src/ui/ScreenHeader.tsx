@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MAX_HEADER_FONT_SCALE, Text } from './Text';
 import { spacing } from './theme/tokens';
 
 export interface ScreenHeaderProps {
@@ -17,9 +17,6 @@ export interface ScreenHeaderProps {
   /** The trailing actions. */
   readonly children?: ReactNode;
 }
-
-/** The header does not scroll, so it grows less than the page. */
-const MAX_TITLE_SCALE = 1.35;
 
 export function ScreenHeader({
   title,
@@ -35,11 +32,21 @@ export function ScreenHeader({
       <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? t`Close` : t`Back`} onPress={onBack} />
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -11,6 +11,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** A header does not scroll, so it grows less than the content below it. */
+export const MAX_HEADER_FONT_SCALE = 1.35;
 
 /** As in the type scales of iOS and Android, text that is already large grows less. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.35, title: 1.7 };

@@ -4,6 +4,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, type NoticeProps } from './Notice';
 import { durationMs, shadow, size, spacing } from './theme/tokens';
+import { TONE_COLORS } from './theme/tones';
+import { useTheme } from './theme/useTheme';
 
 export interface Toast extends Pick<NoticeProps, 'tone' | 'action'> {
   readonly message: string;
@@ -19,6 +21,7 @@ const ShowToastContext = createContext<(toast: Toast) => void>(() => {
 /** Shows one toast at a time, below the screen header, where no keyboard covers it. */
 export function ToastProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { colors } = useTheme();
   const [toast, setToast] = useState<Toast>();
 
   useEffect(() => {
@@ -41,7 +44,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
         <View
           style={[
             styles.layer,
-            { top: top + size.touchTarget + spacing.lg },
+            { top: top + size.touchTarget + spacing.xl },
             !toast.action && styles.inertLayer,
           ]}
         >
@@ -50,7 +53,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
               tone={toast.tone}
               isAnnounced={false}
               action={toast.action && { label: toast.action.label, onPress: runAction }}
-              style={styles.toast}
+              style={[styles.toast, { borderColor: colors[TONE_COLORS[toast.tone ?? 'neutral'].foreground] }]}
             >
               {toast.message}
             </Notice>
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
   },
   inertLayer: { pointerEvents: 'none' },
   frame: { width: '100%', maxWidth: size.dialogWidth },
-  toast: { boxShadow: shadow.floating },
+  toast: { borderWidth: 1, boxShadow: shadow.floating },
 });

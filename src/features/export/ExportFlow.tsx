@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { ExportFormat } from '../../core/pack/export/exportPack';
-import { LoadingState } from '../../ui';
+import { ARTWORK, LoadingState } from '../../ui';
 import { useProGate } from '../purchases';
 import type { OpenProject } from '../storage';
 import { useRecordEvent } from '../telemetry';
@@ -39,7 +39,14 @@ export function ExportFlow({ project, name, cover }: ExportFlowProps): ReactNode
 
   if (!report) return <LoadingState label={t`Checking your pack…`} progress={progress} />;
   if (state.status === 'running') {
-    return <LoadingState label={t`Packing your files…`} progress={state.progress} onCancel={cancelExport} />;
+    return (
+      <LoadingState
+        artwork={ARTWORK.emptyProjects}
+        label={t`Packing your files…`}
+        progress={state.progress}
+        onCancel={cancelExport}
+      />
+    );
   }
   if (state.status === 'exported') {
     const { file } = state;

@@ -39,6 +39,6 @@ export function ExportLayout({ summary, checklist, formatPicker }: ExportLayoutP
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, marginVertical: 'auto' },
+  columns: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
   column: { flex: 1, maxWidth: size.sheetWidth, gap: spacing.lg },
 });

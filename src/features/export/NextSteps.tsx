@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ExportFormat } from '../../core/pack/export/exportPack';
 import { findEntryFunctions } from '../../core/pack/export/findEntryFunctions';
 import type { PackSource } from '../../core/pack/packSource';
@@ -47,6 +47,7 @@ export function NextSteps({ fileName, format, source, onSend }: NextStepsProps):
   const { t } = useLingui();
   const styles = useStyles();
   const isShort = useIsShort();
+  const markSize = size.iconLarge * useWindowDimensions().fontScale;
   const navigation = useRootNavigation();
   const { canOpenGame } = useServices().sharing;
   const { result: functionNames = [] } = useTaskResult(
@@ -65,7 +66,7 @@ export function NextSteps({ fileName, format, source, onSend }: NextStepsProps):
             <Section title={t`What next`} isPadded>
               {steps.map((step, stepIndex) => (
                 <View key={step.id} style={styles.step}>
-                  <View style={styles.stepNumber}>
+                  <View style={[styles.stepNumber, { width: markSize, height: markSize }]}>
                     <Text variant="captionStrong" color="accent">
                       {stepIndex + 1}
                     </Text>
@@ -111,8 +112,6 @@ const useStyles = createStyles(({ colors }) => ({
   stepColumn: { flex: 2 },
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   stepNumber: {
-    minWidth: size.iconLarge,
-    minHeight: size.iconLarge,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { ImportContents } from '../../core/pack/import/importResult';
 import { useRootNavigation } from '../../navigation/routes';
-import { Button, LoadingState, Notice, ScreenFooter, ScrollPage } from '../../ui';
+import { ARTWORK, Button, LoadingState, Notice, ScreenFooter, ScrollPage } from '../../ui';
 import { useProjectRepository } from '../storage';
 import { DuplicateOptions } from './DuplicateOptions';
 import { PackChooser } from './PackChooser';
@@ -27,7 +27,14 @@ export function ImportReview({ contents }: { readonly contents: ImportContents }
   }, [isAutomatic, pack, savePack]);
 
   if (status === 'saving' || (isAutomatic && status === 'idle')) {
-    return <LoadingState label={t`Saving the pack…`} progress={progress} onCancel={navigation.goBack} />;
+    return (
+      <LoadingState
+        artwork={ARTWORK.emptyProjects}
+        label={t`Saving the pack…`}
+        progress={progress}
+        onCancel={navigation.goBack}
+      />
+    );
   }
   return (
     <>

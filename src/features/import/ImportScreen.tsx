@@ -7,7 +7,7 @@ import type { ImportResult } from '../../core/pack/import/importResult';
 import { runTask } from '../../core/scheduler';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/Services';
-import { LoadingState, Screen, ScreenHeader, throttleProgress } from '../../ui';
+import { ARTWORK, LoadingState, Screen, ScreenHeader, throttleProgress } from '../../ui';
 import { useProjectRepository } from '../storage';
 import { describeImportFailure, UNREADABLE_FILE_MESSAGE } from './describeImportFailure';
 import { ImportFailureState } from './ImportFailureState';
@@ -41,7 +41,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   function renderContent(): ReactNode {
     if (isError) return <ImportFailureState message={UNREADABLE_FILE_MESSAGE} />;
     if (!result)
-      return <LoadingState label={t`Reading the file…`} progress={progress} onCancel={navigation.goBack} />;
+      return (
+        <LoadingState
+          artwork={ARTWORK.emptyProjects}
+          label={t`Reading the file…`}
+          progress={progress}
+          onCancel={navigation.goBack}
+        />
+      );
     if (result.kind !== 'found') return <ImportFailureState message={describeImportFailure(result)} />;
     return <ImportReview contents={result} />;
   }

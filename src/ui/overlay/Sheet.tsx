@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { MAX_HEADER_FONT_SCALE, Text } from '../Text';
 import { createStyles } from '../theme/createStyles';
 import { radius, shadow, size, spacing } from '../theme/tokens';
 import { useIsWide } from '../useIsWide';
@@ -102,7 +102,13 @@ function SheetPanel({
         <View collapsable={false}>
           {!isWide && <View style={styles.handle} />}
           <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t`Close`} onPress={onClose} />
@@ -113,6 +119,7 @@ function SheetPanel({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles[layout]}
@@ -154,6 +161,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  title: { flex: 1, minWidth: 0, paddingVertical: spacing.xs },
   fill: { flex: 1 },
   padded: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
   rows: { paddingBottom: spacing.sm },

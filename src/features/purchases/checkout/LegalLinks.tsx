@@ -33,6 +33,6 @@ export function LegalLinks(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  link: { minHeight: size.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  link: { minHeight: size.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
   label: { textDecorationLine: 'underline' },
 });

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, ChoiceCard, spacing, Text } from '../../../ui';
+import { Badge, ChoiceCard, spacing, Text, useHasLargeText } from '../../../ui';
 import { PLAN_NAMES } from '../entitlement/describeSubscription';
 import type { PlanOffer } from './planOffers';
 
@@ -16,9 +16,11 @@ interface PlanCardProps {
 export function PlanCard({ offer, isSelected, onPress }: PlanCardProps): ReactNode {
   const { t } = useLingui();
   const { plan, displayPrice, trialDayCount, savingPercent } = offer;
+  const hasLargeText = useHasLargeText();
+  const priceAlignment = hasLargeText ? 'left' : 'right';
   return (
     <ChoiceCard isSelected={isSelected} onPress={onPress}>
-      <View style={[styles.row, styles.spread]}>
+      <View style={!hasLargeText && [styles.row, styles.spread]}>
         <View style={styles.details}>
           <View style={styles.row}>
             <Text variant="heading">{t(PLAN_NAMES[plan])}</Text>
@@ -35,10 +37,10 @@ export function PlanCard({ offer, isSelected, onPress }: PlanCardProps): ReactNo
           )}
         </View>
         <View>
-          <Text variant="title" align="right">
+          <Text variant="title" align={priceAlignment}>
             {displayPrice}
           </Text>
-          <Text variant="caption" color="textMuted" align="right">
+          <Text variant="caption" color="textMuted" align={priceAlignment}>
             {plan === 'yearly' ? t`per year` : t`per month`}
           </Text>
         </View>
@@ -49,6 +51,6 @@ export function PlanCard({ offer, isSelected, onPress }: PlanCardProps): ReactNo
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  spread: { justifyContent: 'space-between' },
+  spread: { flexWrap: 'nowrap', justifyContent: 'space-between' },
   details: { flexShrink: 1, gap: spacing.xxs },
 });
