@@ -11,8 +11,9 @@ export async function applyVariant(page, session, { viewport, insets, colorSchem
   await page.evaluate(setDeviceLanguage, language);
   await page.evaluate(setFontScale, fontScale);
   await waitUntilIdle(page);
-  if (fontScale === 1) return;
-  await page.evaluate(applyFontScaleLimits);
+  // The safe areas were measured while the window was still changing size.
+  await page.evaluate(() => window.dispatchEvent(new Event('resize')));
+  if (fontScale !== 1) await page.evaluate(applyFontScaleLimits);
   await waitUntilIdle(page);
 }
 

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { LinguiContext } from '@lingui/react';
+import { use, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from './theme/colors';
-import { typography, type TextVariant } from './theme/tokens';
+import { getTypography } from './theme/getTypography';
+import type { TextVariant } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -19,11 +21,12 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.35, t
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const locale = use(LinguiContext)?.i18n.locale;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[getTypography(variant, locale), { color: colors[color], textAlign: align }, style]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchNames } from '../../core/language/completion/searchNames';
+import { ARTWORK } from '../artwork';
 import { EmptyState } from '../EmptyState';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { SearchInput } from '../SearchInput';
@@ -59,7 +60,7 @@ function SearchList({ names, getRowProps, autoFocus, onSelect, onClose }: Search
         renderItem={({ item: name }) => (
           <ListRow title={name} {...getRowProps?.(name)} onPress={() => selectName(name)} />
         )}
-        ListEmptyComponent={<EmptyState title={t`No matches`} />}
+        ListEmptyComponent={<EmptyState artwork={ARTWORK.emptyScene} title={t`No matches`} />}
         keyboardShouldPersistTaps="handled"
         recycleItems
         style={styles.list}

@@ -31,6 +31,7 @@ export function LicensesScreen({ navigation }: ScreenProps<'Licenses'>): ReactNo
       <ScreenHeader title={t`Licences`} onBack={navigation.goBack} />
       <LegendList
         data={LICENSE_ENTRIES}
+        extraData={styles}
         keyExtractor={({ name }) => name}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems
