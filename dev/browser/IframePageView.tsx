@@ -49,7 +49,16 @@ export function IframePageView({
   }, [onMessage, onTerminate]);
 
   if (!bridgedHtml) return null;
-  return <iframe ref={iframeRef} title={accessibilityLabel} srcDoc={bridgedHtml} style={IFRAME_STYLE} />;
+  // Without a tabIndex, a closing Modal sets -1 when it restores the focus.
+  return (
+    <iframe
+      ref={iframeRef}
+      tabIndex={0}
+      title={accessibilityLabel}
+      srcDoc={bridgedHtml}
+      style={IFRAME_STYLE}
+    />
+  );
 }
 
 async function fetchBridgedHtml(asset: number): Promise<string> {

@@ -36,7 +36,7 @@ export interface PreviewOverlayProps {
   readonly onOpenSheet: (sheetName: SheetName) => void;
 }
 
-/** In a shorter view, the game's text shrinks and a selection replaces the timeline. */
+/** In a shorter view, the game's text shrinks, and a selection or the camera buttons replace the timeline. */
 const MIN_SPARE_HEIGHT = 640;
 
 /** The controls and the game's text over the preview. */
@@ -54,9 +54,11 @@ export function PreviewOverlay({
   const layout = getOverlayLayout(scene.viewport);
   const hasLargeText = useHasLargeText();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const showsCameraButtons = isCameraOpen && layout !== 'compact';
+  const hasCompass = layout !== 'compact' && !scene.hasRendererFailed;
+  const showsCameraButtons = hasCompass && isCameraOpen;
   const hasSpareHeight = (scene.viewport?.height ?? Infinity) >= MIN_SPARE_HEIGHT && !hasLargeText;
   const direction = layout === 'landscape' ? 'row' : 'column';
+  const showsTimeline = hasSpareHeight || (!selection && !showsCameraButtons);
   const hasOpenTool = selection !== undefined || scene.maxY !== undefined || showsCameraButtons;
   const showsGameText = result !== undefined && !hasOpenTool && !scene.hasRendererFailed;
   return (
@@ -81,7 +83,7 @@ export function PreviewOverlay({
             />
             <IconButton icon={ClipboardList} label={t`Inspector`} onPress={() => onOpenSheet('inspector')} />
           </SceneToolbar>
-          {layout !== 'compact' && (
+          {hasCompass && (
             <Touchable
               role="switch"
               aria-label={t`Camera`}
@@ -110,17 +112,15 @@ export function PreviewOverlay({
               onClose={clearSelection}
             />
           )}
-          {(hasSpareHeight || !selection) && (
-            <>
-              {showsCameraButtons && <CameraButtons scene={scene} />}
-              <LayerSlider scene={scene} />
-              <TimelineBar
-                timeline={timeline}
-                source={source}
-                isMeshing={scene.isMeshing}
-                onOpenLine={onOpenLine}
-              />
-            </>
+          {showsCameraButtons && !selection && <CameraButtons scene={scene} />}
+          {(hasSpareHeight || !selection) && <LayerSlider scene={scene} />}
+          {showsTimeline && (
+            <TimelineBar
+              timeline={timeline}
+              source={source}
+              isMeshing={scene.isMeshing}
+              onOpenLine={onOpenLine}
+            />
           )}
         </View>
       )}

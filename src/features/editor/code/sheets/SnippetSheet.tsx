@@ -77,12 +77,7 @@ function SnippetPicker({
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item: { title, body } }) => (
-          <Touchable
-            aria-label={title}
-            disabled={isReadOnly}
-            onPress={() => onInsert(body)}
-            style={styles.row}
-          >
+          <Touchable disabled={isReadOnly} onPress={() => onInsert(body)} style={styles.row}>
             <View style={styles.rowHeader}>
               <Text variant="label" style={styles.fill}>
                 {title}
