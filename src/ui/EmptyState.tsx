@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     width: '100%',
     maxWidth: size.dialogWidth,
-    alignSelf: 'center',
+    marginHorizontal: 'auto',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
