@@ -64,7 +64,12 @@ export function IconSection({ project }: { readonly project: OpenProject }): Rea
             {iconUri ? t`Players see this in their list of packs.` : t`Choose an icon before you export.`}
           </Text>
           <View style={styles.actions}>
-            <Button variant="tonal" isDisabled={isReadOnly} onPress={() => setIsPickerOpen(true)}>
+            <Button
+              variant="tonal"
+              isDisabled={isReadOnly}
+              onPress={() => setIsPickerOpen(true)}
+              style={styles.chooseButton}
+            >
               <Trans>Choose icon</Trans>
             </Button>
             {iconUri && (
@@ -100,5 +105,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   image: { width: ICON_SIZE, height: ICON_SIZE },
   details: { flexShrink: 1, gap: spacing.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  chooseButton: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

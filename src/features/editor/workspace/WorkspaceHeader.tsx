@@ -37,7 +37,7 @@ export function WorkspaceHeader(): ReactNode {
         {!hasSidebar && <IconButton {...actions.files} />}
         {hasSidebar && <IconButton {...actions.openFind} />}
         {isWide && <IconButton {...actions.split} />}
-        {isWide && !(hasSidebar && hasButtonLabels) && <IconButton {...actions.builders} />}
+        {isWide && !hasSidebar && <IconButton {...actions.builders} />}
         {hasSidebar && <IconButton {...actions.theme} />}
         {hasPinButton && <IconButton {...actions.pinPreview} />}
         {!hasButtonLabels && <IconButton {...actions.preview} variant="link" />}

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsWide } from '../../../ui';
+import { useHasLargeText, useIsWide } from '../../../ui';
 
 const MIN_SIDEBAR_WINDOW_WIDTH = 1000;
 const MIN_PREVIEW_WINDOW_HEIGHT = 500;
@@ -13,8 +13,9 @@ export interface WorkspaceLayoutFlags {
 
 export function useWorkspaceLayout(): WorkspaceLayoutFlags {
   const { width, height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return {
-    hasSidebar: width >= MIN_SIDEBAR_WINDOW_WIDTH,
+    hasSidebar: width >= MIN_SIDEBAR_WINDOW_WIDTH && !hasLargeText,
     hasInlinePreview: useIsWide() && height >= MIN_PREVIEW_WINDOW_HEIGHT,
   };
 }
