@@ -21,6 +21,6 @@ export function readBuildSettings(): z.infer<typeof buildSettingsSchema> {
     EXPO_PUBLIC_PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
   });
   if (!result.success)
-    throw new Error(`Invalid build settings (see docs/backend-client.md):\n${z.prettifyError(result.error)}`);
+    throw new Error(`Invalid build settings (see docs/releasing.md):\n${z.prettifyError(result.error)}`);
   return result.data;
 }
