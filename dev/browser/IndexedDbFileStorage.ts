@@ -1,6 +1,7 @@
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { getBaseName } from '../../src/core/paths/relativePaths';
 import type { DirectoryEntry, FileStorage } from '../../src/services/files/FileStorage';
-import { assertSafeRelativePath, getBaseName } from '../../src/services/files/relativePaths';
+import { assertSafeRelativePath } from '../../src/services/files/safePaths';
 import { FaultInjector } from '../standIns/FaultInjector';
 import { listChildEntries } from '../standIns/flatPaths';
 

@@ -1,7 +1,8 @@
 import { createIconPackState, type StoreVerifier } from '../../server/src/stores/StoreVerifier';
 import { findProduct } from '../../src/core/entitlement/products';
+import { DAY_MS } from '../../src/core/time/durations';
 
-const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+const SUBSCRIPTION_DURATION_MS = 30 * DAY_MS;
 
 /** Takes any token as proof of the product that it is sent with, and authenticates no notification. */
 export const standInVerifier: StoreVerifier = {

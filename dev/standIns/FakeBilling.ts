@@ -4,6 +4,7 @@ import {
   type SubscriptionClaims,
 } from '../../src/core/entitlement/entitlementClaims';
 import { findProduct, type Product, type SubscriptionPlan } from '../../src/core/entitlement/products';
+import { DAY_MS } from '../../src/core/time/durations';
 import type {
   Billing,
   EntitlementListener,
@@ -18,7 +19,6 @@ import { MemoryFileStorage } from './MemoryFileStorage';
 import { DEVELOPMENT_PUBLIC_KEY, signDevelopmentEntitlement } from './signDevelopmentEntitlement';
 
 const ACCOUNT_PATH = 'billing/account.json';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const TRIAL_DAY_COUNT = 7;
 const PLAN_DAY_COUNTS = { monthly: 30, yearly: 365 };
 const PRICES = { monthly: 3.99, yearly: 24.99, iconPack: 0.99 };

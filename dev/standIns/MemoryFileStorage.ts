@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
+import { getBaseName } from '../../src/core/paths/relativePaths';
 import type { DirectoryEntry, FileStorage } from '../../src/services/files/FileStorage';
-import { assertSafeRelativePath, getBaseName } from '../../src/services/files/relativePaths';
+import { assertSafeRelativePath } from '../../src/services/files/safePaths';
 import { FaultInjector } from './FaultInjector';
 import { listChildEntries, selectEntryPaths } from './flatPaths';
 

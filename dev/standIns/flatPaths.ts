@@ -1,3 +1,4 @@
+import { isInsideDirectory } from '../../src/core/paths/relativePaths';
 import type { DirectoryEntry } from '../../src/services/files/FileStorage';
 
 // The stand-ins keep files in a flat map, in which a directory exists while it contains a file.
@@ -15,5 +16,5 @@ export function listChildEntries(filePaths: Iterable<string>, directoryPath: str
 
 /** Selects `entryPath` itself and every path below it. */
 export function selectEntryPaths(filePaths: Iterable<string>, entryPath: string): string[] {
-  return [...filePaths].filter((path) => path === entryPath || path.startsWith(`${entryPath}/`));
+  return [...filePaths].filter((path) => path === entryPath || isInsideDirectory(path, entryPath));
 }

@@ -6,6 +6,7 @@ import {
   validatePack,
 } from '../../src/core/language';
 import type { PackFiles } from '../../src/core/pack/packFiles';
+import { listSourceFiles } from '../../src/core/pack/packSource';
 import { readPackSource } from '../../src/core/pack/readPackSource';
 import { runTaskSync } from '../../src/core/scheduler';
 import { measureRuns } from './measureRuns';
@@ -27,7 +28,7 @@ export function inspectValidation(files: PackFiles, { runCount }: { runCount?: n
   const { result, elapsedMs } = measureRuns(() => runTaskSync(validatePack(source)), runCount);
 
   const context = createLineContext(source);
-  const sourceFiles = [...source.functions.values(), ...(source.tickJson ? [source.tickJson] : [])];
+  const sourceFiles = listSourceFiles(source);
   const linesByPath = new Map(sourceFiles.map(({ path, text }) => [path, text.split('\n')]));
   const diagnostics = result.map((diagnostic) => {
     const { path, line, severity, code } = diagnostic;

@@ -4,11 +4,12 @@ import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
 import { DEVELOPMENT_PUBLIC_KEY } from '../../dev/standIns/signDevelopmentEntitlement';
 import { resolveEntitlement } from '../../src/core/entitlement/resolveEntitlement';
 import { verifySignedEntitlement } from '../../src/core/entitlement/verifySignedEntitlement';
+import { DAY_MS } from '../../src/core/time/durations';
 import { HttpBackend } from '../../src/services/backend/HttpBackend';
 import { StoreBilling } from '../../src/services/billing/StoreBilling';
 import { APPLICATION_ID, PUBLIC_KEY } from './support/environment';
 import { MockIap } from './support/MockIap';
-import { DAY_MS, ICON_PRODUCT } from './support/MockStore';
+import { ICON_PRODUCT } from './support/MockStore';
 import { startTestSystem } from './support/startTestSystem';
 
 const { appStore, googlePlay, database, startInstance } = await startTestSystem();

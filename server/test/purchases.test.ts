@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { PRODUCTS } from '../../src/core/entitlement/products';
-import { DAY_MS, ICON_PRODUCT } from './support/MockStore';
+import { DAY_MS } from '../../src/core/time/durations';
+import { ICON_PRODUCT } from './support/MockStore';
 import { startTestSystem } from './support/startTestSystem';
 
 const NO_CLAIMS = { ownedIconPacks: [] };

@@ -4,7 +4,7 @@ import { type EditorView, type ViewUpdate } from '@codemirror/view';
 import type { Diagnostic, DiagnosticCode } from '../core/language/diagnostic';
 import { getFixes } from '../core/language/getFixes';
 import { validateLine } from '../core/language/validateLine';
-import { createLazyValue } from '../core/catalog/createLazyValue';
+import { createLazyValue } from '../core/lazy/createLazyValue';
 import { completionField } from './completion';
 import { getCaretLine, getLinesInRange } from './documentLines';
 import { isTypingField } from './isTypingField';

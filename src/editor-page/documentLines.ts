@@ -1,5 +1,6 @@
 import type { EditorState, Line, Text } from '@codemirror/state';
 import type { TextRange } from '../core/language/textRange';
+import { clampValue } from '../core/math/clampValue';
 
 export function getCaretLine(state: EditorState): Line {
   return state.doc.lineAt(state.selection.main.head);
@@ -7,7 +8,7 @@ export function getCaretLine(state: EditorState): Line {
 
 /** Clamps `lineNumber`, which may describe an earlier version of the document. */
 export function getNearestLine(doc: Text, lineNumber: number): Line {
-  return doc.line(Math.max(1, Math.min(lineNumber, doc.lines)));
+  return doc.line(clampValue(lineNumber, 1, doc.lines));
 }
 
 export function getLinesInRange(doc: Text, range: TextRange): Line[] {

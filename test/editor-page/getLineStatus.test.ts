@@ -1,7 +1,8 @@
 import { getLineStatus } from '../../src/editor-page/getLineStatus';
+import { readCaretFixture } from '../core/language/readCaretFixture';
 
 function getStatus(fixture) {
-  return getLineStatus(fixture.replace('|', ''), fixture.indexOf('|'), [1, 21, 0]);
+  return getLineStatus(...readCaretFixture(fixture), [1, 21, 0]);
 }
 
 it('previews rawtext with a selector standing for itself', () => {

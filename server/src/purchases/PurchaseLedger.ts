@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { hash } from 'node:crypto';
 import type { PurchaseProof, StoreName } from '../../../src/core/api/entitlementEndpoint';
+import { DAY_MS } from '../../../src/core/time/durations';
 import type { Database, PurchaseRow } from '../database/Database';
 import { HttpError } from '../http/errors';
 import type {
@@ -12,7 +13,7 @@ import type {
 import { getPurchaseStatus } from './getPurchaseStatus';
 
 /** Notifications keep records current. This bounds how long a lost one goes unnoticed. */
-const MAX_RECORD_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_RECORD_AGE_MS = DAY_MS;
 
 /** Records what the stores say of each purchase. Every operation can be repeated safely. */
 export class PurchaseLedger {

@@ -1,9 +1,9 @@
 import fastify from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { findProduct, PRODUCTS } from '../../../src/core/entitlement/products';
+import { DAY_MS } from '../../../src/core/time/durations';
 import { APPLICATION_ID } from './environment';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 export const ICON_PRODUCT = PRODUCTS.find((product) => product.kind === 'iconPack');
 
 /** A store's purchase records behind an HTTP server on loopback. Subclasses add the store's own formats. */

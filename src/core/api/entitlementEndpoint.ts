@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { Endpoint } from './Endpoint';
 
-export const MAX_PURCHASE_COUNT = 64;
-export const MAX_PURCHASE_TOKEN_LENGTH = 12_000;
+const MAX_PURCHASE_COUNT = 64;
+const MAX_PURCHASE_TOKEN_LENGTH = 12_000;
 
 const storeNameSchema = z.enum(['apple', 'google']);
 

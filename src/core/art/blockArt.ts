@@ -1,5 +1,5 @@
 import type { Block } from '../catalog/block';
-import type { Direction } from './direction';
+import type { Direction } from '../geometry/direction';
 import type { Pattern } from './patterns/pattern';
 import type { Face } from './shapes/cuboid';
 

@@ -1,4 +1,4 @@
-import { createLazyValue } from '../catalog/createLazyValue';
+import { createLazyValue } from '../lazy/createLazyValue';
 import type { BlockArt } from './blockArt';
 import { addEmblem, defineCube } from './blocks/defineArt';
 import { createDerivedRules, findAliasTarget } from './blocks/derivedBlocks';

@@ -15,3 +15,6 @@ export interface BlockStateDefinition {
   /** True for a state of an earlier release, such as `color` on `wool`. `resolveBlock` converts it. */
   readonly isLegacy?: boolean;
 }
+
+/** In a test for a block or an item, this data value matches every variant. */
+export const ANY_DATA_VALUE = -1;

@@ -1,5 +1,7 @@
 import type { Block, BlockStateDefinition, BlockStateValue } from './block';
+import { compareVersions, type GameVersion } from './gameVersion';
 import { hasIdentifier } from './registries';
+import { STATE_EQUALS_VERSION } from './syntaxVersions';
 import { getBlockStateTable, getLegacyStateTable } from './tables';
 
 const statesById = new Map<string, ReadonlyMap<string, BlockStateDefinition>>();
@@ -29,4 +31,8 @@ function collectStates(id: string): Map<string, BlockStateDefinition> {
   const currentStates = getBlockStateTable().get(currentId) ?? [];
   const legacyStates = legacy?.states.map((state) => ({ ...state, isLegacy: true })) ?? [];
   return new Map([...legacyStates, ...currentStates].map((state) => [state.name, state]));
+}
+
+export function getStateSeparator(engineVersion: GameVersion): '=' | ':' {
+  return compareVersions(engineVersion, STATE_EQUALS_VERSION) >= 0 ? '=' : ':';
 }

@@ -1,7 +1,7 @@
 import type { CommandDefinition } from './commandDefinition';
 import { COMMAND_DEFINITIONS } from './commands';
 import type { CommandSpec, Overload } from './commandSpec';
-import { createLazyValue } from './createLazyValue';
+import { createLazyValue } from '../lazy/createLazyValue';
 import { compareVersions, type GameVersion } from './gameVersion';
 import { parseOverloadSyntax } from './parseOverloadSyntax';
 

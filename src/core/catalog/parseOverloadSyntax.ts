@@ -22,7 +22,7 @@ export function parseOverloadSyntax(syntax: string): Parameter[] {
 }
 
 /** Parses `word` or `word@1.21.50`, where the version is the first release with that word. */
-export function parseKeyword(keywordText: string): Keyword {
+function parseKeyword(keywordText: string): Keyword {
   const [, text, major, minor, patch] = VERSIONED_KEYWORD_PATTERN.exec(keywordText) ?? [];
   if (text === undefined) return { text: keywordText };
   return { text, since: [Number(major), Number(minor), Number(patch)] };

@@ -1,4 +1,5 @@
-import { isInsideDirectory, listAncestorPaths, listEntryFiles, type PackEntry } from './packEntry';
+import { isInsideDirectory, listAncestorPaths } from '../paths/relativePaths';
+import { listEntryFiles, type PackEntry } from './packEntry';
 
 /** Consoles do not load a file with a longer path. */
 export const MAX_PATH_LENGTH = 80;

@@ -1,5 +1,4 @@
 import type { TextRange } from '../language';
-import type { PackReader } from './PackReader';
 
 const MAX_PREFIX_LENGTH = 18;
 const MAX_PART_LENGTH = 100;
@@ -17,15 +16,5 @@ export function getLineExcerpt(lineText: string, { from, to }: TextRange): LineE
     before: prefix.length > MAX_PREFIX_LENGTH ? `…${prefix.slice(-MAX_PREFIX_LENGTH)}` : prefix,
     match: lineText.slice(from, Math.min(to, from + MAX_PART_LENGTH)),
     after: lineText.slice(to, to + MAX_PART_LENGTH),
-  };
-}
-
-/** Returns a function that reads one line, counted from 1. It splits each file only once. */
-export function createLineReader(pack: PackReader): (path: string, line: number) => string {
-  const linesByPath = new Map<string, readonly string[]>();
-  return (path, line) => {
-    const lines = linesByPath.get(path) ?? pack.readText(path)?.split('\n') ?? [];
-    linesByPath.set(path, lines);
-    return lines[line - 1] ?? '';
   };
 }

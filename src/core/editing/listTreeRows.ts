@@ -1,5 +1,6 @@
-import { MANIFEST_PATH, PACK_ICON_PATH, TICK_JSON_PATH } from '../pack/packPaths';
-import { FUNCTIONS_DIRECTORY, listAncestorPaths, type PackEntry } from './packEntry';
+import { FUNCTIONS_DIRECTORY, MANIFEST_PATH, PACK_ICON_PATH, TICK_JSON_PATH } from '../pack/packPaths';
+import { listAncestorPaths } from '../paths/relativePaths';
+import type { PackEntry } from './packEntry';
 
 export interface TreeRow extends PackEntry {
   readonly depth: number;
@@ -42,7 +43,7 @@ export function listTreeRows(
 }
 
 /** Whether the game looks for `path` by name, so that it must not be renamed or moved. */
-export function isFixedPath(path: string): boolean {
+function isFixedPath(path: string): boolean {
   return FIXED_PATHS.includes(path);
 }
 

@@ -1,6 +1,5 @@
-import { getFunctionName, getFunctionPath } from '../pack/packPaths';
-
-export const FUNCTIONS_DIRECTORY = 'functions';
+import { FUNCTIONS_DIRECTORY, getFunctionName, getFunctionPath } from '../pack/packPaths';
+import { isInsideDirectory } from '../paths/relativePaths';
 
 /** A file or directory of a pack. A directory exists only while a file lies below it. */
 export interface PackEntry {
@@ -33,19 +32,6 @@ export function isFunctionEntry({ path, isDirectory }: PackEntry): boolean {
 
 export function listEntryFiles(paths: readonly string[], entry: PackEntry): string[] {
   return paths.filter((path) => path === entry.path || isInsideDirectory(path, entry.path));
-}
-
-export function isInsideDirectory(path: string, directoryPath: string): boolean {
-  return path.startsWith(`${directoryPath}/`);
-}
-
-/** Converts `a/b/c` to `['a', 'a/b']`. */
-export function listAncestorPaths(path: string): string[] {
-  return [...path.matchAll(/\//g)].map((separator) => path.slice(0, separator.index));
-}
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
 }
 
 /** A function's name, or another file's path. */

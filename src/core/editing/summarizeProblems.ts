@@ -1,5 +1,5 @@
 import type { PackDiagnostic } from '../language';
-import { listAncestorPaths } from './packEntry';
+import { listAncestorPaths } from '../paths/relativePaths';
 
 export interface ProblemSummary {
   readonly problemCount: number;

@@ -1,8 +1,9 @@
+import { DAY_MS } from '../time/durations';
 import type { EntitlementClaims, SubscriptionClaims } from './entitlementClaims';
 import { FREE_ICON_PACK_ID, ICON_PACK_IDS, type IconPackId } from './products';
 
 /** A device that cannot reach the backend on the renewal date keeps Pro for this long. */
-const RENEWAL_LEEWAY_MS = 3 * 24 * 60 * 60 * 1000;
+const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
 
 export interface Entitlement {
   readonly pro: boolean;

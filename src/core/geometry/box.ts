@@ -1,3 +1,5 @@
+import { AXES } from './vector';
+
 /** +x is east, +y is up and +z is south. */
 export interface Vector3 {
   readonly x: number;
@@ -31,4 +33,12 @@ export function getBoxVolume(box: Box): number {
 /** Returns the smallest box that contains both boxes. */
 export function getBoxUnion(first: Box, second: Box): Box {
   return { min: createBox(first.min, second.min).min, max: createBox(first.max, second.max).max };
+}
+
+export function containsPosition({ min, max }: Box, { x, y, z }: Vector3): boolean {
+  return x >= min.x && x <= max.x && y >= min.y && y <= max.y && z >= min.z && z <= max.z;
+}
+
+export function hasOverlap(first: Box, second: Box): boolean {
+  return AXES.every((axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis]);
 }

@@ -1,4 +1,5 @@
 import type { Vector3 } from '../geometry/box';
+import type { Axis } from '../geometry/vector';
 import type { PackDiagnostic } from '../language';
 import type { SimulationWarning, TitleLocation } from '../simulator';
 
@@ -7,8 +8,6 @@ export type Difference = (CodeDifference | BlockDifference | StateDifference | M
   /** The index in the step's `runs` of the run that failed, unless it was the first. */
   readonly runIndex?: number;
 };
-
-export type Axis = keyof Vector3;
 
 export type CodeDifference =
   | {

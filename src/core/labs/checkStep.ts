@@ -2,11 +2,11 @@ import { DEFAULT_ENGINE_VERSION } from '../catalog';
 import { isRunnable, parseLine, validatePack, type PackDiagnostic } from '../language';
 import { getFunctionPath } from '../pack/packPaths';
 import type { Task } from '../scheduler';
+import { isCommentLine, listCommandLines } from './codeLines';
 import { compareAttempt } from './comparison/compareAttempt';
 import { createReferenceSource } from './createReferenceSource';
 import type { Difference } from './Difference';
 import { isBlockingDiagnostic } from './isBlockingDiagnostic';
-import { isCommentLine, listCommandLines } from './sections';
 import { findStepSection, readFunctionText, readStepCode, type StepContext } from './stepCode';
 import { getStep } from './StepDefinition';
 

@@ -1,4 +1,4 @@
-import { listCommandLines } from './sections';
+import { listCommandLines } from './codeLines';
 
 /**
  * Returns the start of the first solution line that `code` lacks: the words that the learner already has,

@@ -1,5 +1,5 @@
 import type { SimulationResult, StartingScene } from '../simulator';
-import { listMismatches } from './comparison/compareState';
+import { listMismatches } from './comparison/listMismatches';
 import { listProperties } from './comparison/listProperties';
 import type { PropertyAddress, PropertyValue } from './Difference';
 

@@ -1,6 +1,6 @@
 import { DEFAULT_ENGINE_VERSION } from '../catalog';
 import { parseLine, type CommandNode } from '../language';
-import { listCommandLines } from './sections';
+import { listCommandLines } from './codeLines';
 
 export interface ParsedCommand {
   readonly lineText: string;
@@ -16,7 +16,7 @@ export function parseCommands(code: string): ParsedCommand[] {
 }
 
 /** Returns the canonical names of the commands in `code`, `execute` included. */
-export function listCommandNames(code: string): string[] {
+export function listUsedCommandNames(code: string): string[] {
   return listCommandLines(code).flatMap((lineText) => {
     const { clauses, command } = parseLine(lineText, DEFAULT_ENGINE_VERSION);
     return [clauses[0], command].flatMap((node) => node?.spec.name ?? []);

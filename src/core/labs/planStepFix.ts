@@ -1,5 +1,6 @@
 import type { FileChange } from '../pack/packFiles';
-import { insertSection, isCommentLine, listCommandLines, normalizeSpaces, replaceSection } from './sections';
+import { isCommentLine, listCommandLines, normalizeSpaces } from './codeLines';
+import { insertSection, replaceSection } from './sections';
 import {
   createFunctionChange,
   findStepSection,

@@ -1,9 +1,9 @@
 import { createLineContext, validateLine } from '../language';
 import type { Task } from '../scheduler';
 import { checkStepCode } from './checkStep';
+import { listCommandLines } from './codeLines';
 import { isBlockingDiagnostic } from './isBlockingDiagnostic';
-import { listCommandNames } from './parseCommands';
-import { listCommandLines } from './sections';
+import { listUsedCommandNames } from './parseCommands';
 import { readStepCode, type StepContext } from './stepCode';
 import { getStep } from './StepDefinition';
 
@@ -27,5 +27,5 @@ export function* repairCode(context: StepContext): Task<string> {
 }
 
 function hasSameCommand(firstLine: string, secondLine: string): boolean {
-  return listCommandNames(firstLine).at(-1) === listCommandNames(secondLine).at(-1);
+  return listUsedCommandNames(firstLine).at(-1) === listUsedCommandNames(secondLine).at(-1);
 }

@@ -7,7 +7,7 @@ export interface Section {
   readonly end: number;
 }
 
-export function formatHeading(stepIndex: number, title: string): string {
+function formatHeading(stepIndex: number, title: string): string {
   return `# [${stepIndex + 1}] ${title}`;
 }
 
@@ -35,18 +35,6 @@ export function replaceSection(text: string, { start, end }: Section, code: stri
   const isBlankSection = start === end && lines[start]?.trim() === '';
   lines.splice(start, isBlankSection ? 1 : end - start, code);
   return lines.join('\n');
-}
-
-export function isCommentLine(line: string): boolean {
-  return line.trimStart().startsWith('#');
-}
-
-export function listCommandLines(code: string): string[] {
-  return code.split('\n').filter((line) => line.trim() !== '' && !isCommentLine(line));
-}
-
-export function normalizeSpaces(line: string): string {
-  return line.trim().replace(/\s+/g, ' ');
 }
 
 function readHeadingIndex(line: string): number | undefined {

@@ -12,11 +12,6 @@ export function forEachArgument(line: ParsedLine, visit: ArgumentVisitor): void 
   if (line.command) visitArguments(line.command.arguments, line.command, visit);
 }
 
-/** Lists the clauses of a line, and then its command. */
-export function listCommandNodes({ clauses, command }: ParsedLine): readonly CommandNode[] {
-  return command ? [...clauses, command] : clauses;
-}
-
 function visitArguments(
   list: readonly (Argument | Filter)[],
   command: CommandNode,

@@ -1,5 +1,5 @@
 import type { GameVersion } from '../catalog';
-import { listCommandNodes } from './forEachArgument';
+import { listCommandNodes } from './listCommandNodes';
 import { parseLine } from './parseLine';
 import { MAX_LINE_LENGTH } from './parser/readLine';
 import type { Argument, CommandNode, Filter, SelectorNode, StringNode, ValueType } from './syntaxTree';

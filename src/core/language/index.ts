@@ -12,6 +12,7 @@ export * from './getFixes';
 export * from './getLineTokens';
 export * from './isRunnable';
 export * from './lineContext';
+export * from './listCommandNodes';
 export * from './parseLine';
 export * from './parsePrefix';
 export * from './parser/selectorParameters';

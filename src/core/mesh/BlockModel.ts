@@ -1,5 +1,5 @@
 import type { BlockAppearance, BlockArt, BlockStates } from '../art/blockArt';
-import { NORMALS, OPPOSITE_DIRECTIONS } from '../art/direction';
+import { NORMALS, OPPOSITE_DIRECTIONS } from '../geometry/direction';
 import { getBlockArt } from '../art/getBlockArt';
 import type { Face } from '../art/shapes/cuboid';
 import { getBlockStates } from '../catalog';
@@ -16,7 +16,7 @@ export interface FaceTemplate {
   /** The cell offset of the neighbor that can hide the face, or 0 for an inner face. */
   readonly neighborOffset: number;
   /** True when an identical neighbor covers the face exactly, as in a row of slabs. */
-  readonly isHiddenByTwin: boolean;
+  readonly isHiddenBySameBlock: boolean;
 }
 
 /** The quads of one palette entry. */
@@ -47,7 +47,7 @@ export class BlockModel implements BlockAppearance {
     return faces.map((face) => ({
       quad: this.encoder.encodeFace(face, isEmissive),
       neighborOffset: face.isOnBoundary ? getCellOffset(NORMALS[face.direction]) : 0,
-      isHiddenByTwin: face.isOnBoundary && faces.some((other) => isOppositeFace(face, other)),
+      isHiddenBySameBlock: face.isOnBoundary && faces.some((other) => isOppositeFace(face, other)),
     }));
   }
 }

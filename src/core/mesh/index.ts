@@ -1,6 +1,6 @@
 export { MeshCache } from './MeshCache';
 export { meshCharacter, meshEntityMarker } from './meshFigures';
-export { MAX_QUAD_COUNT, meshWorld, type MeshOptions } from './meshWorld';
+export { meshWorld, type MeshOptions } from './meshWorld';
 export * from './sceneMesh';
 export { renderBlockThumbnail } from './software/renderBlockThumbnail';
 export { renderItemThumbnail } from './software/renderItemThumbnail';

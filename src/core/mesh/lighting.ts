@@ -1,4 +1,4 @@
-import type { Direction } from '../art/direction';
+import type { Direction } from '../geometry/direction';
 import { MAX_BRIGHTNESS } from './sceneMesh';
 
 /** Light comes from above and from the south-west, so the default view shows three distinct tones. */

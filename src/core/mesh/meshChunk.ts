@@ -1,5 +1,5 @@
 import type { BlockArt } from '../art/blockArt';
-import { DIRECTIONS, NORMALS } from '../art/direction';
+import { DIRECTIONS, NORMALS } from '../geometry/direction';
 import { scaleVector } from '../geometry/vector';
 import type { Task } from '../scheduler';
 import { AIR_PALETTE_INDEX, type Chunk, CHUNK_SIZE } from '../simulator/world/Chunk';

@@ -1,4 +1,4 @@
-import { type Direction, DIRECTIONS, FACE_AXES, NORMALS } from '../art/direction';
+import { type Direction, DIRECTIONS, FACE_AXES, NORMALS } from '../geometry/direction';
 import type { Task } from '../scheduler';
 import { CHUNK_SIZE } from '../simulator/world/Chunk';
 import type { ChunkContext } from './chunkContext';

@@ -1,4 +1,4 @@
-import { NORMALS } from '../art/direction';
+import { NORMALS } from '../geometry/direction';
 import type { Task } from '../scheduler';
 import type { ChunkContext } from './chunkContext';
 import { getCellOffset, getCellPosition } from './paddedChunk';
@@ -25,8 +25,8 @@ export function* meshShapedBlocks(context: ChunkContext, shapedCells: readonly n
     for (const template of model.getTemplates(variant === NO_VARIANT ? 0 : variant)) {
       const neighborCell = cell + template.neighborOffset;
       const neighborIndex = cells[neighborCell]!;
-      const isTwin = neighborIndex === paletteIndex && variants[neighborCell] === variant;
-      if (occluderFlags[neighborIndex] || (isTwin && template.isHiddenByTwin)) continue;
+      const isSameBlock = neighborIndex === paletteIndex && variants[neighborCell] === variant;
+      if (occluderFlags[neighborIndex] || (isSameBlock && template.isHiddenBySameBlock)) continue;
       quads.addQuad(template.quad, x, y, z);
     }
   }

@@ -30,7 +30,7 @@ export interface MeshOptions {
 }
 
 /** 10.8 MB of geometry. The chunk that crosses the limit is completed. */
-export const MAX_QUAD_COUNT = 300_000;
+const MAX_QUAD_COUNT = 300_000;
 
 /** Converts the visible faces of `world` to quads. `world` must not change while the task runs. */
 export function* meshWorld(world: World, options: MeshOptions = {}): Task<SceneMesh> {

@@ -1,5 +1,6 @@
 import type { Vector3 } from '../geometry/box';
-import { addVectors, getManhattanDistance } from '../geometry/vector';
+import { addVectors, type Axis, getManhattanDistance } from '../geometry/vector';
+import { clampValue } from '../math/clampValue';
 import { CHUNK_SIZE } from '../simulator/world/Chunk';
 import { getQuadCenter, splitQuads } from './quads';
 import { type ChunkMesh, QUAD_STRIDE } from './sceneMesh';
@@ -9,7 +10,7 @@ import { type ChunkMesh, QUAD_STRIDE } from './sceneMesh';
 
 /** Chunks with a greater distance are drawn first. */
 export function getChunkDistance({ origin }: ChunkMesh, camera: Vector3): number {
-  const getAxisDistance = (axis: keyof Vector3): number =>
+  const getAxisDistance = (axis: Axis): number =>
     Math.abs(Math.floor((camera[axis] - origin[axis]) / CHUNK_SIZE));
   return getAxisDistance('x') + getAxisDistance('y') + getAxisDistance('z');
 }
@@ -27,7 +28,7 @@ export function sortTranslucentQuads(chunk: ChunkMesh, camera: Vector3): Int16Ar
 
 /** Moving further than one cell outside the chunk adds the same distance to every face, so the cell is clamped. */
 function getCameraCell({ origin }: ChunkMesh, camera: Vector3): Vector3 {
-  const getCoordinate = (axis: keyof Vector3): number =>
-    Math.min(Math.max(Math.floor(camera[axis] - origin[axis]), -1), CHUNK_SIZE);
+  const getCoordinate = (axis: Axis): number =>
+    clampValue(Math.floor(camera[axis] - origin[axis]), -1, CHUNK_SIZE);
   return { x: getCoordinate('x'), y: getCoordinate('y'), z: getCoordinate('z') };
 }

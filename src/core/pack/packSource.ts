@@ -41,3 +41,8 @@ export function createPackSource(
   const customIdentifiers = readCustomIdentifiers([], []);
   return { engineVersion: DEFAULT_ENGINE_VERSION, functions, customIdentifiers, ...overrides };
 }
+
+/** Lists the functions, and then tick.json. */
+export function listSourceFiles({ functions, tickJson }: PackSource): SourceFile[] {
+  return [...functions.values(), ...(tickJson ? [tickJson] : [])];
+}

@@ -33,7 +33,7 @@ export function applyStartingScene(simulation: Simulation, scene: StartingScene)
 function addSceneEntity(simulation: Simulation, sceneEntity: SceneEntity): Entity {
   const { type, name, rotation, position = ZERO_VECTOR, tags = [], items = {} } = sceneEntity;
   const centeredPosition = { x: position.x + 0.5, y: position.y, z: position.z + 0.5 };
-  const entity = simulation.entities.spawn({ type, name, rotation, position: centeredPosition });
+  const entity = simulation.entities.spawnEntity({ type, name, rotation, position: centeredPosition });
   entity.gameMode = sceneEntity.gameMode ?? entity.gameMode;
   entity.level = sceneEntity.level ?? entity.level;
   for (const tag of tags) entity.tags.add(tag);

@@ -3,7 +3,7 @@ export type * from './entities/Entity';
 export { countItems, listItems } from './entities/inventory';
 export { InstructionCache } from './execution/InstructionCache';
 export * from './previewLimits';
-export { findPlacingStep, formatChatMessage, getLineBoxes, getScore } from './resultQueries';
+export { findPlacingStep, formatChatMessage, getLineBoxes } from './resultQueries';
 export { simulate } from './simulate';
 export type * from './SimulationOptions';
 export type * from './SimulationResult';

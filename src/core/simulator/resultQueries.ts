@@ -6,15 +6,6 @@ export function findPlacingStep(result: SimulationResult, position: Vector3): St
   return result.steps[result.world.getStepIndex(position)];
 }
 
-/** Returns undefined when the objective does not exist or the score is not set. */
-export function getScore(
-  result: SimulationResult,
-  objective: string,
-  holderName: string,
-): number | undefined {
-  return result.objectives.get(objective)?.scores.find((score) => score.holderName === holderName)?.value;
-}
-
 /** Returns the regions that a setblock, fill or clone line covered the last time it ran. */
 export function getLineBoxes(result: SimulationResult, { path, line }: SourceLocation): readonly Box[] {
   return result.steps.findLast((step) => step.line === line && step.path === path && step.boxes)?.boxes ?? [];

@@ -5,7 +5,7 @@ import { applyStartingScene } from './applyStartingScene';
 import { createResult } from './createResult';
 import { createEntityContext, createServerContext } from './execution/CommandContext';
 import { readTickCalls } from './execution/readTickCalls';
-import { runTopLevelCall } from './execution/runFunction';
+import { runTopLevelCall } from './execution/runTopLevelCall';
 import type { SimulationOptions } from './SimulationOptions';
 import type { SimulationResult } from './SimulationResult';
 import { Simulation } from './state/Simulation';

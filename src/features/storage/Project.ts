@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { DAY_MS } from '../../core/time/durations';
 import type { StoreRow } from '../../store';
 
 export const DELETED_PROJECT_RETENTION_DAYS = 30;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export type ProjectMetadata = Readonly<StoreRow<'projects'>>;
 export type StorageLocation = ProjectMetadata['storage'];

@@ -1,5 +1,5 @@
 import type { FileChange } from '../../core/pack/packFiles';
-import { assertSafeRelativePath } from '../../services/files/relativePaths';
+import { assertSafeRelativePath } from '../../services/files/safePaths';
 import { createFileFromBytes, createFileFromText, type ProjectFile, type ProjectFiles } from './ProjectFile';
 
 /** Returns the files after `changes`. Throws a RangeError for a change that no file system could apply. */

@@ -1,8 +1,9 @@
 import type { Purchase, PurchaseIOS } from 'expo-iap';
 import type { StoreName } from '../../core/api/entitlementEndpoint';
+import { DAY_MS } from '../../core/time/durations';
 import type { IapModule } from './IapModule';
 
-const MAX_GRACE_PERIOD_MS = 28 * 24 * 60 * 60 * 1000;
+const MAX_GRACE_PERIOD_MS = 28 * DAY_MS;
 
 /** Returns the purchases of the store account that may still grant something. The backend decides. */
 export async function listStorePurchases(iap: IapModule, store: StoreName): Promise<Purchase[]> {

@@ -2,7 +2,7 @@ import { Directory, FileMode } from 'expo-file-system';
 import { z } from 'zod';
 import type { FileStorage } from '../files/FileStorage';
 import { decodeJson, encodeJson } from '../files/jsonFiles';
-import { assertSafeRelativePath } from '../files/relativePaths';
+import { assertSafeRelativePath } from '../files/safePaths';
 import type { CloudAvailability, CloudDrive, CloudReadResult } from './CloudDrive';
 import { DocumentLister, type DocumentEntry } from './DocumentLister';
 

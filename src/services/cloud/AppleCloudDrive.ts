@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import type { CloudStorage } from 'react-native-cloud-storage';
-import { assertSafeRelativePath } from '../files/relativePaths';
+import { assertSafeRelativePath } from '../files/safePaths';
 import type { CloudAvailability, CloudDrive, CloudReadResult } from './CloudDrive';
 
 export type CloudContainer = Pick<

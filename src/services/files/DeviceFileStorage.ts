@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getBaseName, getParentPath } from '../../core/paths/relativePaths';
 import type { DirectoryEntry, FileStorage } from './FileStorage';
-import { assertSafeRelativePath, getBaseName, getParentPath } from './relativePaths';
+import { assertSafeRelativePath } from './safePaths';
 
 /** Stores files in the app's document directory, which the system backs up and never purges. */
 export class DeviceFileStorage implements FileStorage {

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
+import { getParentPath } from '../../core/paths/relativePaths';
 import type { FileStorage } from './FileStorage';
 import { decodeJson, encodeJson } from './jsonFiles';
 import { listFilePaths } from './listFilePaths';
-import { getParentPath } from './relativePaths';
 
 /** The new content of each path, which must lie inside a directory. Undefined deletes the path. */
 export type FileTransaction = ReadonlyMap<string, Uint8Array | undefined>;

@@ -1,6 +1,6 @@
 import { buildPackSource } from '../../../src/core/pack/readPackSource';
 
-export function createPackReader(textByPath) {
+export function createPackReader(textByPath = {}) {
   const files = Object.entries(textByPath).map(([path, text]) => ({ path, text }));
   return {
     paths: Object.keys(textByPath),

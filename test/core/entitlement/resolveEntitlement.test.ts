@@ -1,6 +1,5 @@
 import { resolveEntitlement } from '../../../src/core/entitlement/resolveEntitlement';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '../../../src/core/time/durations';
 
 function isProOnDay(day, overrides = {}) {
   const subscription = {

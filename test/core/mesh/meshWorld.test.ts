@@ -1,4 +1,4 @@
-import { NORMALS } from '../../../src/core/art/direction';
+import { NORMALS } from '../../../src/core/geometry/direction';
 import { createBox } from '../../../src/core/geometry/box';
 import { addVectors } from '../../../src/core/geometry/vector';
 import { meshWorld } from '../../../src/core/mesh';

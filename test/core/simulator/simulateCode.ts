@@ -3,6 +3,7 @@ import { TICK_JSON_PATH } from '../../../src/core/pack/packPaths';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { runTaskSync } from '../../../src/core/scheduler';
 import { countBlocksById, simulate, type SimulationOptions } from '../../../src/core/simulator';
+import type { SimulationResult } from '../../../src/core/simulator/SimulationResult';
 
 interface TestOptions extends Partial<SimulationOptions> {
   functions?: Record<string, string>;
@@ -39,4 +40,13 @@ export function getChatTexts(code: Code, options?: TestOptions) {
 
 export function getLastSuccessCount(code: Code, options?: TestOptions) {
   return simulateCode(code, options).steps.at(-1)?.successCount;
+}
+
+/** Returns undefined when the objective does not exist or the score is not set. */
+export function getScore(
+  result: SimulationResult,
+  objective: string,
+  holderName: string,
+): number | undefined {
+  return result.objectives.get(objective)?.scores.find((score) => score.holderName === holderName)?.value;
 }

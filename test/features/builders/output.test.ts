@@ -3,13 +3,13 @@ import { createPackSource } from '../../../src/core/pack/packSource';
 import { describeComment } from '../../../src/features/builders/output/describeComment';
 import { createOutputSchema } from '../../../src/features/builders/output/outputSchema';
 import { findRunFunction } from '../../../src/features/builders/runs/findRunFunction';
-import { createPack } from '../../core/builders/output/createPack';
+import { createPackReader } from '../../core/editing/createPackReader';
 
 const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
 
 describe('the name of a new function', () => {
   function getNameError(newFunction, mode = 'new') {
-    const schema = createOutputSchema(i18n, createPack({ 'functions/main.mcfunction': '' }));
+    const schema = createOutputSchema(i18n, createPackReader({ 'functions/main.mcfunction': '' }));
     return schema.safeParse({ mode, newFunction, existingFunction: 'main' }).error?.issues[0].message;
   }
 

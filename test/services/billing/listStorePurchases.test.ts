@@ -1,6 +1,5 @@
+import { DAY_MS } from '../../../src/core/time/durations';
 import { listStorePurchases } from '../../../src/services/billing/listStorePurchases';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function listAppStoreIds(history) {
   const purchases = await listStorePurchases({ getAvailablePurchases: async () => history }, 'apple');

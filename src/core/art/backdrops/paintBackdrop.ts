@@ -1,3 +1,4 @@
+import { clampValue } from '../../math/clampValue';
 import { createSeededRandom } from '../../random/seededRandom';
 import { type Color, mixColors } from '../color';
 import { createImage, type RgbaImage, setPixel } from '../image';
@@ -15,7 +16,7 @@ export function paintBackdrop(backdrop: Backdrop, width: number, height: number)
   );
   const scale = Math.min(width, height) / CANVAS_SHORT_SIDE;
   const convertToPixels = (length: number, limit: number): number =>
-    Math.min(Math.max(Math.round(length * scale), 0), limit);
+    clampValue(Math.round(length * scale), 0, limit);
 
   const fillRectangles = (rectangles: readonly Rectangle[], rowColors: readonly Color[]): void => {
     const rowPixels = encodePixels(rowColors);

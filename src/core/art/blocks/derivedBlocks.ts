@@ -60,24 +60,24 @@ const SHAPES_BY_SUFFIX: Readonly<Record<string, Shape>> = {
 
 /** Creates the rules for blocks whose art is another block's, reshaped or weathered. */
 export function createDerivedRules(findArt: ArtLookup): ArtRule[] {
-  const reshape = (material: string, shape: Shape): BlockArt | undefined => {
+  const reshapeMaterial = (material: string, shape: Shape): BlockArt | undefined => {
     const art = findMaterialArt(material, findArt);
     return art && { ...art, shape };
   };
-  const repaint = (material: string, addDetail: (base: Pattern) => Pattern): BlockArt | undefined => {
+  const repaintMaterial = (material: string, addDetail: (base: Pattern) => Pattern): BlockArt | undefined => {
     const art = findMaterialArt(material, findArt);
     return art && defineCube(addDetail(art.skin.side));
   };
   const addMoss = (base: Pattern): Pattern => addPatches(base, paintSoil(0x64843c), 0.36);
   return [
     // The game's `stone_stairs` are made of cobblestone; those of stone are `normal_stone_stairs`.
-    { idPattern: /^stone_stairs$/, createArt: () => reshape('cobblestone', STAIRS) },
+    { idPattern: /^stone_stairs$/, createArt: () => reshapeMaterial('cobblestone', STAIRS) },
     ...Object.entries(SHAPES_BY_SUFFIX).map(([suffix, shape]): ArtRule => ({
       idPattern: new RegExp(`^(.+)_${suffix}$`),
-      createArt: (material) => reshape(material, shape),
+      createArt: (material) => reshapeMaterial(material, shape),
     })),
-    { idPattern: /^mossy_(.+)$/, createArt: (material) => repaint(material, addMoss) },
-    { idPattern: /^cracked_(.+)$/, createArt: (material) => repaint(material, addCracks) },
+    { idPattern: /^mossy_(.+)$/, createArt: (material) => repaintMaterial(material, addMoss) },
+    { idPattern: /^cracked_(.+)$/, createArt: (material) => repaintMaterial(material, addCracks) },
   ];
 }
 

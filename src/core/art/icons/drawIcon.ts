@@ -1,6 +1,7 @@
+import type { PixelSize } from '../../geometry/pixelGeometry';
 import { createColor, getChannels, type Color } from '../color';
 import type { IconGrid } from './createSprite';
-import type { Drawing, Layer, PixelSize } from './drawing';
+import type { Drawing, Layer } from './drawing';
 import { createDiscLayer, createSpriteLayers, type Placement } from './layers';
 
 /** The height of an icon: the largest sprite, and a margin that keeps it clear of rounded corners. */

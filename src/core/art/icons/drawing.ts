@@ -1,3 +1,4 @@
+import type { PixelSize } from '../../geometry/pixelGeometry';
 import type { Color } from '../color';
 
 /** Opaque layers, bottom first. Screens show them as vector paths, and pack_icon.png holds their raster. */
@@ -14,10 +15,4 @@ export interface Layer {
 export interface Rectangle extends PixelSize {
   readonly x: number;
   readonly y: number;
-}
-
-/** In whole pixels. */
-export interface PixelSize {
-  readonly width: number;
-  readonly height: number;
 }

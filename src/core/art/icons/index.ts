@@ -1,4 +1,4 @@
 export { MAX_GRID_SIZE, splitGrid, type IconGrid } from './createSprite';
 export { drawCover, drawIcon } from './drawIcon';
-export type { Drawing, PixelSize, Rectangle } from './drawing';
+export type { Drawing, Rectangle } from './drawing';
 export { encodeDrawing } from './encodeDrawing';

@@ -42,9 +42,9 @@ const RULES: readonly IconRule[] = [
   [/^(.+)_splash_potion$/, (effect) => definePotion(FLASK, effect)],
   [/^(.+)_lingering_potion$/, (effect) => definePotion(VIAL, effect)],
   [/^(.+)_potion$/, (effect) => definePotion(BOTTLE, effect)],
-  [/^(.+)_pottery_sherd$/, (motif) => addEmblem(defineIcon(SHERD, 0xbc6c4c, 0x5c2c20), motif)],
-  [/^(.+)_smithing_template$/, (motif) => addEmblem(defineIcon(TABLET, 0x5c6474, DIAMOND), motif)],
-  [/^(.+)_banner_pattern$/, (motif) => addEmblem(defineIcon(SHEET, PARCHMENT, 0x6c4a2c), motif)],
+  [/^(.+)_pottery_sherd$/, (motif) => addSeededEmblem(defineIcon(SHERD, 0xbc6c4c, 0x5c2c20), motif)],
+  [/^(.+)_smithing_template$/, (motif) => addSeededEmblem(defineIcon(TABLET, 0x5c6474, DIAMOND), motif)],
+  [/^(.+)_banner_pattern$/, (motif) => addSeededEmblem(defineIcon(SHEET, PARCHMENT, 0x6c4a2c), motif)],
   [/^light_block_(\d+)$/, () => defineIcon(LIGHT_BULB, GOLD, IRON)],
   [/^music_disc_(.+)$/, defineMusicDisc],
 ];
@@ -80,7 +80,7 @@ function defineMusicDisc(title: string): ItemIcon {
 }
 
 /** Adds a symmetric 6 × 6 glyph, seeded by `motif`, in the palette's second color. */
-function addEmblem(icon: ItemIcon, motif: string): ItemIcon {
+function addSeededEmblem(icon: ItemIcon, motif: string): ItemIcon {
   const getRandom = createSeededRandom(computeChecksum(motif));
   const rows = Array.from({ length: 6 }, () => {
     const leftHalf = Array.from({ length: 3 }, () => (getRandom() < 0.55 ? 'b' : '.'));

@@ -1,4 +1,4 @@
-import { createLazyValue } from '../../catalog/createLazyValue';
+import { createLazyValue } from '../../lazy/createLazyValue';
 import type { ItemVariant } from '../../catalog/items';
 import { getItemName } from '../../catalog/itemVariants';
 import { shadeColor, TRANSPARENT } from '../color';

@@ -1,4 +1,4 @@
-import { type Color, mixColors, shadeColor, TRANSPARENT } from '../color';
+import { type Color, shadeColor, TRANSPARENT } from '../color';
 import { createImage, setPixel } from '../image';
 import { type Texture, TEXTURE_SIZE } from '../texture';
 
@@ -7,7 +7,7 @@ export type Pattern = (x: number, y: number) => Color;
 
 export type Rectangle = readonly [left: number, top: number, width: number, height: number];
 
-export const LAST_TEXEL = TEXTURE_SIZE - 1;
+const LAST_TEXEL = TEXTURE_SIZE - 1;
 
 const textureByPattern = new WeakMap<Pattern, Texture>();
 
@@ -52,10 +52,6 @@ export function addBevel(base: Pattern, depth: number, rectangle: Rectangle = [0
     if (x === left + width - 1 || y === top + height - 1) return shadeColor(color, -depth);
     return x === left || y === top ? shadeColor(color, depth) : color;
   };
-}
-
-export function addTint(base: Pattern, tint: Color, ratio: number): Pattern {
-  return (x, y) => mixColors(base(x, y), tint, ratio);
 }
 
 export function transposePattern(pattern: Pattern): Pattern {

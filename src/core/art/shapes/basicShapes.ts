@@ -1,5 +1,5 @@
 import type { Shape } from '../blockArt';
-import { NORMALS } from '../direction';
+import { NORMALS } from '../../geometry/direction';
 import { transposePattern } from '../patterns/pattern';
 import { createCuboidFaces, type Cuboid, FULL_CUBOID } from './cuboid';
 import { getFacing, getHorizontalFacing } from './orientation';

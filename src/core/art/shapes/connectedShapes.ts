@@ -4,7 +4,7 @@ import {
   type HorizontalDirection,
   isHorizontal,
   OPPOSITE_DIRECTIONS,
-} from '../direction';
+} from '../../geometry/direction';
 import { createCuboidFaces, type Cuboid, type Face } from './cuboid';
 import { FENCE_GATE } from './hingedShapes';
 

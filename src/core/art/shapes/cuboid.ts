@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../geometry/box';
 import { getDotProduct, scaleVector } from '../../geometry/vector';
 import type { Skin } from '../blockArt';
-import { type Direction, DIRECTIONS, FACE_AXES, NORMALS } from '../direction';
+import { type Direction, DIRECTIONS, FACE_AXES, NORMALS } from '../../geometry/direction';
 import type { Pattern } from '../patterns/pattern';
 
 /** In texels; a block spans [0, 16] on each axis. */

@@ -1,5 +1,5 @@
 import type { Shape, Skin } from '../blockArt';
-import { HORIZONTAL_DIRECTIONS, OPPOSITE_DIRECTIONS } from '../direction';
+import { HORIZONTAL_DIRECTIONS, OPPOSITE_DIRECTIONS } from '../../geometry/direction';
 import { paintGrain, paintWool } from '../patterns/terrainPatterns';
 import { paintBark } from '../patterns/woodPatterns';
 import { createCuboidFaces, type Cuboid } from './cuboid';

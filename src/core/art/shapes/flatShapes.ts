@@ -1,5 +1,5 @@
 import type { Shape } from '../blockArt';
-import { HORIZONTAL_DIRECTIONS, OPPOSITE_DIRECTIONS } from '../direction';
+import { HORIZONTAL_DIRECTIONS, OPPOSITE_DIRECTIONS } from '../../geometry/direction';
 import { transposePattern } from '../patterns/pattern';
 import { defineUprightShape } from './basicShapes';
 import { createCuboidFaces, type Cuboid, FULL_TEXTURE } from './cuboid';

@@ -1,5 +1,5 @@
 import type { BlockAppearance, BlockStates, NeighborLookup, Shape } from '../blockArt';
-import { HORIZONTAL_DIRECTIONS } from '../direction';
+import { HORIZONTAL_DIRECTIONS } from '../../geometry/direction';
 import { createCuboidFaces, type Cuboid } from './cuboid';
 import { getHorizontalFacing, parseStairDirection } from './orientation';
 

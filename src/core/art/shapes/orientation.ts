@@ -6,9 +6,8 @@ import {
   HORIZONTAL_DIRECTIONS,
   type HorizontalDirection,
   isHorizontal,
-} from '../direction';
-
-const STAIR_DIRECTIONS: readonly HorizontalDirection[] = ['east', 'west', 'south', 'north'];
+  STAIR_DIRECTIONS,
+} from '../../geometry/direction';
 
 /** Reads whichever of the game's orientation states a block has. */
 export function getFacing(states: BlockStates, defaultFacing: Direction = 'south'): Direction {

@@ -1,5 +1,5 @@
 import type { BlockAppearance, NeighborLookup, Shape } from '../blockArt';
-import { type HorizontalDirection, OPPOSITE_DIRECTIONS } from '../direction';
+import { type HorizontalDirection, OPPOSITE_DIRECTIONS } from '../../geometry/direction';
 import { createCuboidFaces, type Cuboid } from './cuboid';
 import { parseStairDirection } from './orientation';
 

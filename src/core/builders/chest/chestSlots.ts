@@ -1,4 +1,5 @@
 import { getMaxStackSize } from '../../catalog';
+import { clampValue } from '../../math/clampValue';
 import { CHEST_SLOT_COUNT, type ChestSlots, type ChestStack } from './chestParameters';
 
 export function createEmptySlots(): ChestSlots {
@@ -6,7 +7,7 @@ export function createEmptySlots(): ChestSlots {
 }
 
 export function clampItemCount(itemId: string, count: number): number {
-  return Math.max(1, Math.min(count, getMaxStackSize(itemId)));
+  return clampValue(count, 1, getMaxStackSize(itemId));
 }
 
 /** Puts `stack` in one slot, with its count clamped to the item's stack limit. Null clears the slot. */

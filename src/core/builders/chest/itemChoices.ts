@@ -1,7 +1,8 @@
 import { getIdentifierVersion, listIdentifiers, type GameVersion, type ItemVariant } from '../../catalog';
-import { createLazyValue } from '../../catalog/createLazyValue';
+import { createLazyValue } from '../../lazy/createLazyValue';
 import { findItemVariants, getItemName } from '../../catalog/itemVariants';
 import { searchNames } from '../../language/completion/searchNames';
+import { capitalizeText } from '../../text/capitalizeText';
 import { getItemGroup, type ItemCategory, type ItemGroup } from './itemCategories';
 
 export interface ItemChoice extends ItemVariant, ItemGroup {
@@ -33,8 +34,7 @@ export function searchItems(query: string, category?: ItemCategory): ItemChoice[
 
 /** Spells an identifier as words, such as `Healing splash potion`. Like commands, it is English in every locale. */
 export function formatItemName(item: ItemVariant): string {
-  const words = getItemName(item).replaceAll('_', ' ');
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalizeText(getItemName(item).replaceAll('_', ' '));
 }
 
 function createChoices(id: string): ItemChoice[] {

@@ -2,9 +2,10 @@ import { MAX_WORLD_Y, TICKS_PER_SECOND } from '../../catalog/gameLimits';
 import { createBox } from '../../geometry/box';
 import type { Task } from '../../scheduler';
 import type { BuildContext, Builder, BuildProgram } from '../Builder';
+import { CLEAN_UP_HELPER, createAnchoredProgram } from '../emitter/createAnchoredProgram';
+import { getHelperFunction, type ProgramLine } from '../emitter/createProgram';
+import { formatPosition } from '../emitter/formatOperation';
 import {
-  CLEAN_UP_HELPER,
-  createAnchoredProgram,
   formatBarrierRemoval,
   formatCall,
   formatMarkerCall,
@@ -12,9 +13,7 @@ import {
   formatScoreCondition,
   getBarrierTag,
   getObjective,
-} from '../emitter/createAnchoredProgram';
-import { getHelperFunction, type ProgramLine } from '../emitter/createProgram';
-import { formatPosition } from '../emitter/formatOperation';
+} from '../emitter/markerCommands';
 import { demolitionSchema, type DemolitionParameters } from './demolitionParameters';
 import { listCharges } from './listCharges';
 

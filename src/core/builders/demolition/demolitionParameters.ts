@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
+import { AXES } from '../../geometry/vector';
 import { createIntegerSchema } from '../IntegerRange';
 import { listCharges, MAX_CHARGE_COUNT } from './listCharges';
 
@@ -33,7 +34,7 @@ export const demolitionSchema = z
   .superRefine((demolition, context) => {
     const addIssue = (path: string[], message: string): void =>
       context.addIssue({ code: 'custom', path, message });
-    for (const axis of ['x', 'y', 'z'] as const) {
+    for (const axis of AXES) {
       const size = Math.abs(demolition.to[axis] - demolition.from[axis]) + 1;
       if (size < MIN_REGION_SIZE)
         addIssue(['to', axis], `region size must be at least ${MIN_REGION_SIZE}, got ${size}`);

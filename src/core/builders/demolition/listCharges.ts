@@ -1,5 +1,4 @@
-import { createBox, type Vector3 } from '../../geometry/box';
-import { containsPosition } from '../../simulator/world/boxRelations';
+import { containsPosition, createBox, type Vector3 } from '../../geometry/box';
 import { PLAYER_CLEARANCE } from '../Blueprint';
 
 /** Each charge becomes two entities. More would stall the game, and exceed the preview's MAX_ENTITY_COUNT. */

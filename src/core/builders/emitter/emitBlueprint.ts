@@ -5,15 +5,9 @@ import type { Blueprint } from '../Blueprint';
 import type { BuildComment } from '../BuildComment';
 import type { BuildContext, BuildProgram } from '../Builder';
 import { isWithinSimulationDistance } from './chunkLoading';
-import {
-  CLEAN_UP_HELPER,
-  createAnchoredProgram,
-  formatCall,
-  formatMarkerCall,
-  formatScoreCondition,
-  getObjective,
-} from './createAnchoredProgram';
+import { CLEAN_UP_HELPER, createAnchoredProgram } from './createAnchoredProgram';
 import { createProgram, type ProgramLine } from './createProgram';
+import { formatCall, formatMarkerCall, formatScoreCondition, getObjective } from './markerCommands';
 import { orderSupportsFirst } from './orderSupportsFirst';
 import { planStages } from './planStages';
 

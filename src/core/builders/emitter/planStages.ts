@@ -1,8 +1,7 @@
 import { MAX_FILL_VOLUME } from '../../catalog/gameLimits';
-import { getBoxUnion, getBoxVolume, type Box } from '../../geometry/box';
+import { type Box, getBoxUnion, getBoxVolume, hasOverlap } from '../../geometry/box';
 import { splitBox } from '../../geometry/splitBox';
 import type { Task } from '../../scheduler';
-import { hasOverlap } from '../../simulator/world/boxRelations';
 import { PLAYER_CLEARANCE, type BlueprintSection, type Operation } from '../Blueprint';
 import type { ProgramLine } from './createProgram';
 import { formatOperation } from './formatOperation';

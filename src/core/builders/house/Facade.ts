@@ -1,4 +1,4 @@
-import { OPPOSITE_DIRECTIONS, type HorizontalDirection } from '../../art/direction';
+import { OPPOSITE_DIRECTIONS, type HorizontalDirection } from '../../geometry/direction';
 import type { Box } from '../../geometry/box';
 
 /** An inclusive range of columns. */

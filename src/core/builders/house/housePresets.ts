@@ -1,6 +1,6 @@
 import type { HouseParameters } from './houseParameters';
 
-export const HOUSE_PRESET_IDS = ['house', 'tower', 'room'] as const;
+const HOUSE_PRESET_IDS = ['house', 'tower', 'room'] as const;
 export type HousePresetId = (typeof HOUSE_PRESET_IDS)[number];
 
 type HousePreset = Omit<HouseParameters, 'groundLevel' | 'hasLights'>;

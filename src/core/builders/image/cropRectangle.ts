@@ -1,4 +1,5 @@
 import type { PixelRectangle, PixelSize } from '../../geometry/pixelGeometry';
+import { clampValue } from '../../math/clampValue';
 
 /** The edges of a crop, as fractions of the photo's width and height. */
 export type Crop = Readonly<Record<'left' | 'top' | 'right' | 'bottom', number>>;
@@ -47,8 +48,4 @@ export function getCropRectangle(crop: Crop, size: PixelSize): PixelRectangle {
   const right = Math.min(size.width, Math.ceil(crop.right * size.width));
   const bottom = Math.min(size.height, Math.ceil(crop.bottom * size.height));
   return { left, top, width: right - left, height: bottom - top };
-}
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
 }

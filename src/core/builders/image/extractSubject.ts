@@ -3,7 +3,7 @@ import type { Task } from '../../scheduler';
 import { clearBackground } from './clearBackground';
 import { decodePicture, type EncodedPicture } from './encodedPicture';
 import type { PixelRectangle } from '../../geometry/pixelGeometry';
-import { isPixelOpaque } from './pixelOpacity';
+import { findOpaqueBounds } from './findOpaqueBounds';
 
 /**
  * Returns the part of the picture to build. Empty margins are cut off, so that the build stands on the ground.
@@ -17,22 +17,6 @@ export function* extractSubject(
   if (removesBackground) yield* clearBackground(image);
   const bounds = yield* findOpaqueBounds(image);
   return bounds && copyRectangle(image, bounds);
-}
-
-export function* findOpaqueBounds(image: RgbaImage): Task<PixelRectangle | undefined> {
-  const { width, height } = image;
-  let [left, top, right, bottom] = [width, height, -1, -1];
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (!isPixelOpaque(image, y * width + x)) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
-    yield;
-  }
-  return right < 0 ? undefined : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
 function copyRectangle(source: RgbaImage, { left, top, width, height }: PixelRectangle): RgbaImage {

@@ -6,7 +6,6 @@ import { encodedPictureSchema, MAX_PICTURE_SIZE } from './encodedPicture';
 import { scaleToFit, type PixelSize } from '../../geometry/pixelGeometry';
 
 export const IMAGE_SHAPES = ['statue', 'wall', 'floor'] as const;
-export type ImageShape = (typeof IMAGE_SHAPES)[number];
 
 export const IMAGE_RANGES = {
   width: { minimum: 8, maximum: 128 },

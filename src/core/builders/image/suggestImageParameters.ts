@@ -2,7 +2,7 @@ import type { RgbaImage } from '../../art/image';
 import type { Task } from '../../scheduler';
 import { clearBackground, hasSmoothBackground, hasTransparentBorder } from './clearBackground';
 import { encodePicture } from './encodedPicture';
-import { findOpaqueBounds } from './extractSubject';
+import { findOpaqueBounds } from './findOpaqueBounds';
 import { imageBuilder } from './imageBuilder';
 import { IMAGE_RANGES, isPixelArt, type ImageParameters } from './imageParameters';
 

@@ -1,7 +1,6 @@
 import { findPathProblem, MAX_PATH_LENGTH } from '../../editing/findPathProblem';
-import { FUNCTIONS_DIRECTORY } from '../../editing/packEntry';
 import type { PackReader } from '../../editing/PackReader';
-import { getFunctionPath } from '../../pack/packPaths';
+import { FUNCTIONS_DIRECTORY, getFunctionPath } from '../../pack/packPaths';
 import { findSectionFunctions } from './buildSections';
 
 export const BUILD_NAME_PATTERN = /^[a-z0-9_]+(\/[a-z0-9_]+)*$/;

@@ -1,5 +1,5 @@
 import type { BlockStateDefinition } from '../block';
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from '../../lazy/createLazyValue';
 import blockStateRows from './blockStates.generated.json';
 import dataValueRows from './dataValues.generated.json';
 import entityFamilyRows from './entityFamilies.generated.json';

@@ -2,10 +2,10 @@ import type { PackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
 import { isPreviewNotice, simulate, type SimulationOptions, type SimulationWarning } from '../../simulator';
 import { listRunOptions, renamePlayers, rotatePlayer, translateScene } from '../checkRuns';
+import { listCommandLines, normalizeSpaces } from '../codeLines';
 import { createReferenceSource } from '../createReferenceSource';
 import type { Difference } from '../Difference';
-import { listCommandNames } from '../parseCommands';
-import { listCommandLines, normalizeSpaces } from '../sections';
+import { listUsedCommandNames } from '../parseCommands';
 import type { StepContext } from '../stepCode';
 import { getStep, type StepDefinition } from '../StepDefinition';
 import { compareArguments } from './compareArguments';
@@ -24,7 +24,7 @@ interface Attempt {
 export function* compareAttempt(context: StepContext, code: string): Task<Difference | undefined> {
   const { source, steps, stepIndex } = context;
   const step = getStep(steps, stepIndex);
-  const commandNames = listCommandNames(code);
+  const commandNames = listUsedCommandNames(code);
   if (step.requiredCommand !== undefined && !commandNames.includes(step.requiredCommand)) {
     return { kind: 'missingCommand', commandName: step.requiredCommand };
   }
@@ -37,7 +37,7 @@ export function* compareAttempt(context: StepContext, code: string): Task<Differ
   const difference = yield* compareRuns({ step, code, sources });
   if (difference === undefined) return undefined;
 
-  const commandName = listCommandNames(step.solution).find((name) => !commandNames.includes(name));
+  const commandName = listUsedCommandNames(step.solution).find((name) => !commandNames.includes(name));
   if (commandName !== undefined) return { kind: 'missingCommand', commandName };
   return findMissingLine(step.solution, code) ?? difference;
 }
@@ -48,7 +48,7 @@ function findMissingLine(solution: string, code: string): Difference | undefined
   const attemptLines = listCommandLines(code).map(normalizeSpaces);
   if (!attemptLines.every((line) => solutionLines.includes(line))) return undefined;
   const missingLine = solutionLines.find((line) => !attemptLines.includes(line));
-  const commandName = listCommandNames(missingLine ?? '').at(-1);
+  const commandName = listUsedCommandNames(missingLine ?? '').at(-1);
   return commandName === undefined ? undefined : { kind: 'missingLine', commandName };
 }
 

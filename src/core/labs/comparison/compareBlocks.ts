@@ -1,11 +1,12 @@
 import { getBoxSize, type Box, type Vector3 } from '../../geometry/box';
+import type { Axis } from '../../geometry/vector';
 import type { Task } from '../../scheduler';
 import { AIR } from '../../simulator';
-import type { Axis, BlockDifference, BlockSummary } from '../Difference';
+import type { BlockDifference, BlockSummary } from '../Difference';
 import { diffWorlds, type WorldDiff } from './diffWorlds';
 import { mapOutcomes, type Outcomes } from './Outcomes';
 
-const AXES: readonly Axis[] = ['y', 'x', 'z'];
+const AXES_IN_REPORT_ORDER: readonly Axis[] = ['y', 'x', 'z'];
 
 export function* compareBlocks(outcomes: Outcomes): Task<BlockDifference | undefined> {
   const { baseline, expected, actual } = mapOutcomes(outcomes, ({ world }) => world);
@@ -56,7 +57,7 @@ function compareVectors(
   expected: Vector3,
   actual: Vector3,
 ): BlockSummary | undefined {
-  const axis = AXES.find((name) => actual[name] !== expected[name]);
+  const axis = AXES_IN_REPORT_ORDER.find((name) => actual[name] !== expected[name]);
   return axis && { kind, axis, offset: actual[axis] - expected[axis] };
 }
 

@@ -1,12 +1,9 @@
+import type { Axis } from '../../geometry/vector';
 import type { StartingScene } from '../../simulator';
-import type { Axis, PropertyValue, StateDifference } from '../Difference';
+import type { StateDifference } from '../Difference';
+import { listMismatches, type Mismatch } from './listMismatches';
 import { listProperties, type Property } from './listProperties';
 import { mapOutcomes, type Outcomes } from './Outcomes';
-
-export interface Mismatch extends Omit<Property, 'value'> {
-  readonly expected: PropertyValue | undefined;
-  readonly actual: PropertyValue | undefined;
-}
 
 /** Compares entities, inventories, scores and world settings. */
 export function compareState(
@@ -44,20 +41,4 @@ function compareTargets({ baseline, expected, actual }: Outcomes<Property[]>): S
     kind: expectedKeys.has(target.ownerKey) ? 'missedTarget' : 'extraTarget',
     subject: target.subject,
   };
-}
-
-export function listMismatches(expectedProperties: Property[], actualProperties: Property[]): Mismatch[] {
-  const expectedByKey = indexProperties(expectedProperties);
-  const actualByKey = indexProperties(actualProperties);
-  return [...new Map([...expectedByKey, ...actualByKey])]
-    .map(([key, property]) => ({
-      ...property,
-      expected: expectedByKey.get(key)?.value,
-      actual: actualByKey.get(key)?.value,
-    }))
-    .filter(({ expected, actual }) => expected !== actual);
-}
-
-function indexProperties(properties: readonly Property[]): Map<string, Property> {
-  return new Map(properties.map((entry) => [`${entry.ownerKey}/${entry.property}/${entry.name}`, entry]));
 }

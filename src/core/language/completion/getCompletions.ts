@@ -6,7 +6,7 @@ import { createCompletion } from './createCompletion';
 import { getCandidateGroup } from './getCandidateGroup';
 import { rankCandidates } from './rankCandidates';
 
-export const MAX_COMPLETION_COUNT = 50;
+const MAX_COMPLETION_COUNT = 50;
 
 /** Returns what may be typed at `offset` in one line, best first. */
 export function getCompletions(

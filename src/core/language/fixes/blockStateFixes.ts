@@ -1,8 +1,8 @@
 import { normalizeIdentifier } from '../../catalog';
 import type { DiagnosticOf } from '../diagnostic';
 import type { LineFix } from '../fix';
-import { listCommandNodes } from '../forEachArgument';
 import { convertJavaState, type StatePair } from '../java/javaBlockStates';
+import { listCommandNodes } from '../listCommandNodes';
 import type { BlockNode } from '../syntaxTree';
 import { getRangeText } from '../textRange';
 import { formatBlockStates } from './formatBlockStates';

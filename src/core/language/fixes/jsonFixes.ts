@@ -1,4 +1,5 @@
 import { parse, type ParseError } from 'jsonc-parser/lib/esm/main.js';
+import { TEXT_COLORS } from '../../text/formattingCodes';
 import type { LineFix } from '../fix';
 import { getNestingDepth } from '../parser/brackets';
 import { MAX_JSON_DEPTH } from '../parser/readJson';
@@ -7,11 +8,9 @@ import { getRangeText } from '../textRange';
 import { isJsonObject } from '../validation/checkJson';
 import { createReplacement, type FixTarget, markAsManual } from './lineFixes';
 
-/** In the order of their formatting codes, §0 to §f. */
-const JAVA_COLORS = [
-  ...['black', 'dark_blue', 'dark_green', 'dark_aqua', 'dark_red', 'dark_purple', 'gold', 'gray'],
-  ...['dark_gray', 'blue', 'green', 'aqua', 'red', 'light_purple', 'yellow', 'white'],
-];
+/** Java Edition has only the colors §0 to §f. */
+const JAVA_COLORS = TEXT_COLORS.slice(0, 16);
+
 const JSON_TOKEN_PATTERN = /"[^"\\]*(?:\\.[^"\\]*)*"?|['‘]([^'’]*)['’]|[^\s"[\]{},:][^"[\]{},:]*/g;
 const JSON_LITERAL_PATTERN = /^(?:"|(?:true|false|null|-?[\d.]+)\s*$)/;
 
@@ -53,15 +52,10 @@ function convertComponent(component: unknown): object[] {
   if (!isJsonObject(component)) return component === '' ? [] : [{ text: String(component) }];
 
   const { rawtext = [], extra = [], color, bold, italic, obfuscated, ...content } = component;
-  const colorIndex = typeof color === 'string' ? JAVA_COLORS.indexOf(color) : -1;
-  if (colorIndex === -1 && color !== undefined) content.color = color;
+  const colorCode = JAVA_COLORS.find(({ id }) => id === color)?.code;
+  if (colorCode === undefined && color !== undefined) content.color = color;
   if (typeof content.text === 'number') content.text = String(content.text);
-  const codes = [
-    colorIndex >= 0 && `§${colorIndex.toString(16)}`,
-    bold && '§l',
-    italic && '§o',
-    obfuscated && '§k',
-  ];
+  const codes = [colorCode && `§${colorCode}`, bold && '§l', italic && '§o', obfuscated && '§k'];
   const parts = [
     ...(Object.keys(content).length > 0 ? [content] : []),
     ...convertComponent([rawtext, extra]),

@@ -1,12 +1,12 @@
 import { MAX_FILL_VOLUME } from '../../catalog';
 import { type Box, createBox, getBoxSize, getBoxVolume, type Vector3 } from '../../geometry/box';
 import { splitBox } from '../../geometry/splitBox';
+import { AXES } from '../../geometry/vector';
 import type { LineFix } from '../fix';
 import { findArgument, getArgument } from '../getArgument';
 import type { CommandNode, PositionNode } from '../syntaxTree';
 import { createLineReplacement, type FixTarget } from './lineFixes';
 
-const AXES = ['x', 'y', 'z'] as const;
 /** A larger region is more likely a mistyped coordinate, and would not be loaded in the game anyway. */
 const MAX_SPLIT_VOLUME = 256 * MAX_FILL_VOLUME;
 

@@ -1,7 +1,8 @@
 import type { LineFix } from '../fix';
-import { listCommandNodes } from '../forEachArgument';
+import { listCommandNodes } from '../listCommandNodes';
 import type { Argument } from '../syntaxTree';
 import { getRangeText, type TextRange } from '../textRange';
+import { formatUpgradedBlock } from './formatUpgradedBlock';
 import {
   createQuotation,
   createReplacement,
@@ -10,7 +11,6 @@ import {
   resolvesAllErrors,
 } from './lineFixes';
 import { proposeJoinedWords } from './nameFixes';
-import { formatBlock } from './upgradeLine';
 
 const TWO_TOKENS_PATTERN = /^(\S+) +(\S+)/;
 
@@ -35,7 +35,7 @@ function listPairGuesses(target: FixTarget, { parameter, value }: Argument, rang
       createReplacement(
         target,
         pairRange,
-        formatBlock(value.name, Number(token), false, context.engineVersion),
+        formatUpgradedBlock(value.name, Number(token), false, context.engineVersion),
       ),
     );
   }

@@ -2,18 +2,15 @@ import {
   BLOCK_DATA_REMOVAL_VERSION,
   compareVersions,
   type GameVersion,
-  getBlockStates,
-  resolveBlock,
   STATE_EQUALS_VERSION,
 } from '../../catalog';
-import { listCommandNodes } from '../forEachArgument';
 import { findArgument, getArgument } from '../getArgument';
-import type { StatePair } from '../java/javaBlockStates';
+import { listCommandNodes } from '../listCommandNodes';
 import { parseLine } from '../parseLine';
 import { isRemovedSyntax } from '../parser/checkSyntaxVersion';
 import type { BlockStatesNode, CommandNode } from '../syntaxTree';
 import { applyEdits, getRangeText, type TextEdit } from '../textRange';
-import { formatBlockStates } from './formatBlockStates';
+import { formatUpgradedBlock } from './formatUpgradedBlock';
 
 /** Rewrites a line of a pack of `sourceVersion` in the syntax of `targetVersion`, with the same effect. */
 export function upgradeLine(text: string, sourceVersion: GameVersion, targetVersion: GameVersion): string {
@@ -63,7 +60,7 @@ function upgradeBlocks(text: string, command: CommandNode, version: GameVersion)
       {
         from: value.from,
         to: value.dataValue.to,
-        text: formatBlock(value.name, value.dataValue.value, isPlaced, version),
+        text: formatUpgradedBlock(value.name, value.dataValue.value, isPlaced, version),
       },
     ];
   });
@@ -74,26 +71,6 @@ function upgradeSeparators(text: string, { entries }: BlockStatesNode): TextEdit
     const gap = { from: name.to, to: value.from };
     return { ...gap, text: getRangeText(text, gap).replace(':', '=') };
   });
-}
-
-/**
- * A placed block needs only the states that differ from their defaults. A block that is tested for needs them
- * all, because its data value matched exactly one variant.
- */
-export function formatBlock(
-  name: string,
-  dataValue: number,
-  isPlaced: boolean,
-  version: GameVersion,
-): string {
-  const block = dataValue < 0 ? undefined : resolveBlock(name, dataValue);
-  if (!block) return name;
-  const states = [...(getBlockStates(block.id)?.values() ?? [])].flatMap((state): StatePair[] => {
-    const value = block.states[state.name] ?? state.defaultValue;
-    return state.isLegacy || (isPlaced && value === state.defaultValue) ? [] : [[state.name, value]];
-  });
-  const id = name.startsWith('minecraft:') ? `minecraft:${block.id}` : block.id;
-  return states.length === 0 ? id : `${id} ${formatBlockStates(states, version)}`;
 }
 
 /** The old `summon` had no rotation between its position and its event. */

@@ -1,10 +1,7 @@
 import { type BlockStateValue, getBlockStates } from '../../catalog';
+import { DIRECTIONS, HORIZONTAL_DIRECTIONS, STAIR_DIRECTIONS } from '../../geometry/direction';
 
 export type StatePair = readonly [name: string, value: BlockStateValue];
-
-const STAIR_DIRECTIONS = ['east', 'west', 'south', 'north'];
-const FACING_DIRECTIONS = ['down', 'up', 'north', 'south', 'west', 'east'];
-const CLOCKWISE_DIRECTIONS = ['north', 'east', 'south', 'west'];
 
 /** Returns the Bedrock form of a Java Edition state of the block `blockId`, or `state` when there is none. */
 export function convertJavaState(blockId: string, state: StatePair): StatePair {
@@ -37,16 +34,16 @@ function listCandidates(blockId: string, [name, value]: StatePair): StatePair[] 
 
 function listFacingCandidates(blockId: string, facing: string): StatePair[] {
   return [
-    ['weirdo_direction', STAIR_DIRECTIONS.indexOf(facing)],
+    ['weirdo_direction', STAIR_DIRECTIONS.findIndex((name) => name === facing)],
     // A door's state is a quarter turn ahead of its facing, and a torch names the side of its wall.
     ['minecraft:cardinal_direction', blockId.endsWith('_door') ? turnClockwise(facing, 1) : facing],
     ['torch_facing_direction', turnClockwise(facing, 2)],
     ['minecraft:facing_direction', facing],
-    ['facing_direction', FACING_DIRECTIONS.indexOf(facing)],
+    ['facing_direction', DIRECTIONS.findIndex((name) => name === facing)],
   ];
 }
 
 function turnClockwise(direction: string, quarterTurnCount: number): string {
-  const index = CLOCKWISE_DIRECTIONS.indexOf(direction);
-  return index === -1 ? direction : (CLOCKWISE_DIRECTIONS[(index + quarterTurnCount) % 4] ?? direction);
+  const index = HORIZONTAL_DIRECTIONS.findIndex((name) => name === direction);
+  return index === -1 ? direction : (HORIZONTAL_DIRECTIONS[(index + quarterTurnCount) % 4] ?? direction);
 }

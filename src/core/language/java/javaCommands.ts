@@ -1,4 +1,4 @@
-import { createLazyValue } from '../../catalog/createLazyValue';
+import { createLazyValue } from '../../lazy/createLazyValue';
 
 /** Commands of Java Edition that Bedrock lacks. */
 export const JAVA_ONLY_COMMANDS: ReadonlySet<string> = new Set([

@@ -1,6 +1,6 @@
 import { type CommandSpec, type GameVersion, getOverloads, type Overload } from '../../catalog';
 import { findWordEnd } from '../findWordEnd';
-import { listCommandNodes } from '../forEachArgument';
+import { listCommandNodes } from '../listCommandNodes';
 import { parseLine } from '../parseLine';
 import { type ParsedPrefix, parsePrefix } from '../parsePrefix';
 import { createSignature } from './listSignatures';

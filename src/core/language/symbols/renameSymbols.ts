@@ -1,4 +1,4 @@
-import type { PackSource } from '../../pack/packSource';
+import { listSourceFiles, type PackSource } from '../../pack/packSource';
 import { replaceRange } from '../textRange';
 import { findReferences } from './findReferences';
 import { formatName } from './formatName';
@@ -23,7 +23,7 @@ export function renameSymbols(
   index: SymbolIndex,
   renames: readonly SymbolRename[],
 ): Map<string, string> {
-  const files = [...source.functions.values(), ...(source.tickJson ? [source.tickJson] : [])];
+  const files = listSourceFiles(source);
   const editsByPath = new Map<string, NameEdit[]>(files.map(({ path }) => [path, []]));
   for (const { symbol, newName } of renames) {
     for (const location of findReferences(index, symbol)) {
@@ -36,12 +36,12 @@ export function renameSymbols(
   const textByPath = new Map<string, string>();
   for (const { path, text } of files) {
     const edits = editsByPath.get(path) ?? [];
-    if (edits.length > 0) textByPath.set(path, applyEdits(text, edits));
+    if (edits.length > 0) textByPath.set(path, applyNameEdits(text, edits));
   }
   return textByPath;
 }
 
-function applyEdits(text: string, edits: readonly NameEdit[]): string {
+function applyNameEdits(text: string, edits: readonly NameEdit[]): string {
   const lines = text.split('\n');
   // Later ranges go first, so that the earlier offsets of the same line stay valid.
   const sortedEdits = [...edits].sort((first, second) => second.location.from - first.location.from);

@@ -1,5 +1,5 @@
 import type { Ground } from '../../art/backdrops/backdrop';
-import { type Direction, HORIZONTAL_DIRECTIONS, NORMALS } from '../../art/direction';
+import { type Direction, HORIZONTAL_DIRECTIONS, NORMALS } from '../../geometry/direction';
 import { getBlockArt } from '../../art/getBlockArt';
 import { createFace, type Cuboid } from '../../art/shapes/cuboid';
 import type { Task } from '../../scheduler';

@@ -1,8 +1,7 @@
 import type { Ground } from '../../art/backdrops/backdrop';
-import type { Vector3 } from '../../geometry/box';
+import { containsPosition, type Vector3 } from '../../geometry/box';
 import { floorVector } from '../../geometry/vector';
 import type { Task } from '../../scheduler';
-import { containsPosition } from '../../simulator/world/boxRelations';
 import { AIR, type World } from '../../simulator/world/World';
 import type { MeshCache } from '../MeshCache';
 import { QuadBuffer } from '../QuadBuffer';

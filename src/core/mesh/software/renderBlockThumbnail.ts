@@ -1,5 +1,5 @@
 import type { BlockStates, Shape } from '../../art/blockArt';
-import { NORMALS } from '../../art/direction';
+import { NORMALS } from '../../geometry/direction';
 import { getBlockArt } from '../../art/getBlockArt';
 import type { RgbaImage } from '../../art/image';
 import { FENCE, PANE, WALL } from '../../art/shapes/connectedShapes';

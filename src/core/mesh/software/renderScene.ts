@@ -1,9 +1,10 @@
 import type { Backdrop } from '../../art/backdrops/backdrop';
 import { paintBackdrop } from '../../art/backdrops/paintBackdrop';
-import { createImage, getMeanColor, type RgbaImage, setPixel } from '../../art/image';
+import { createImage, type RgbaImage } from '../../art/image';
+import { resizeImage } from '../../art/resizeImage';
 import type { Texture } from '../../art/texture';
 import type { Vector3 } from '../../geometry/box';
-import { addVectors, scaleVector, ZERO_VECTOR } from '../../geometry/vector';
+import { addVectors, AXES, type Axis, scaleVector, ZERO_VECTOR } from '../../geometry/vector';
 import type { Task } from '../../scheduler';
 import { splitQuads } from '../quads';
 import { type Mesh, QUAD_OFFSETS, QUAD_STRIDE } from '../sceneMesh';
@@ -66,7 +67,7 @@ export function* renderScene(meshes: readonly PlacedMesh[], options: RenderOptio
       yield* drawQuad(target, pixelProjection, { quad, texture, isTranslucent });
     }
   }
-  return supersampling === 1 ? image : yield* downsampleImage(image, supersampling);
+  return supersampling === 1 ? image : yield* resizeImage(image, options);
 }
 
 /** Returns the opaque quads, and then the translucent ones from back to front. */
@@ -99,26 +100,16 @@ function* createBatches(meshes: readonly PlacedMesh[]): Task<DrawBatch[]> {
 function* getProjectedBounds(batches: readonly DrawBatch[]): Task<{ min: Vector3; max: Vector3 }> {
   const min = { x: Infinity, y: Infinity, z: Infinity };
   const max = { x: -Infinity, y: -Infinity, z: -Infinity };
-  const extendBounds = ({ corner, edgeU, edgeV }: ProjectedQuad, axis: keyof Vector3): void => {
+  const extendBounds = ({ corner, edgeU, edgeV }: ProjectedQuad, axis: Axis): void => {
     min[axis] = Math.min(min[axis], corner[axis] + Math.min(0, edgeU[axis]) + Math.min(0, edgeV[axis]));
     max[axis] = Math.max(max[axis], corner[axis] + Math.max(0, edgeU[axis]) + Math.max(0, edgeV[axis]));
   };
   for (const { quads, origin } of batches) {
     for (const quad of splitQuads(quads)) {
       const projection = projectQuad(quad, origin);
-      if (projection) for (const axis of ['x', 'y', 'z'] as const) extendBounds(projection, axis);
+      if (projection) for (const axis of AXES) extendBounds(projection, axis);
     }
     yield;
   }
   return { min, max };
-}
-
-function* downsampleImage(source: RgbaImage, factor: number): Task<RgbaImage> {
-  const image = createImage(source.width / factor, source.height / factor);
-  for (let y = 0; y < image.height; y++) {
-    for (let x = 0; x < image.width; x++)
-      setPixel(image, x, y, getMeanColor(source, x * factor, y * factor, factor));
-    yield;
-  }
-  return image;
 }

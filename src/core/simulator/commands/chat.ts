@@ -1,7 +1,8 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
+import { getDisplayName } from '../entities/getDisplayName';
 import type { CommandContext } from '../execution/CommandContext';
-import { getDisplayName, renderMessages } from '../execution/renderMessages';
+import { renderMessages } from '../execution/renderMessages';
 import { requirePlayers } from '../selectors/targets';
 import type { ChatMessage } from '../SimulationResult';
 

@@ -1,11 +1,10 @@
-import { getBoxVolume } from '../../geometry/box';
+import { containsPosition, getBoxVolume, hasOverlap } from '../../geometry/box';
 import { addVectors } from '../../geometry/vector';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
 import { checkRegionPair, requireRegionPair, visitCells, warnIfCapped } from '../execution/blockAccess';
 import { findKeyword, requireArgument } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
-import { containsPosition, hasOverlap } from '../world/boxRelations';
 import { AIR_PALETTE_INDEX } from '../world/Chunk';
 import type { BlockFilter } from '../world/World';
 

@@ -1,5 +1,6 @@
 import { MAX_FILL_VOLUME } from '../../catalog/gameLimits';
 import { getBoxVolume, type Box } from '../../geometry/box';
+import { AXES } from '../../geometry/vector';
 import { getArgument } from '../../language/getArgument';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
@@ -54,7 +55,7 @@ function findReplaceFilter(command: CommandNode, simulation: Simulation): BlockF
 }
 
 function getFaces({ min, max }: Box): Box[] {
-  return (['x', 'y', 'z'] as const).flatMap((axis) => [
+  return AXES.flatMap((axis) => [
     { min, max: { ...max, [axis]: min[axis] } },
     { min: { ...min, [axis]: max[axis] }, max },
   ]);

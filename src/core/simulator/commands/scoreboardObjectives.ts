@@ -18,7 +18,7 @@ export function findObjective(
   const { scoreboard, trace } = context.simulation;
   const objectiveName = requireString(command, parameterName);
   const objective = scoreboard.objectives.get(objectiveName);
-  if (objective === undefined) trace.warn({ code: 'missingObjective', objective: objectiveName });
+  if (objective === undefined) trace.addWarning({ code: 'missingObjective', objective: objectiveName });
   return objective;
 }
 

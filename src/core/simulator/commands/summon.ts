@@ -4,7 +4,7 @@ import { findPosition, findString, hasArgument, requireString } from '../executi
 import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { createRotationResolver } from '../execution/createRotationResolver';
 import { MAX_ENTITY_COUNT } from '../previewLimits';
-import { isWithinWorldBorder } from '../world/boxRelations';
+import { isWithinWorldBorder } from '../world/worldBounds';
 
 export function runSummon(command: CommandNode, context: CommandContext): number {
   const { entities, tick } = context.simulation;
@@ -15,7 +15,7 @@ export function runSummon(command: CommandNode, context: CommandContext): number
   if (!isWithinWorldBorder(position)) return failCommand(context, { code: 'outsideWorld' });
   const getRotation = createRotationResolver(command, position, context);
   if (getRotation === undefined) return 0;
-  entities.spawn({
+  entities.spawnEntity({
     type,
     name: findString(command, 'name') || undefined,
     position,

@@ -6,7 +6,7 @@ import { findBoolean, findPosition } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
 import { createRotationResolver } from '../execution/createRotationResolver';
 import { requireSingleTarget, requireTargets } from '../selectors/targets';
-import { isInsideWorld, isWithinWorldBorder } from '../world/boxRelations';
+import { isInsideWorld, isWithinWorldBorder } from '../world/worldBounds';
 import { AIR } from '../world/World';
 
 export function runTeleport(command: CommandNode, context: CommandContext): number {

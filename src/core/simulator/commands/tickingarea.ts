@@ -1,5 +1,5 @@
 import { MAX_TICKING_AREA_CHUNKS, MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
-import { createBox, getBoxSize, type Box } from '../../geometry/box';
+import { type Box, containsPosition, createBox, getBoxSize } from '../../geometry/box';
 import { addVectors, subtractVectors } from '../../geometry/vector';
 import type { CommandNode } from '../../language/syntaxTree';
 import {
@@ -10,7 +10,6 @@ import {
   requireRegion,
 } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
-import { containsPosition } from '../world/boxRelations';
 import { CHUNK_SIZE } from '../world/Chunk';
 
 const MAX_AREA_COUNT = 10;

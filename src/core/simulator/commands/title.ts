@@ -1,8 +1,9 @@
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
+import { getDisplayName } from '../entities/getDisplayName';
 import { findKeyword, requireNumber } from '../execution/commandArguments';
 import type { CommandContext } from '../execution/CommandContext';
-import { getDisplayName, renderMessages } from '../execution/renderMessages';
+import { renderMessages } from '../execution/renderMessages';
 import { requirePlayers } from '../selectors/targets';
 import type { TitleLocation } from '../SimulationResult';
 import { DEFAULT_TITLE_DURATION_TICKS } from '../state/PlayerScreen';

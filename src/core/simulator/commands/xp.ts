@@ -1,4 +1,5 @@
 import type { CommandNode } from '../../language/syntaxTree';
+import { clampValue } from '../../math/clampValue';
 import type { Entity } from '../entities/Entity';
 import { requireArgument } from '../execution/commandArguments';
 import { failCommand, type CommandContext } from '../execution/CommandContext';
@@ -14,7 +15,7 @@ export function runXp(command: CommandNode, context: CommandContext): number {
   const players = requirePlayers(command, context);
   for (const player of players) {
     const oldLevel = player.level;
-    if (isInLevels) player.level = Math.max(0, Math.min(MAX_LEVEL, player.level + amount));
+    if (isInLevels) player.level = clampValue(player.level + amount, 0, MAX_LEVEL);
     else addExperiencePoints(player, amount);
     if (!isInLevels) context.simulation.spendWork(player.level - oldLevel);
   }

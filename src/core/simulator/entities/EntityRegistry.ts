@@ -11,7 +11,7 @@ export class EntityRegistry {
   readonly living = new Set<Entity>();
   private nextId = 1;
 
-  spawn(options: SpawnOptions): Entity {
+  spawnEntity(options: SpawnOptions): Entity {
     const isPlayer = options.type === PLAYER_TYPE;
     const entity: Entity = {
       id: this.nextId++,

@@ -1,9 +1,8 @@
-import { normalizeIdentifier, resolveItem } from '../../catalog';
+import { ANY_DATA_VALUE, normalizeIdentifier, resolveItem } from '../../catalog';
 import type { CommandNode } from '../../language/syntaxTree';
 import { findNumber, requireString } from '../execution/commandArguments';
 import type { ItemStack } from './Entity';
 
-const ANY_DATA_VALUE = -1;
 const LEGACY_VARIANT_COUNT = 20;
 
 /** Reads the arguments `item`, `amount` and `data`. Legacy names resolve to current items. */

@@ -1,15 +1,15 @@
 import {
+  ANY_DATA_VALUE,
+  type Block,
   getBlockStates,
   getBlockStateValue,
   normalizeIdentifier,
   resolveBlock,
-  type Block,
 } from '../../catalog';
 import type { BlockNode } from '../../language/syntaxTree';
 import { AIR, type BlockFilter, type World } from '../world/World';
 
 const DATA_VALUE_COUNT = 16;
-const ANY_DATA_VALUE = -1;
 
 /** Converts block arguments to palette indexes and filters, once for each spelling. */
 export class BlockResolver {

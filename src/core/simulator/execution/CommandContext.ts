@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../geometry/box';
+import { ZERO_VECTOR } from '../../geometry/vector';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
 import type { Dimension, Entity, Rotation } from '../entities/Entity';
@@ -31,7 +32,7 @@ export function createServerContext(simulation: Simulation): CommandContext {
   return {
     simulation,
     executor: undefined,
-    position: { x: 0, y: 0, z: 0 },
+    position: ZERO_VECTOR,
     rotation: { yaw: 0, pitch: 0 },
     dimension: 'overworld',
     anchorHeight: 0,
@@ -40,6 +41,6 @@ export function createServerContext(simulation: Simulation): CommandContext {
 
 /** Reports a warning on the running line and returns a success count of 0. */
 export function failCommand(context: CommandContext, detail: WarningDetail): 0 {
-  context.simulation.trace.warn(detail);
+  context.simulation.trace.addWarning(detail);
   return 0;
 }

@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../geometry/box';
+import type { Axis } from '../../geometry/vector';
 import { getArgument } from '../../language/getArgument';
 import type { CommandNode } from '../../language/syntaxTree';
 import type { Dimension, Rotation } from '../entities/Entity';
@@ -72,7 +73,7 @@ function raisePosition(position: Vector3, height: number): Vector3 {
 }
 
 function alignPosition(position: Vector3, axes: string): Vector3 {
-  const alignAxis = (axis: keyof Vector3): number =>
+  const alignAxis = (axis: Axis): number =>
     axes.toLowerCase().includes(axis) ? Math.floor(position[axis]) : position[axis];
   return { x: alignAxis('x'), y: alignAxis('y'), z: alignAxis('z') };
 }

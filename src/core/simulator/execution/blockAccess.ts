@@ -4,7 +4,7 @@ import type { CommandNode } from '../../language/syntaxTree';
 import type { Task } from '../../scheduler';
 import { MAX_BLOCK_COUNT } from '../previewLimits';
 import type { Simulation } from '../state/Simulation';
-import { isInsideWorld } from '../world/boxRelations';
+import { isInsideWorld } from '../world/worldBounds';
 import { requireBlockPosition, requireRegion } from './commandArguments';
 import type { CommandContext } from './CommandContext';
 
@@ -24,7 +24,7 @@ export interface RegionPair {
 /** Warns and returns false when commands cannot read or write the blocks in `box`. */
 export function checkBlockAccess(box: Box, { dimension, simulation }: CommandContext): boolean {
   if (dimension === 'overworld' && isInsideWorld(box)) return true;
-  simulation.trace.warn({ code: dimension === 'overworld' ? 'outsideWorld' : 'otherDimension' });
+  simulation.trace.addWarning({ code: dimension === 'overworld' ? 'outsideWorld' : 'otherDimension' });
   return false;
 }
 
@@ -40,7 +40,7 @@ export function requireRegionPair(command: CommandNode, context: CommandContext)
 export function checkRegionPair({ source, destination }: RegionPair, context: CommandContext): boolean {
   if (!checkBlockAccess(source, context) || !checkBlockAccess(destination, context)) return false;
   const volume = getBoxVolume(source);
-  if (volume > MAX_REGION_VOLUME) context.simulation.trace.warn({ code: 'regionTooLarge', volume });
+  if (volume > MAX_REGION_VOLUME) context.simulation.trace.addWarning({ code: 'regionTooLarge', volume });
   return volume <= MAX_REGION_VOLUME;
 }
 
@@ -67,5 +67,5 @@ export function warnIfCapped(simulation: Simulation): void {
   const { world, trace } = simulation;
   if (world.refusedWriteCount === 0 || simulation.isCapped) return;
   simulation.isCapped = true;
-  trace.warn({ code: world.blockCount >= MAX_BLOCK_COUNT ? 'blockLimit' : 'chunkLimit' });
+  trace.addWarning({ code: world.blockCount >= MAX_BLOCK_COUNT ? 'blockLimit' : 'chunkLimit' });
 }

@@ -1,5 +1,6 @@
 import type { Vector3 } from '../../geometry/box';
 import type { CoordinateNode, PositionNode } from '../../language/syntaxTree';
+import { clampValue } from '../../math/clampValue';
 import type { Rotation } from '../entities/Entity';
 import type { CommandContext } from './CommandContext';
 
@@ -36,7 +37,7 @@ export function resolveRotation(
 ): Rotation {
   return {
     yaw: wrapDegrees(resolveCoordinate(yaw, baseRotation.yaw)),
-    pitch: Math.max(-90, Math.min(90, resolveCoordinate(pitch, baseRotation.pitch))),
+    pitch: clampValue(resolveCoordinate(pitch, baseRotation.pitch), -90, 90),
   };
 }
 
@@ -46,10 +47,6 @@ export function getRotationTowards(position: Vector3, target: Vector3): Rotation
     yaw: wrapDegrees(Math.atan2(position.x - target.x, target.z - position.z) / RADIANS_PER_DEGREE),
     pitch: Math.atan2(position.y - target.y, horizontalDistance) / RADIANS_PER_DEGREE,
   };
-}
-
-export function getDistance(first: Vector3, second: Vector3): number {
-  return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2 + (first.z - second.z) ** 2);
 }
 
 /** Maps an angle to [-180, 180). */

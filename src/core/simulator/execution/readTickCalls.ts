@@ -10,6 +10,6 @@ export function readTickCalls({ source, trace }: Simulation): TopLevelCall[] {
   if (tickJson.kind === 'parsed') {
     return tickJson.entries.map(({ functionName, line }) => ({ functionName, location: { path, line } }));
   }
-  trace.warn({ code: 'invalidTickJson' }, { path, line: tickJson.line });
+  trace.addWarning({ code: 'invalidTickJson' }, { path, line: tickJson.line });
   return [];
 }

@@ -2,6 +2,7 @@ import { getArgument } from '../../language/getArgument';
 import type { CommandNode, MessageNode } from '../../language/syntaxTree';
 import { renderRawText, type RawTextResolver } from '../../text';
 import type { Entity } from '../entities/Entity';
+import { getDisplayName } from '../entities/getDisplayName';
 import { MAX_MESSAGE_LENGTH } from '../previewLimits';
 import { selectEntities } from '../selectors/selectEntities';
 import { findTargets } from '../selectors/targets';
@@ -27,19 +28,6 @@ export function renderMessages(
     readersByText.set(text, [...(readersByText.get(text) ?? []), reader]);
   }
   return readersByText;
-}
-
-/** An entity without a name shows its type: `armor_stand` becomes `Armor Stand`. */
-export function getDisplayName({ name, type }: Entity): string {
-  const capitalizeWord = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
-  return (
-    name ??
-    type
-      .slice(type.indexOf(':') + 1)
-      .split('_')
-      .map(capitalizeWord)
-      .join(' ')
-  );
 }
 
 function renderMessageText({ value, from, selectors }: MessageNode, context: CommandContext): string {

@@ -45,7 +45,7 @@ function findScore(
   const objective = findObjective(clause, objectiveParameter, context);
   const [holder, secondHolder] = findScoreHolders(clause, holderParameter, context);
   if (secondHolder !== undefined) {
-    context.simulation.trace.warn({ code: 'tooManyTargets' });
+    context.simulation.trace.addWarning({ code: 'tooManyTargets' });
     return undefined;
   }
   return holder === undefined ? undefined : objective?.scores.get(holder);

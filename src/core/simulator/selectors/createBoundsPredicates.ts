@@ -1,6 +1,7 @@
+import { getDistance } from '../../geometry/vector';
 import type { Filter } from '../../language/syntaxTree';
 import { PLAYER_TYPE } from '../entities/EntityRegistry';
-import { getDistance, wrapDegrees } from '../execution/coordinates';
+import { wrapDegrees } from '../execution/coordinates';
 import { findFilterNumber, type EntityPredicate } from './filterValues';
 
 /** A player's hitbox, in blocks. Used for every entity. */

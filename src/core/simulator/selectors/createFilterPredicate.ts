@@ -40,7 +40,7 @@ function createGroupPredicate(key: string, filters: readonly Filter[]): EntityPr
     return ({ type }) => type === PLAYER_TYPE && expectsEnabled;
   }
   return (_entity, _origin, { simulation }) => {
-    simulation.trace.warn({ code: 'unsupportedSelectorKey', key });
+    simulation.trace.addWarning({ code: 'unsupportedSelectorKey', key });
     return false;
   };
 }
@@ -49,7 +49,8 @@ function createGroupPredicate(key: string, filters: readonly Filter[]): EntityPr
 function createScorePredicate({ key, value: range }: Filter): EntityPredicate {
   return (entity, _origin, { simulation }) => {
     const objective = simulation.scoreboard.objectives.get(key.value);
-    if (objective === undefined) simulation.trace.warn({ code: 'missingObjective', objective: key.value });
+    if (objective === undefined)
+      simulation.trace.addWarning({ code: 'missingObjective', objective: key.value });
     const score = objective?.scores.get(entity);
     return score !== undefined && range.kind === 'range' && isInRange(score, range);
   };

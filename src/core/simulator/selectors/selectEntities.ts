@@ -1,8 +1,9 @@
 import type { Vector3 } from '../../geometry/box';
+import { getDistance } from '../../geometry/vector';
 import type { SelectorNode } from '../../language/syntaxTree';
 import type { Entity } from '../entities/Entity';
 import type { CommandContext } from '../execution/CommandContext';
-import { getDistance, resolveCoordinate, resolveHorizontalCoordinate } from '../execution/coordinates';
+import { resolveCoordinate, resolveHorizontalCoordinate } from '../execution/coordinates';
 import { compileSelector, type CompiledSelector } from './compileSelector';
 
 const WORK_UNITS_PER_SORTED_ENTITY = 5;

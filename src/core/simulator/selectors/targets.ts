@@ -64,12 +64,12 @@ export function requireSingleTarget(
 ): Entity | undefined {
   const targets = requireTargets(command, name, context);
   if (targets.length <= 1) return targets[0];
-  context.simulation.trace.warn({ code: 'tooManyTargets' });
+  context.simulation.trace.addWarning({ code: 'tooManyTargets' });
   return undefined;
 }
 
 function checkTargets<Target>(targets: readonly Target[], { simulation }: CommandContext): readonly Target[] {
-  if (targets.length === 0) simulation.trace.warn({ code: 'noTarget' });
+  if (targets.length === 0) simulation.trace.addWarning({ code: 'noTarget' });
   simulation.spendWork(targets.length * WORK_UNITS_PER_TARGET);
   return targets;
 }

@@ -74,7 +74,7 @@ export class Simulation {
   }
 
   haltAtWorkLimit(): void {
-    if (!this.isHalted) this.trace.warn({ code: 'workLimit' });
+    if (!this.isHalted) this.trace.addWarning({ code: 'workLimit' });
     this.isHalted = true;
   }
 

@@ -27,7 +27,7 @@ export class Trace {
     if (step !== undefined) step.boxes = boxes;
   }
 
-  warn(detail: WarningDetail, { path, line }: SourceLocation = this.location): void {
+  addWarning(detail: WarningDetail, { path, line }: SourceLocation = this.location): void {
     const key = `${path}:${line}:${detail.code}`;
     if (!this.warningByKey.has(key)) this.warningByKey.set(key, { path, line, ...detail });
   }

@@ -7,7 +7,7 @@ import { splitBoxByChunk } from './splitBoxByChunk';
 export const AIR: Block = { id: 'air', states: {} };
 
 /** The step index of blocks that no command placed. */
-export const NO_STEP_INDEX = -1;
+const NO_STEP_INDEX = -1;
 
 /** The game's world border. Chunk keys are unique for |x| and |z| up to this, and |y| below 512. */
 export const MAX_HORIZONTAL_COORDINATE = 30_000_000;

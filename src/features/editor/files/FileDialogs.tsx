@@ -6,13 +6,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import {
-  FUNCTIONS_DIRECTORY,
   getEntryName,
   isFunctionEntry,
   removeFunctionExtension,
   type PackEntry,
 } from '../../../core/editing/packEntry';
-import { getFunctionPath } from '../../../core/pack/packPaths';
+import { FUNCTIONS_DIRECTORY, getFunctionPath } from '../../../core/pack/packPaths';
 import { ActionSheet, PromptDialog, type SheetAction } from '../../../ui';
 import { useProject } from '../../storage';
 import { useWorkspace } from '../workspace/useWorkspace';

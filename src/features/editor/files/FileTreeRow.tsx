@@ -9,9 +9,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TreeRow } from '../../../core/editing/listTreeRows';
-import { getBaseName, getFileTitle, isFunctionEntry } from '../../../core/editing/packEntry';
+import { getFileTitle, isFunctionEntry } from '../../../core/editing/packEntry';
 import type { ProblemSummary } from '../../../core/editing/summarizeProblems';
 import { isTextPath } from '../../../core/pack/packText';
+import { getBaseName } from '../../../core/paths/relativePaths';
 import {
   Badge,
   createStyles,

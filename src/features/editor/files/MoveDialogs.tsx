@@ -3,16 +3,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import { useMemo, type ReactNode } from 'react';
 import {
-  FUNCTIONS_DIRECTORY,
-  getBaseName,
   getEntryName,
   getRenamedPath,
   isFunctionEntry,
-  isInsideDirectory,
-  listAncestorPaths,
   type PackEntry,
 } from '../../../core/editing/packEntry';
 import { planMove } from '../../../core/editing/planMove';
+import { FUNCTIONS_DIRECTORY } from '../../../core/pack/packPaths';
+import { getBaseName, isInsideDirectory, listAncestorPaths } from '../../../core/paths/relativePaths';
 import {
   ListRow,
   PromptDialog,

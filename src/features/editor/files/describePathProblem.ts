@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { PathProblem } from '../../../core/editing/findPathProblem';
-import { getBaseName, getFileTitle } from '../../../core/editing/packEntry';
+import { getFileTitle } from '../../../core/editing/packEntry';
+import { getBaseName } from '../../../core/paths/relativePaths';
 
 export function describePathProblem(problem: PathProblem): string {
   const name = 'existingPath' in problem ? getBaseName(getFileTitle(problem.existingPath)) : '';

@@ -4,8 +4,9 @@ import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from '
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { closeTab, getPaneTab, type PaneId } from '../../../core/editing/editorSession';
-import { getBaseName, getFileTitle } from '../../../core/editing/packEntry';
+import { getFileTitle } from '../../../core/editing/packEntry';
 import { hasError } from '../../../core/language';
+import { getBaseName } from '../../../core/paths/relativePaths';
 import {
   createStyles,
   Icon,

@@ -1,7 +1,8 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createLineReader, getLineExcerpt } from '../../../core/editing/getLineExcerpt';
+import { createLineReader } from '../../../core/editing/createLineReader';
+import { getLineExcerpt } from '../../../core/editing/getLineExcerpt';
 import { getFileTitle } from '../../../core/editing/packEntry';
 import { createStyles, fontFamily, size, spacing, Text, Touchable, useHasLargeText } from '../../../ui';
 import { useWorkspace, type CodeLocation } from '../workspace/useWorkspace';

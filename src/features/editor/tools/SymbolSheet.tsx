@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { createLineReader } from '../../../core/editing/getLineExcerpt';
+import { createLineReader } from '../../../core/editing/createLineReader';
 import { findSymbolAt, indexPackSymbols, type PackSymbol, type SymbolIndex } from '../../../core/language';
 import { ARTWORK, Badge, EmptyState, ListRow, LoadingState, Sheet, useTaskWithProgress } from '../../../ui';
 import { useProjectValue } from '../../storage';

@@ -24,7 +24,7 @@ import Tags from 'lucide-react-native/icons/tags';
 import TextSearch from 'lucide-react-native/icons/text-search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { FUNCTIONS_DIRECTORY } from '../../../core/editing/packEntry';
+import { FUNCTIONS_DIRECTORY } from '../../../core/pack/packPaths';
 import { useRootNavigation } from '../../../navigation/routes';
 import { usePreference } from '../../../store';
 import { useTheme } from '../../../ui';

@@ -1,6 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { drawIcon, type PixelSize } from '../../../core/art/icons';
+import { drawIcon } from '../../../core/art/icons';
+import type { PixelSize } from '../../../core/geometry/pixelGeometry';
 import { getBackgroundColor, getIcon, type IconChoice } from '../iconChoice';
 import { PixelArt } from './PixelArt';
 

@@ -1,6 +1,7 @@
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { drawCover, type PixelSize } from '../../../core/art/icons';
+import { drawCover } from '../../../core/art/icons';
+import type { PixelSize } from '../../../core/geometry/pixelGeometry';
 import type { ResolvedIcon } from '../iconChoice';
 import { PixelArt } from './PixelArt';
 

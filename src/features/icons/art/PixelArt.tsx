@@ -9,7 +9,8 @@ import {
 } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatColor, type Color } from '../../../core/art';
-import type { Drawing, PixelSize, Rectangle } from '../../../core/art/icons';
+import type { Drawing, Rectangle } from '../../../core/art/icons';
+import type { PixelSize } from '../../../core/geometry/pixelGeometry';
 
 interface PixelArtProps {
   /** Runs again when its identity or the view's size changes. */

@@ -1,6 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
-import type { Axis, BlockDifference, BlockSummary } from '../../../core/labs';
+import type { Axis } from '../../../core/geometry/vector';
+import type { BlockDifference, BlockSummary } from '../../../core/labs';
 
 /** Returns a summary, then one exact position. */
 export function describeBlockDifference({ summary, sample }: BlockDifference): MessageDescriptor[] {

@@ -1,6 +1,5 @@
-import { subtractVectors } from '../../../core/geometry/vector';
+import { addScaledVector, subtractVectors } from '../../../core/geometry/vector';
 import { DEFAULT_CAMERA, type OrbitCamera } from './orbitCamera';
-import { addScaledVector } from './vectorMath';
 
 /** Holds the camera outside React state, so that a gesture re-renders only the components that subscribe. */
 export class CameraController {

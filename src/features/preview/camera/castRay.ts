@@ -1,7 +1,6 @@
 import type { Box, Vector3 } from '../../../core/geometry/box';
-import { floorVector } from '../../../core/geometry/vector';
+import { addScaledVector, AXES, floorVector } from '../../../core/geometry/vector';
 import type { Ray } from './orbitCamera';
-import { addScaledVector, AXES } from './vectorMath';
 
 /** Moves a sample off a cell boundary and into the next cell. */
 const EPSILON = 1e-5;

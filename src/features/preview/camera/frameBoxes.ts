@@ -1,5 +1,5 @@
 import type { Box } from '../../../core/geometry/box';
-import { getDotProduct } from '../../../core/geometry/vector';
+import { addScaledVector, getDotProduct } from '../../../core/geometry/vector';
 import {
   clampSpan,
   getBoxCorners,
@@ -9,7 +9,6 @@ import {
   type OrbitCamera,
   type Viewport,
 } from './orbitCamera';
-import { addScaledVector } from './vectorMath';
 
 /** The points that controls cover at each edge of the viewport. */
 export interface FrameInsets {

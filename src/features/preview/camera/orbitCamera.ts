@@ -1,6 +1,6 @@
 import type { Box, Vector3 } from '../../../core/geometry/box';
-import { getDotProduct, subtractVectors } from '../../../core/geometry/vector';
-import { addScaledVector, clampValue } from './vectorMath';
+import { addScaledVector, getDotProduct, subtractVectors } from '../../../core/geometry/vector';
+import { clampValue } from '../../../core/math/clampValue';
 
 /** An orthographic camera that circles `target`. Immutable. */
 export interface OrbitCamera {

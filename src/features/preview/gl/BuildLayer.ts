@@ -1,8 +1,8 @@
 import { Group, type Color, type Material, type Mesh } from 'three';
 import type { Vector3 } from '../../../core/geometry/box';
+import { AXES } from '../../../core/geometry/vector';
 import type { ChunkMesh } from '../../../core/mesh';
 import { runTask } from '../../../core/scheduler';
-import { AXES } from '../camera/vectorMath';
 import type { SceneContent } from '../scene/buildSceneContent';
 import type { QuadBatch } from './batchQuads';
 import { batchTranslucentQuads, getViewOctant } from './batchTranslucentQuads';

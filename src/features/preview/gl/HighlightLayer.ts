@@ -10,7 +10,7 @@ import {
   Uniform,
 } from 'three';
 import { getBoxSize, type Box } from '../../../core/geometry/box';
-import { addScaledVector } from '../camera/vectorMath';
+import { addScaledVector } from '../../../core/geometry/vector';
 
 const EDGE_WIDTH_POINTS = 1.5;
 

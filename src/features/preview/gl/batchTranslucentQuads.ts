@@ -1,9 +1,8 @@
 import type { Vector3 } from '../../../core/geometry/box';
-import { getDotProduct } from '../../../core/geometry/vector';
+import { addScaledVector, getDotProduct } from '../../../core/geometry/vector';
 import { sortTranslucentQuads, type ChunkMesh } from '../../../core/mesh';
 import type { Task } from '../../../core/scheduler';
 import { CHUNK_SIZE } from '../../../core/simulator';
-import { addScaledVector } from '../camera/vectorMath';
 import { batchQuads, type QuadBatch } from './batchQuads';
 
 /** Batches the translucent quads from back to front, for every view in `octant`. */

@@ -1,12 +1,13 @@
 import type { Vector3 } from '../../../core/geometry/box';
 import type { Entity } from '../../../core/simulator';
+import { capitalizeText } from '../../../core/text/capitalizeText';
 
 /** Converts `oak_planks` to `Oak Planks`. Names stay in English, as the identifiers in commands do. */
 export function formatIdentifier(identifier: string): string {
   return identifier
     .slice(identifier.indexOf(':') + 1)
     .split('_')
-    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .map(capitalizeText)
     .join(' ');
 }
 

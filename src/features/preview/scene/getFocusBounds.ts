@@ -1,6 +1,6 @@
 import { getBoxSize, getBoxUnion, type Box } from '../../../core/geometry/box';
+import { AXES } from '../../../core/geometry/vector';
 import type { SimulationResult } from '../../../core/simulator';
-import { AXES } from '../camera/vectorMath';
 import { getEntityBox, groupEntities } from './groupEntities';
 
 /** In blocks. A wider build would be too small to see when framed whole. */

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import type { Backdrop } from '../../../core/art';
 import type { Box } from '../../../core/geometry/box';
+import { clampValue } from '../../../core/math/clampValue';
 import { MeshCache } from '../../../core/mesh';
 import type { SimulationResult } from '../../../core/simulator';
 import { useTaskWithProgress } from '../../../ui';
 import { useAppearance } from '../appearance/useAppearance';
 import { useSceneCamera, type CameraOptions, type SceneCamera } from '../camera/useSceneCamera';
-import { clampValue } from '../camera/vectorMath';
 import { buildSceneContent, type SceneContent } from './buildSceneContent';
 
 /** The state that a viewport and its controls share. */

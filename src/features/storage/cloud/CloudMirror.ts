@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fileVersionSchema } from '../../../core/sync/fileVersion';
 import { decodeJson, encodeJson } from '../../../services/files/jsonFiles';
-import { isSafeRelativePath } from '../../../services/files/relativePaths';
+import { isSafeRelativePath } from '../../../services/files/safePaths';
 import { projectMetadataSchema } from '../Project';
 import { PACK_DIRECTORY } from '../ProjectDirectory';
 import type { SyncContext } from './SyncContext';

@@ -25,7 +25,7 @@ it('merges a uniform grid into one fill at its origin', () => {
   expect(fills.map(({ box }) => box)).toEqual([{ min: { x: 10, y: 0, z: -5 }, max: { x: 11, y: 2, z: -2 } }]);
 });
 
-it('fills a background once and places the detail over it', () => {
+it('places a detail over one uncut background fill', () => {
   const fills = mergeCells({ x: 3, y: 3, z: 1 }, [2, 2, 2, 2, 1, 2, 2, 2, 2]);
   expect(fills.map(({ block }) => block.id)).toEqual(['glass', 'stone']);
 });

@@ -1,5 +1,5 @@
+import { containsPosition } from '../../../../src/core/geometry/box';
 import { addVectors } from '../../../../src/core/geometry/vector';
-import { containsPosition } from '../../../../src/core/simulator/world/boxRelations';
 
 const UP = { x: 0, y: 1, z: 0 };
 const DOWN = { x: 0, y: -1, z: 0 };

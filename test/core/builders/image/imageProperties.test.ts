@@ -1,5 +1,5 @@
 import { TRANSPARENT } from '../../../../src/core/art/color';
-import { NORMALS } from '../../../../src/core/art/direction';
+import { NORMALS } from '../../../../src/core/geometry/direction';
 import { PALETTE_NAMES } from '../../../../src/core/builders/image/blockPalettes';
 import { createMosaic } from '../../../../src/core/builders/image/createMosaic';
 import { imageBuilder } from '../../../../src/core/builders/image/imageBuilder';

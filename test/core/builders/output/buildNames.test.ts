@@ -1,5 +1,5 @@
 import { suggestBuildName } from '../../../../src/core/builders';
-import { createPack } from './createPack';
+import { createPackReader } from '../../editing/createPackReader';
 
 it.each([
   ['an empty pack', {}, 'castle/house'],
@@ -13,5 +13,5 @@ it.each([
   ],
   ['the namespace directory in capitals', { 'functions/Castle/gate.mcfunction': '' }, 'castle_house'],
 ])('suggests an available name given %s', (_, textByPath, expectedName) => {
-  expect(suggestBuildName(createPack(textByPath), 'castle', 'house')).toBe(expectedName);
+  expect(suggestBuildName(createPackReader(textByPath), 'castle', 'house')).toBe(expectedName);
 });

@@ -1,5 +1,5 @@
 import { planBuildChanges } from '../../../../src/core/builders';
-import { createPack } from './createPack';
+import { createPackReader } from '../../editing/createPackReader';
 
 const MAIN_PATH = 'functions/main.mcfunction';
 const HELPER_PATH = 'functions/hut/tick.mcfunction';
@@ -15,7 +15,7 @@ const STAGED_PROGRAM = {
 /** Plans `program` for the function `main`. `texts` are the files after the plan's changes. */
 function writeProgram(program, { texts = {}, checksums = undefined } = {}) {
   const target = { buildName: 'hut', functionName: 'main', previousChecksums: checksums };
-  const plan = planBuildChanges(createPack(texts), program, target);
+  const plan = planBuildChanges(createPackReader(texts), program, target);
   const changedTexts = {
     ...texts,
     ...Object.fromEntries((plan.changes ?? []).map(({ path, text }) => [path, text])),

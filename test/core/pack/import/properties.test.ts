@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { importArchive } from '../../../../src/core/pack/import/importArchive';
 import { completeTask } from '../../../../src/core/scheduler';
-import { assertSafeRelativePath } from '../../../../src/services/files/relativePaths';
+import { assertSafeRelativePath } from '../../../../src/services/files/safePaths';
 import { getPropertyOptions } from '../../../support/getPropertyOptions';
 import { addPathPrefix, createManifest, createUuid, createZip } from '../packFixtures';
 

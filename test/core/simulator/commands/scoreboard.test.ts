@@ -1,5 +1,4 @@
-import { getScore } from '../../../../src/core/simulator';
-import { getWarningCodes, simulateCode } from '../simulateCode';
+import { getScore, getWarningCodes, simulateCode } from '../simulateCode';
 
 function simulateWithObjective(...lines: string[]) {
   return simulateCode(['scoreboard objectives add points dummy "My points"', ...lines]);

@@ -1,11 +1,10 @@
 import {
   type BlockStateDefinition,
-  compareVersions,
   type GameVersion,
   getBlockStates,
+  getStateSeparator,
   normalizeIdentifier,
   resolveBlock,
-  STATE_EQUALS_VERSION,
 } from '../../../catalog';
 import type { Expectation } from '../../expectation';
 import type { ValueNode } from '../../syntaxTree';
@@ -29,7 +28,7 @@ export function getStateNameGroup(
   const candidates = listOfferedStates(blockName)
     .filter(({ name }) => !usedNames.includes(name))
     .map((state): Candidate => ({ label: state.name, kind: 'property', detail: formatValues(state) }));
-  const suffix = compareVersions(engineVersion, STATE_EQUALS_VERSION) >= 0 ? '=' : ':';
+  const suffix = getStateSeparator(engineVersion);
   return { from, candidates, suffix, isQuoted: true };
 }
 

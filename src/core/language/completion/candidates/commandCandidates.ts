@@ -1,6 +1,6 @@
 import { MAX_FUNCTION_PERMISSION_LEVEL } from '../../../catalog';
 import { COMMAND_DEFINITIONS } from '../../../catalog/commands';
-import { createLazyValue } from '../../../catalog/createLazyValue';
+import { createLazyValue } from '../../../lazy/createLazyValue';
 import type { Candidate, CandidateGroup } from '../candidate';
 import type { CompletionSnippet } from '../completion';
 import type { CompletionRequest } from '../completionRequest';

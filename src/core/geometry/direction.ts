@@ -1,4 +1,4 @@
-import type { Vector3 } from '../geometry/box';
+import type { Vector3 } from './box';
 
 export type HorizontalDirection = 'south' | 'west' | 'north' | 'east';
 export type Direction = HorizontalDirection | 'up' | 'down';
@@ -8,6 +8,9 @@ export const HORIZONTAL_DIRECTIONS: readonly HorizontalDirection[] = ['south', '
 
 /** In the order of the `facing_direction` block state. */
 export const DIRECTIONS: readonly Direction[] = ['down', 'up', 'north', 'south', 'west', 'east'];
+
+/** In the order of the `weirdo_direction` block state. */
+export const STAIR_DIRECTIONS: readonly HorizontalDirection[] = ['east', 'west', 'south', 'north'];
 
 export const NORMALS: Readonly<Record<Direction, Vector3>> = {
   down: { x: 0, y: -1, z: 0 },

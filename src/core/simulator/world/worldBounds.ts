@@ -1,5 +1,5 @@
 import { MAX_WORLD_Y, MIN_WORLD_Y } from '../../catalog/gameLimits';
-import type { Box, Vector3 } from '../../geometry/box';
+import { type Box, containsPosition, type Vector3 } from '../../geometry/box';
 import { MAX_HORIZONTAL_COORDINATE } from './World';
 
 const WORLD_BOX: Box = {
@@ -14,14 +14,4 @@ export function isInsideWorld({ min, max }: Box): boolean {
 /** Entities may be above or below the blocks of the world, but not beyond its border. */
 export function isWithinWorldBorder({ x, y, z }: Vector3): boolean {
   return Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) <= MAX_HORIZONTAL_COORDINATE;
-}
-
-export function containsPosition({ min, max }: Box, { x, y, z }: Vector3): boolean {
-  return x >= min.x && x <= max.x && y >= min.y && y <= max.y && z >= min.z && z <= max.z;
-}
-
-export function hasOverlap(first: Box, second: Box): boolean {
-  return (['x', 'y', 'z'] as const).every(
-    (axis) => first.min[axis] <= second.max[axis] && second.min[axis] <= first.max[axis],
-  );
 }

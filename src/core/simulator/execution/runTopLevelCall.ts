@@ -71,9 +71,9 @@ function* runLines({ path, lines }: LoadedFunction, context: CommandContext, cal
     if (instruction === 'blank') continue;
     if (!simulation.canRunStep()) return;
     if (instruction === 'invalid') {
-      trace.warn({ code: 'syntaxError' }, { path, line });
+      trace.addWarning({ code: 'syntaxError' }, { path, line });
     } else if (++call.commandCount > call.commandLimit) {
-      trace.warn({ code: 'commandLimit', limit: call.commandLimit }, { path, line });
+      trace.addWarning({ code: 'commandLimit', limit: call.commandLimit }, { path, line });
     } else {
       const step = trace.beginStep(path, line, simulation.tick, call.stack.length);
       const outcome = runInstruction(instruction, context, call);

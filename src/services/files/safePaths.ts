@@ -8,11 +8,3 @@ export function assertSafeRelativePath(path: string): void {
     throw new RangeError(`path must be relative, without empty or dot segments, got "${path}"`);
   }
 }
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
-export function getParentPath(path: string): string {
-  return path.split('/').slice(0, -1).join('/');
-}
