@@ -80,19 +80,19 @@ export const BOW: Sprite = `
   ab............`;
 
 export const CROSSBOW: Sprite = `
-  ...cccccc...bb
-  .cccccccccaabb
-  cc.b.....aaaa.
-  ...b....aaac..
-  ...b...aaa.cc.
-  ...b..aaa..cc.
-  ...b.aaa...cc.
-  ...baaa....cc.
-  ...aabbbbbbcc.
-  ..aaa......cc.
-  .aaaa.....cc..
-  aaaa......c...
-  aaa...........`;
+  ......cc......
+  .....cccc.....
+  ...aaaccaaa...
+  .aaaaaccaaaaa.
+  aaa...cc...aaa
+  aa....AA....aa
+  .bb...AA...bb.
+  ...bb.AA.bb...
+  .....bbbb.....
+  ......AA......
+  ......aa......
+  .....aaaa.....
+  .....aaaa.....`;
 
 export const ARROW: Sprite = `
   .........aaaa
@@ -125,17 +125,17 @@ export const SHIELD: Sprite = `
   .....bb.....`;
 
 export const HELMET: Sprite = `
-  .....cc.....
-  ...aaccaa...
-  .aa+accaaaa.
-  .a++accaaaa.
-  aa+aaccaaaaa
-  AAAAAAAAAAAA
-  aa---aa---aa
-  aa---aa---aa
+  ...aaaaaa...
+  ..a++aaaaa..
+  .a++aaaaaaa.
+  .a+aaaaaaaa.
+  aaaaaaaaaaaa
+  cccccccccccc
   aaa..aa..aaa
+  aa...aa...aa
+  aa........aa
   aaa......aaa
-  .aa......aa.`;
+  .AA......AA.`;
 
 export const CHESTPLATE: Sprite = `
   .aaaa....aaaa.

@@ -1,14 +1,14 @@
 import type { Sprite } from '../../patterns/paintSprite';
 
 export const INGOT: Sprite = `
-  ......++++++..
-  ...+++++++++a.
-  ++++++++++aaaa
-  a++++++aaaaaaa
-  AA++aaaaaaaaaa
-  AAAaaaaaaaaaa.
-  AAAaaaaaaa....
-  .AAaaaa.......`;
+  ....++++++++..
+  ...++++++++-..
+  ..++++++++---.
+  ..aaaaaaaa---.
+  .aa+aaaaaaa---
+  .a+aaaaaaaa---
+  aaaaaaaaaaaa-.
+  AAAAAAAAAAAA..`;
 
 export const NUGGET: Sprite = `
   ...aaa..

@@ -18,13 +18,13 @@ export const PICKAXE: Sprite = `
   bb........a..`;
 
 export const AXE: Sprite = `
-  .....aaa.....
-  ....a+aaa.bb.
-  ...a+aaaabbb.
-  ..a+aaaaacb..
-  ..a+aaaacaaa.
-  ..aaaabbbaaa.
-  ...aabbb..a..
+  ....++.......
+  ...+aaa...bb.
+  ..+aaaaa.bbb.
+  .+aaaaaaccb..
+  .+aaaaacccA..
+  .+aaa.bbcAAA.
+  ..+a.bbb.AA..
   ....bbb......
   ...bbb.......
   ..bbb........
