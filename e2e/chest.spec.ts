@@ -51,3 +51,8 @@ test('reopens a saved chest with its items in their slots', async ({ page }) => 
   await tapButton(page, 'Chest castle/chest');
   await expect(getSlot(page, 27)).toHaveAccessibleName('Slot 27: Healing potion × 1');
 });
+
+test('shows the last slot whole on a phone in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 750, height: 390 });
+  await expect(getSlot(page, 27)).toBeInViewport({ ratio: 1 });
+});

@@ -37,9 +37,10 @@ export function ChestFields(): ReactNode {
         <Notice
           tone="accent"
           icon={Move}
+          isAnnounced
           action={{ label: t`Cancel`, onPress: () => editor.selectSlot({ slotIndex: selection.slotIndex }) }}
         >
-          <Trans>Tap the slot to move it to.</Trans>
+          {t`Tap the slot to move it to.`}
         </Notice>
       )}
       {!isMoving && stack && (

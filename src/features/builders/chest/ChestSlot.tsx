@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import type { ChestStack } from '../../../core/builders/chest/chestParameters';
 import { formatItemName } from '../../../core/builders/chest/itemChoices';
 import {
+  CHEST_COLORS,
   createStyles,
   Icon,
   ItemThumbnail,
   opacity,
   radius,
-  size,
   spacing,
   Text,
   Touchable,
@@ -20,18 +20,25 @@ interface ChestSlotProps {
   /** From 1. */
   readonly slotNumber: number;
   readonly stack: ChestStack | null;
+  readonly itemSize: number;
   readonly isSelected: boolean;
   readonly isDragged: boolean;
   readonly onPress: () => void;
 }
 
-/** The grid, the picker and the stack's card use one size, so each thumbnail is rendered once. */
+/** A phone's grid, the picker and the stack's card use one size, so each thumbnail is rendered once. */
 export const ITEM_SIZE = 32;
-export const SLOT_HEIGHT = size.touchTarget + spacing.xxs;
 
 const MAX_COUNT_FONT_SCALE = 1.4;
 
-export function ChestSlot({ slotNumber, stack, isSelected, isDragged, onPress }: ChestSlotProps): ReactNode {
+export function ChestSlot({
+  slotNumber,
+  stack,
+  itemSize,
+  isSelected,
+  isDragged,
+  onPress,
+}: ChestSlotProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const contents = stack && `${formatItemName(stack)} × ${stack.count}`;
@@ -43,15 +50,8 @@ export function ChestSlot({ slotNumber, stack, isSelected, isDragged, onPress }:
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View
-        style={[
-          styles.slot,
-          stack && styles.occupiedSlot,
-          isSelected && styles.selectedSlot,
-          isDragged && styles.draggedSlot,
-        ]}
-      >
-        {stack && <ItemThumbnail {...stack} size={ITEM_SIZE} />}
+      <View style={[styles.slot, isSelected && styles.selectedSlot, isDragged && styles.draggedSlot]}>
+        {stack && <ItemThumbnail {...stack} size={itemSize} />}
         {!stack && isSelected && <Icon icon={Plus} color="accent" />}
       </View>
       {stack && stack.count > 1 && (
@@ -66,20 +66,19 @@ export function ChestSlot({ slotNumber, stack, isSelected, isDragged, onPress }:
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { flex: 1, height: SLOT_HEIGHT, padding: spacing.xxs },
+  target: { flex: 1, padding: spacing.xxs },
   slot: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.small,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: CHEST_COLORS.edge,
     backgroundColor: colors.surfaceRaised,
     pointerEvents: 'none',
   },
-  occupiedSlot: { borderColor: colors.track },
   selectedSlot: {
-    borderWidth: spacing.xxs,
+    borderWidth: 3,
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },

@@ -33,11 +33,11 @@ export function StackCard({ stack, editor, onChangeItem }: StackCardProps): Reac
         onPress={onChangeItem}
       />
       <Divider />
-      <View aria-live="polite" style={styles.body}>
+      <View style={styles.body}>
         {/* Above the field, where the keyboard does not cover it. */}
         {status === 'capped' && (
-          <Notice tone="warning">
-            <Trans>A slot holds only {maxCount} of this item.</Trans>
+          <Notice tone="warning" isAnnounced>
+            {t`A slot holds only ${maxCount} of this item.`}
           </Notice>
         )}
         <CountField

@@ -3,7 +3,6 @@ import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { CHEST_COLUMN_COUNT, type ChestSlots } from '../../../core/builders/chest/chestParameters';
 import { playHaptic } from '../../../ui';
-import { SLOT_HEIGHT } from './ChestSlot';
 
 /** In points, from the top left corner of the grid. */
 interface GridPoint {
@@ -29,6 +28,7 @@ const LONG_PRESS_MS = 250;
 export function useSlotDrag(
   slots: ChestSlots,
   gridWidth: number,
+  rowHeight: number,
   onDrop: (sourceIndex: number, targetIndex: number) => void,
 ): SlotDragState {
   const [drag, setDrag] = useState<SlotDrag>();
@@ -37,7 +37,7 @@ export function useSlotDrag(
   function findSlotIndex({ x, y }: GridPoint): number | undefined {
     if (x < 0 || x >= gridWidth || y < 0) return undefined;
     const columnIndex = Math.floor((x / gridWidth) * CHEST_COLUMN_COUNT);
-    const slotIndex = Math.floor(y / SLOT_HEIGHT) * CHEST_COLUMN_COUNT + columnIndex;
+    const slotIndex = Math.floor(y / rowHeight) * CHEST_COLUMN_COUNT + columnIndex;
     return slotIndex < slots.length ? slotIndex : undefined;
   }
 

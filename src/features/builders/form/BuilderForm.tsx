@@ -70,7 +70,7 @@ export function BuilderForm<Parameters extends FieldValues>({
     <Screen>
       <ScreenHeader
         title={title}
-        subtitle={content && describeCounts(i18n, content)}
+        subtitle={content ? describeCounts(i18n, content) : t`Building…`}
         onBack={navigation.goBack}
       />
       <CurrentSyntaxGate project={project}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createStyles, playHaptic, radius, spacing, Text, Touchable } from '../../../ui';
+import { createStyles, playHaptic, radius, spacing, Text, Touchable, useIsWide } from '../../../ui';
 
 export interface TileOption<Value> {
   readonly value: Value;
@@ -16,7 +16,7 @@ interface TilePickerProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-const MAX_COLUMN_COUNT = 4;
+const MAX_COLUMN_COUNTS = { narrowForm: 4, wideForm: 7 };
 
 /** A grid of pictures, of which one is chosen. */
 export function TilePicker<Value extends string>({
@@ -26,8 +26,10 @@ export function TilePicker<Value extends string>({
   onChange,
 }: TilePickerProps<Value>): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const columnCount = Math.round(MAX_COLUMN_COUNT / Math.max(1, fontScale));
+  const { width, height, fontScale } = useWindowDimensions();
+  const isFormWide = useIsWide() && height > width;
+  const maxColumnCount = isFormWide ? MAX_COLUMN_COUNTS.wideForm : MAX_COLUMN_COUNTS.narrowForm;
+  const columnCount = Math.min(options.length, Math.round(maxColumnCount / Math.max(1, fontScale)));
 
   function selectValue(selectedValue: Value): void {
     playHaptic('selection');

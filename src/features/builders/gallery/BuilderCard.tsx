@@ -23,14 +23,14 @@ export function BuilderCard({ entry, isLocked, onPress }: BuilderCardProps): Rea
           <Text variant="caption" color="textMuted">
             {t(entry.description)}
           </Text>
+          {isLocked && (
+            <View style={styles.badge}>
+              <Badge tone="accent" icon={Lock}>
+                <Trans>Pro</Trans>
+              </Badge>
+            </View>
+          )}
         </View>
-        {isLocked && (
-          <View style={styles.badge}>
-            <Badge tone="accent" icon={Lock}>
-              <Trans>Pro</Trans>
-            </Badge>
-          </View>
-        )}
       </Touchable>
     </Card>
   );
@@ -38,7 +38,8 @@ export function BuilderCard({ entry, isLocked, onPress }: BuilderCardProps): Rea
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  cover: { width: '100%', aspectRatio: 6 / 5 },
+  cover: { width: '100%', aspectRatio: 4 / 3 },
   texts: { gap: spacing.xxs, padding: spacing.md },
-  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  // On the cover's bottom corner, where it hides only the ground.
+  badge: { position: 'absolute', bottom: '100%', right: 0, padding: spacing.sm },
 });

@@ -19,8 +19,9 @@ export function BuildersScreen({ navigation, route }: ScreenProps<'Builders'>): 
   const { t } = useLingui();
   const { isPro, requestPro } = useProGate();
   const projectName = useProject(projectId)?.name;
-  const usualColumnCount = useIsWide() ? 4 : 2;
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const { width, height, fontScale } = useWindowDimensions();
+  const usualColumnCount = useIsWide() && width > height ? 4 : 2;
+  const hasLargeText = fontScale >= LARGE_FONT_SCALE;
   const columnCount = hasLargeText ? usualColumnCount / 2 : usualColumnCount;
 
   async function openBuilder(kind: BuilderKind, runId?: string): Promise<void> {

@@ -55,16 +55,18 @@ export function PhotoCard({ subject, initialSource }: PhotoCardProps): ReactNode
               style={styles.thumbnail}
             />
           </View>
-          <Button
-            icon={Crop}
-            onPress={() => cropPhoto(source ?? createCropSource(getValues('picture')))}
-            style={styles.action}
-          >
-            <Trans>Crop</Trans>
-          </Button>
-          <Button icon={ImagePlus} isBusy={isPicking} onPress={pickPhoto} style={styles.action}>
-            <Trans>New photo</Trans>
-          </Button>
+          <View style={styles.actions}>
+            <Button
+              icon={Crop}
+              onPress={() => cropPhoto(source ?? createCropSource(getValues('picture')))}
+              style={styles.action}
+            >
+              <Trans>Crop</Trans>
+            </Button>
+            <Button icon={ImagePlus} isBusy={isPicking} onPress={pickPhoto} style={styles.action}>
+              <Trans>New photo</Trans>
+            </Button>
+          </View>
         </View>
         <Divider />
         <SwitchField control={control} name="removesBackground" title={t`Leave out a plain background`} />
@@ -85,12 +87,13 @@ function createCropSource(picture: EncodedPicture): CropSource {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   thumbnailFrame: {
     padding: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.surfaceRaised,
   },
   thumbnail: { width: spacing.xxxl, height: spacing.xxxl },
+  actions: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));
