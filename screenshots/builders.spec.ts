@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createArchive, createManifest, pickArchive } from '../e2e/support/archives';
 import { getField, openBuilder, saveBuild } from '../e2e/support/builders';
 import { runPanelAction } from '../e2e/support/developerPanel';
 import { createProject } from '../e2e/support/projects';
@@ -12,6 +13,18 @@ test('the locked gallery', async ({ page, captureState }) => {
   await createProject(page);
   await runMenuAction(page, 'Builders');
   await captureState('builders-locked');
+});
+
+test('a pack that is too old for the builders', async ({ page, captureState }) => {
+  const archive = await createArchive('Old.mcpack', {
+    'manifest.json': createManifest('Old').replace('[1,21,0]', '[1,17,0]'),
+    'functions/main.mcfunction': 'say Hello',
+  });
+  await grantPro(page);
+  await pickArchive(page, archive);
+  await runMenuAction(page, 'Builders');
+  await page.getByRole('button', { name: /^House/ }).tap();
+  await captureState('builders-old-pack');
 });
 
 test.describe('with Pro', () => {

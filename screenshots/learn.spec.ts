@@ -1,7 +1,9 @@
+import { runPanelAction } from '../e2e/support/developerPanel';
 import { getLabCard, getTargetLines, openLab, passStepWithFix } from '../e2e/support/labs';
 import { expect, tapButton, test } from './support/test';
 
 test('Learn and a Lab', async ({ page, captureState }) => {
+  await captureState('learn-on-projects', getLabCard(page, 'Your first function'));
   await page.getByRole('tab', { name: 'Learn' }).tap();
   await captureState('learn-new');
   await openLab(page, 'Build with fill');
@@ -33,6 +35,25 @@ test('Learn and a Lab', async ({ page, captureState }) => {
 test('a Lab with entities', async ({ page, captureState }) => {
   await openLab(page, 'Pick your targets');
   await captureState('lab-entities');
+});
+
+test('a Lab with chat', async ({ page, captureState }) => {
+  await openLab(page, 'Your first function');
+  await captureState('lab-chat');
+});
+
+test('a Lab with a scoreboard', async ({ page, captureState }) => {
+  await openLab(page, 'King of the hill');
+  await passStepWithFix(page);
+  await tapButton(page, 'Next');
+  await captureState('lab-scoreboard');
+});
+
+test('a Lab on a full disk', async ({ page, captureState }) => {
+  await runPanelAction(page, 'Disk', 'Full');
+  await getLabCard(page, 'Your first function').tap();
+  await expect(page.getByText('Couldn’t open this pack')).toBeVisible();
+  await captureState('lab-failed');
 });
 
 test('a drill to its end', async ({ page, captureState }) => {

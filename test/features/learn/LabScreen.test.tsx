@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MemoryFileStorage } from '../../../dev/standIns/MemoryFileStorage';
 import { MemorySharing } from '../../../dev/standIns/MemorySharing';
@@ -12,6 +13,7 @@ function setKeyboardVisible(isVisible: boolean) {
   (useKeyboardState as jest.Mock).mockImplementation((select) => select({ isVisible, height: 336 }));
 }
 
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
 beforeEach(() => setKeyboardVisible(false));
 
 it('hides the 3D view while the keyboard is open', async () => {

@@ -8,6 +8,6 @@ it('covers 28 different commands', () => {
   expect(new Set(DRILLS.map(({ topic }) => topic)).size).toBe(28);
 });
 
-it('uses a catalog block for every cover', () => {
-  expect(DRILLS.map(({ blockId }) => blockId).filter((id) => !hasIdentifier('block', id))).toEqual([]);
+it('uses a catalog item for every cover', () => {
+  expect(DRILLS.map(({ itemId }) => itemId).filter((id) => !hasIdentifier('item', id))).toEqual([]);
 });

@@ -9,8 +9,8 @@ export interface LabSummary {
   readonly title: MessageDescriptor;
   /** What it teaches. For a drill, the name of its command. */
   readonly topic: MessageDescriptor | string;
-  /** Shown on the pack's icon, and on a drill's card. */
-  readonly blockId: string;
+  /** An item or a block, shown on the pack's icon and on a drill's card. */
+  readonly itemId: string;
   readonly stepCount: number;
 }
 

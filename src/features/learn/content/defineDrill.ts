@@ -8,19 +8,19 @@ interface DrillDefinition {
   /** The canonical name, such as `teleport`. Every answer must use this command. */
   readonly commandName: string;
   readonly title: MessageDescriptor;
-  readonly blockId: string;
+  readonly itemId: string;
   /** In order of rising difficulty. Each has a function of its own. */
   readonly tasks: readonly [DrillTask, DrillTask, DrillTask];
 }
 
-export function defineDrill({ commandName, title, blockId, tasks }: DrillDefinition): Lab {
+export function defineDrill({ commandName, title, itemId, tasks }: DrillDefinition): Lab {
   const taskTitles = [msg`Warm-up`, msg`Step it up`, msg`Challenge`];
   return {
     id: `drill-${commandName}`,
     kind: 'drill',
     title,
     topic: commandName,
-    blockId,
+    itemId,
     stepCount: tasks.length,
     entryFunction: `${commandName}_1`,
     outcome: msg`Each task is a function of its own. Change the <code>1</code> to <code>2</code> or <code>3</code> to run the others.`,

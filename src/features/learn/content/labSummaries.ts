@@ -8,7 +8,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Your first function`,
     topic: msg`Commands`,
-    blockId: 'crafting_table',
+    itemId: 'crafting_table',
     stepCount: 6,
   },
   coordinates: {
@@ -16,7 +16,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Find your way`,
     topic: msg`Coordinates`,
-    blockId: 'lodestone',
+    itemId: 'lodestone',
     stepCount: 6,
   },
   building: {
@@ -24,7 +24,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Build with fill`,
     topic: msg`fill and clone`,
-    blockId: 'gold_block',
+    itemId: 'gold_block',
     stepCount: 6,
   },
   selectors: {
@@ -32,7 +32,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Pick your targets`,
     topic: msg`Selectors`,
-    blockId: 'target',
+    itemId: 'target',
     stepCount: 6,
   },
   execute: {
@@ -40,7 +40,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Run it somewhere else`,
     topic: 'execute',
-    blockId: 'crying_obsidian',
+    itemId: 'crying_obsidian',
     stepCount: 6,
   },
   scoreboards: {
@@ -48,7 +48,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Keep score`,
     topic: msg`Scoreboards`,
-    blockId: 'emerald_block',
+    itemId: 'emerald_block',
     stepCount: 6,
   },
   tags: {
@@ -56,7 +56,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Tag, you’re it`,
     topic: msg`Tags`,
-    blockId: 'packed_ice',
+    itemId: 'packed_ice',
     stepCount: 7,
   },
   functions: {
@@ -64,7 +64,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Write it once`,
     topic: msg`Functions`,
-    blockId: 'cherry_leaves',
+    itemId: 'cherry_leaves',
     stepCount: 6,
   },
   timers: {
@@ -72,7 +72,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`Right on time`,
     topic: msg`Timers and ticks`,
-    blockId: 'redstone_lamp',
+    itemId: 'redstone_lamp',
     stepCount: 6,
   },
   minigame: {
@@ -80,7 +80,7 @@ export const LAB_SUMMARIES = {
     kind: 'lab',
     title: msg`King of the hill`,
     topic: msg`Your own minigame`,
-    blockId: 'diamond_block',
+    itemId: 'diamond_block',
     stepCount: 7,
   },
 } satisfies Record<string, LabSummary>;

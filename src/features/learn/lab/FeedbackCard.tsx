@@ -5,9 +5,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Button, Icon, radius, spacing, Text, TONE_COLORS, useTheme, type Tone } from '../../../ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Icon,
+  radius,
+  spacing,
+  Text,
+  TONE_COLORS,
+  useAnnouncement,
+  useHasLargeText,
+  useTheme,
+  type Tone,
+} from '../../../ui';
 import { HighlightedCode } from '../../editor';
 import type { LabStep } from '../content/Lab';
 import type { Feedback } from '../hints/feedback';
@@ -32,18 +43,18 @@ export function FeedbackCard(props: FeedbackCardProps): ReactNode {
   const { step, feedback } = props;
   const { t } = useLingui();
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { tone, icon } = APPEARANCES[feedback.kind];
   const { background, foreground } = TONE_COLORS[tone];
   const headingMessage = findHeading(feedback);
   const heading = headingMessage ? t(headingMessage) : '';
   const { message, code } = feedback.kind === 'hint' ? feedback.hint : { message: step.explanation };
 
-  const announcement = `${heading} ${t(message).replace(CODE_TAG_PATTERN, '')} ${code ?? ''}`.trim();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${heading} ${t(message).replace(CODE_TAG_PATTERN, '')} ${code ?? ''}`.trim());
 
   return (
     <View role="status" style={[styles.card, { backgroundColor: colors[background] }]}>
-      <View style={styles.row}>
+      <View style={!hasLargeText && styles.row}>
         <View style={styles.message}>
           <Icon icon={icon} color={foreground} />
           <View style={styles.texts}>
@@ -84,6 +95,6 @@ function FeedbackButton({ feedback, onUndoFix, onShowStep, onShowLine }: Feedbac
 const styles = StyleSheet.create({
   card: { padding: spacing.xs, gap: spacing.xs, borderRadius: radius.card },
   row: { flexDirection: 'row', alignItems: 'center' },
-  message: { flex: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStep } from '../../../core/labs';
 import { getFunctionName, getFunctionPath } from '../../../core/pack/packPaths';
-import { Card, Chip, spacing } from '../../../ui';
+import { Card, Chip, spacing, typography } from '../../../ui';
 import { CodePane, type CodePaneHandle } from '../../editor';
 import { useProjectValue } from '../../storage';
 import { isCodePath } from './labPack';
@@ -15,12 +15,18 @@ interface LabCodeProps extends OpenStep {
   readonly paneRef: Ref<CodePaneHandle>;
 }
 
-const BASE_PANE_HEIGHT = 136;
+/** A step's heading and a command that wraps twice. The pane grows from there. */
+const BASE_LINE_COUNT = 4;
 
 /** The editor, with a row of the pack's files when it has several. The step's own file comes first. */
 export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodeProps): ReactNode {
   const { t } = useLingui();
   const { hasColumns, isKeyboardVisible } = useLabLayout();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
+  const baseHeight = Math.min(
+    BASE_LINE_COUNT * typography.code.lineHeight * fontScale + spacing.xxl,
+    windowHeight / 4,
+  );
   const stepPath = getFunctionPath(getStep(lab.steps, stepIndex).functionName);
   const paths = [...new Set([stepPath, ...useProjectValue(project, 'paths').filter(isCodePath)])];
   return (
@@ -39,7 +45,7 @@ export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodePro
           </ScrollView>
         </View>
       )}
-      <View style={styles.pane}>
+      <View style={[styles.pane, { height: baseHeight }]}>
         <CodePane
           ref={paneRef}
           project={project}
@@ -59,5 +65,5 @@ const styles = StyleSheet.create({
   insetCard: { marginHorizontal: spacing.md },
   fullWidthCard: { borderRadius: 0 },
   files: { gap: spacing.xs, paddingHorizontal: spacing.sm },
-  pane: { flexGrow: 1, flexShrink: 1, height: BASE_PANE_HEIGHT },
+  pane: { flexGrow: 1, flexShrink: 1 },
 });

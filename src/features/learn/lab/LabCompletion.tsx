@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../../navigation/routes';
 import {
-  ARTWORK,
   Button,
   Card,
   ListRow,
@@ -17,9 +16,10 @@ import {
   Section,
   spacing,
   Text,
+  useIsShort,
 } from '../../../ui';
 import type { OpenProject } from '../../storage';
-import { COVER_ASPECT_RATIO, COVERS } from '../content/covers';
+import { COVER_ASPECT_RATIO, getCover } from '../content/covers';
 import type { Lab } from '../content/Lab';
 import { listLabs } from '../content/labCatalog';
 import { findNextLab } from '../progress/labProgress';
@@ -41,7 +41,9 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
   const navigation = useRootNavigation();
   const nextLab = findNextLab(useProgressTable(), listLabs(lab.kind));
   const stepRows = useStepRows(lab, onShowSteps);
+  const isShort = useIsShort();
   const title = nextLab ? t(nextLab.title) : '';
+  const outcome = lab.outcome && <LabText message={lab.outcome} variant="body" color="textMuted" />;
   return (
     <Screen>
       <ScreenHeader title={t(lab.title)} subtitle={t`Finished`} onBack={navigation.goBack}>
@@ -49,19 +51,23 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
       </ScreenHeader>
       <ScrollPage>
         <LabProgressBar lab={lab} />
-        <Image source={COVERS[lab.id] ?? ARTWORK.success} alt="" contentFit="contain" style={styles.cover} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="display">
-            <Trans>You did it!</Trans>
-          </Text>
-          {lab.outcome && <LabText message={lab.outcome} variant="body" color="textMuted" />}
+        <View style={[styles.summary, isShort && styles.row]}>
+          <Image source={getCover(lab)} alt="" style={[styles.cover, isShort && styles.sideCover]} />
+          <View style={[styles.texts, isShort && styles.sideTexts]}>
+            <Text role="heading" variant="display">
+              <Trans>You did it!</Trans>
+            </Text>
+            {lab.kind === 'lab' && outcome}
+            <Card style={styles.command}>
+              <Text variant="caption" color="textMuted">
+                <Trans>In the game, type this in the chat:</Trans>
+              </Text>
+              <Text variant="code" color="command" selectable>{`/function ${lab.entryFunction}`}</Text>
+            </Card>
+            {/* A drill's outcome refers to the command, so it follows it. */}
+            {lab.kind === 'drill' && outcome}
+          </View>
         </View>
-        <Card style={styles.command}>
-          <Text variant="caption" color="textMuted">
-            <Trans>In the game, type this in the chat:</Trans>
-          </Text>
-          <Text variant="code" color="command" selectable>{`/function ${lab.entryFunction}`}</Text>
-        </Card>
         <Section title={t`Steps`}>
           {stepRows.map((row) => (
             <ListRow key={row.title} {...row} hasChevron />
@@ -88,7 +94,11 @@ export function LabCompletion({ lab, project, onShowSteps }: LabCompletionProps)
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   cover: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radius.card },
-  texts: { gap: spacing.xs },
+  sideCover: { width: '42%', aspectRatio: 4 / 3 },
+  texts: { gap: spacing.sm },
+  sideTexts: { flex: 1 },
   command: { gap: spacing.xs, padding: spacing.lg },
 });

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import Box from 'lucide-react-native/icons/box';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStep } from '../../../core/labs';
 import { useRootNavigation } from '../../../navigation/routes';
-import { IconButton, KeyboardSpacer, Screen, ScreenHeader, spacing } from '../../../ui';
+import { IconButton, KeyboardSpacer, Screen, ScreenHeader, spacing, useAnnouncement } from '../../../ui';
 import type { CodePaneHandle } from '../../editor';
 import { SaveNotice, SaveStatusText, type OpenProject } from '../../storage';
 import type { Lab } from '../content/Lab';
@@ -12,10 +13,12 @@ import { describeStepNumber } from '../progress/describeProgress';
 import { LabProgressBar } from '../progress/LabProgressBar';
 import { useProgress, useRecordProgress } from '../progress/useProgress';
 import { FeedbackCard } from './FeedbackCard';
+import { getVisibleParts } from './getVisibleParts';
 import { LabCode } from './LabCode';
 import { LabMenu } from './LabMenu';
 import { PrimaryStepButton, StepActions } from './StepActions';
 import { StepInstruction } from './StepInstruction';
+import { StepLayout } from './StepLayout';
 import { StepResults } from './StepResults';
 import { useLabLayout } from './useLabLayout';
 import { useStepEditor } from './useStepEditor';
@@ -27,11 +30,17 @@ interface LabWorkspaceProps {
   readonly onFinish: () => void;
 }
 
+/** The share of the window's height beyond which feedback scrolls. */
+const MAX_FEEDBACK_HEIGHT_RATIO = 0.34;
+
 /** The current step. With the keyboard open, Check moves to the header and the key row sits on the keyboard. */
 export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
-  const { hasColumns, isShort, isKeyboardVisible } = useLabLayout();
+  const layout = useLabLayout();
+  const { isCompact, hasResultsToggle, isKeyboardVisible } = layout;
+  const maxFeedbackHeight = useWindowDimensions().height * MAX_FEEDBACK_HEIGHT_RATIO;
+  const [isResultsToggleOn, setIsResultsToggleOn] = useState(false);
   const { stepIndex } = useProgress(lab);
   const recordProgress = useRecordProgress(lab);
   const paneRef = useRef<CodePaneHandle>(null);
@@ -40,7 +49,10 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
   const { feedback, runAction, undoFix } = useStepFeedback(openStep, editor.showStepLines);
 
   const step = getStep(lab.steps, stepIndex);
-  const isCompact = isShort || isKeyboardVisible;
+  const { hasResults, hasInstruction } = getVisibleParts(layout, feedback?.kind, isResultsToggleOn);
+  const stepNumberText = t(describeStepNumber(lab, stepIndex));
+  useAnnouncement(`${stepNumberText}: ${t(step.title)}`);
+
   const isLastStep = stepIndex === lab.steps.length - 1;
   const showStep = (index: number): void => recordProgress({ kind: 'stepOpened', stepIndex: index });
   const actionProps = {
@@ -68,7 +80,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
         title={t(lab.title)}
         subtitle={
           <>
-            {t(describeStepNumber(lab, stepIndex))} · <SaveStatusText project={project} />
+            {stepNumberText} · <SaveStatusText project={project} />
           </>
         }
         onBack={navigation.goBack}
@@ -79,7 +91,17 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
             <PrimaryStepButton {...actionProps} style={styles.headerButton} />
           </>
         ) : (
-          <LabMenu lab={lab} project={project} />
+          <>
+            {hasResultsToggle && (
+              <IconButton
+                icon={Box}
+                label={t`3D view`}
+                isChecked={isResultsToggleOn}
+                onPress={() => setIsResultsToggleOn(!isResultsToggleOn)}
+              />
+            )}
+            <LabMenu lab={lab} project={project} />
+          </>
         )}
       </ScreenHeader>
       {!isCompact && (
@@ -88,34 +110,40 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
         </View>
       )}
       <SaveNotice project={project} style={styles.margins} />
-      <View style={[styles.body, hasColumns && styles.columns]}>
-        <View
-          style={hasColumns ? styles.sideGuide : [styles.topGuide, isKeyboardVisible && styles.shortGuide]}
-        >
-          {!hasColumns && <StepResults {...openStep} feedback={feedback} />}
-          <ScrollView key={stepIndex} style={styles.scrollArea} contentContainerStyle={styles.instruction}>
-            {isKeyboardVisible && feedback?.kind === 'hint' && feedbackCard}
-            <StepInstruction step={step} isCompact={isCompact && !hasColumns} />
-          </ScrollView>
-          {hasColumns && <StepResults {...openStep} feedback={feedback} />}
-        </View>
-        <View
-          style={hasColumns ? styles.sideWork : [styles.bottomWork, isKeyboardVisible && styles.shrinking]}
-        >
-          <LabCode {...openStep} editor={editor} paneRef={paneRef} />
-          {!isKeyboardVisible && (
-            <View style={[styles.footer, !hasColumns && styles.footerMargins]}>
-              {feedbackCard && (
-                // The card shortens the code pane, which can hide the step's lines.
-                <ScrollView style={styles.feedback} onLayout={editor.showStepLines}>
-                  {feedbackCard}
-                </ScrollView>
-              )}
-              <StepActions {...actionProps} />
-            </View>
-          )}
-        </View>
-      </View>
+      <StepLayout
+        results={<StepResults {...openStep} feedback={feedback} isVisible={hasResults} />}
+        instruction={
+          hasInstruction && (
+            <ScrollView
+              key={stepIndex}
+              persistentScrollbar
+              tabIndex={0}
+              style={styles.scrollArea}
+              contentContainerStyle={styles.instruction}
+            >
+              {isKeyboardVisible && feedback?.kind === 'hint' && feedbackCard}
+              <StepInstruction step={step} isCompact={isCompact} />
+            </ScrollView>
+          )
+        }
+        code={<LabCode {...openStep} editor={editor} paneRef={paneRef} />}
+        footer={
+          <>
+            {feedbackCard && (
+              // The card shortens the code pane, which can hide the step's lines.
+              <ScrollView
+                persistentScrollbar
+                tabIndex={0}
+                style={[styles.scrollArea, { maxHeight: maxFeedbackHeight }]}
+                onLayout={editor.showStepLines}
+              >
+                {feedbackCard}
+              </ScrollView>
+            )}
+            <StepActions {...actionProps} />
+          </>
+        }
+      />
       <KeyboardSpacer />
     </Screen>
   );
@@ -124,17 +152,6 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
 const styles = StyleSheet.create({
   margins: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   headerButton: { marginHorizontal: spacing.xs },
-  body: { flex: 1, gap: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.lg, paddingHorizontal: spacing.lg },
-  topGuide: { flexShrink: 1, gap: spacing.md, paddingHorizontal: spacing.md },
-  shortGuide: { maxHeight: '30%' },
-  sideGuide: { flex: 4, gap: spacing.lg, paddingBottom: spacing.md },
   scrollArea: { flexGrow: 0 },
   instruction: { gap: spacing.sm },
-  bottomWork: { flexGrow: 1 },
-  shrinking: { flexShrink: 1 },
-  sideWork: { flex: 5 },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  footerMargins: { paddingHorizontal: spacing.md },
-  feedback: { flexGrow: 0, maxHeight: 200 },
 });

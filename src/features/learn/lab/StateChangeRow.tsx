@@ -33,7 +33,12 @@ export function StateChangeRow({ changes }: { readonly changes: readonly StateCh
   if (chips.length === 0) return null;
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
         {chips.slice(0, MAX_CHANGE_COUNT)}
       </ScrollView>
     </View>

@@ -23,10 +23,10 @@ export function StepActions(props: StepActionsProps): ReactNode {
     <View style={styles.row}>
       {!isPassed && (
         <>
-          <Button onPress={() => onAction('hint')}>
+          <Button onPress={() => onAction('hint')} style={styles.secondaryButton}>
             <Trans>Hint</Trans>
           </Button>
-          <Button onPress={() => onAction('fix')}>
+          <Button onPress={() => onAction('fix')} style={styles.secondaryButton}>
             <Trans>Fix for me</Trans>
           </Button>
         </>
@@ -57,5 +57,7 @@ export function PrimaryStepButton({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  primaryButton: { flexGrow: 1 },
+  // Check takes nearly all spare width. The others fill their row once it has wrapped.
+  primaryButton: { flexGrow: 100 },
+  secondaryButton: { flexGrow: 1 },
 });

@@ -22,7 +22,11 @@ export function StepInstruction({ step, isCompact }: StepInstructionProps): Reac
           {t(step.title)}
         </Text>
       )}
-      <LabText message={step.instruction} variant={isCompact ? 'bodySmall' : 'body'} color="textMuted" />
+      <LabText
+        message={step.instruction}
+        variant={isCompact ? 'bodySmall' : 'body'}
+        color={isCompact ? 'text' : 'textMuted'}
+      />
       {step.example !== undefined && (
         <View style={styles.example}>
           <Text variant="captionStrong" color="textMuted">

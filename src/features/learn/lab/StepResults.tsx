@@ -1,18 +1,26 @@
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createReferenceSource, getDisplayedRunOptions, getStep, listStateChanges } from '../../../core/labs';
 import type { PackSource } from '../../../core/pack/packSource';
 import type { SimulationOptions, SimulationResult } from '../../../core/simulator';
-import { Chip, ColorSchemeContext, spacing, Text } from '../../../ui';
+import { spacing, Text } from '../../../ui';
 import { describeWarning, SceneView, useDebouncedSource, useSimulation } from '../../preview';
 import type { Feedback } from '../hints/feedback';
+import { ResultSwitch } from './ResultSwitch';
 import { StateChangeRow } from './StateChangeRow';
 import { useLabLayout } from './useLabLayout';
 import type { OpenStep } from './useStepEditor';
 
 interface StepResultsProps extends OpenStep {
   readonly feedback: Feedback | undefined;
+  /** Hidden views stay mounted, and keep their scene. */
+  readonly isVisible: boolean;
+}
+
+/** The learner's choice of view, which lasts until the step or its feedback changes. */
+interface ViewChoice extends Pick<StepResultsProps, 'stepIndex' | 'feedback'> {
+  readonly isGoal: boolean;
 }
 
 interface ResultViewProps {
@@ -23,10 +31,16 @@ interface ResultViewProps {
   readonly label?: string;
 }
 
+/** The share of the window's height that the views take above the code, unless the instruction needs it. */
+const HEIGHT_RATIOS = { single: 0.31, pair: 0.38 };
+
 /** The goal and the learner's own result. A phone shows one at a time, and turns to the learner's after a check. */
-export function StepResults({ lab, project, stepIndex, feedback }: StepResultsProps): ReactNode {
+export function StepResults({ lab, project, stepIndex, feedback, isVisible }: StepResultsProps): ReactNode {
   const { t } = useLingui();
-  const { hasColumns, isShort, isKeyboardVisible } = useLabLayout();
+  const { hasColumns, isLarge } = useLabLayout();
+  const height = Math.round(
+    useWindowDimensions().height * (isLarge ? HEIGHT_RATIOS.pair : HEIGHT_RATIOS.single),
+  );
   const runIndex = feedback?.kind === 'hint' ? feedback.difference.runIndex : undefined;
   const { options, goalSource, baselineSource } = useMemo(
     () => ({
@@ -39,35 +53,26 @@ export function StepResults({ lab, project, stepIndex, feedback }: StepResultsPr
   const ownSource = useDebouncedSource(project);
   const viewProps = { options, baseline: useSimulation(baselineSource, options).result };
 
-  const [choice, setChoice] = useState({ stepIndex, feedback, isGoal: true });
-  const isChoiceCurrent = choice.stepIndex === stepIndex && choice.feedback === feedback;
+  const [choice, setChoice] = useState<ViewChoice>();
+  const isChoiceCurrent = choice?.stepIndex === stepIndex && choice.feedback === feedback;
   const isGoal = isChoiceCurrent ? choice.isGoal : feedback === undefined;
 
-  if (hasColumns && !isShort) {
-    return (
-      <View style={[styles.pair, isKeyboardVisible && styles.hidden]}>
-        <ResultView {...viewProps} source={goalSource} label={t`Goal`} />
-        <ResultView {...viewProps} source={ownSource} label={t`Yours`} />
-      </View>
-    );
-  }
   return (
-    <View style={[styles.single, isKeyboardVisible && styles.hidden]}>
-      <ResultView {...viewProps} source={isGoal ? goalSource : ownSource} />
-      <View role="radiogroup" aria-label={t`3D view`} style={styles.choices}>
-        <ColorSchemeContext value="dark">
-          <Chip
-            label={t`Goal`}
-            isSelected={isGoal}
-            onPress={() => setChoice({ stepIndex, feedback, isGoal: true })}
+    <View style={[styles.results, { height }, hasColumns && styles.growing, !isVisible && styles.hidden]}>
+      {isLarge ? (
+        <View style={[styles.pair, !hasColumns && styles.row]}>
+          <ResultView {...viewProps} source={goalSource} label={t`Goal`} />
+          <ResultView {...viewProps} source={ownSource} label={t`Yours`} />
+        </View>
+      ) : (
+        <>
+          <ResultView {...viewProps} source={isGoal ? goalSource : ownSource} />
+          <ResultSwitch
+            isGoal={isGoal}
+            onChange={(value) => setChoice({ stepIndex, feedback, isGoal: value })}
           />
-          <Chip
-            label={t`Yours`}
-            isSelected={!isGoal}
-            onPress={() => setChoice({ stepIndex, feedback, isGoal: false })}
-          />
-        </ColorSchemeContext>
-      </View>
+        </>
+      )}
     </View>
   );
 }
@@ -99,11 +104,12 @@ function ResultView({ source, options, baseline, label }: ResultViewProps): Reac
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1, minHeight: '50%', gap: spacing.md },
   // The scene gives up its height long before the instruction has to scroll.
-  single: { height: 260, minHeight: 130, flexShrink: 1000 },
+  results: { minHeight: 140, flexShrink: 1000 },
+  growing: { flexGrow: 1 },
+  pair: { flex: 1, gap: spacing.md },
+  row: { flexDirection: 'row' },
   hidden: { display: 'none' },
   view: { flex: 1, gap: spacing.sm },
   notice: { paddingHorizontal: spacing.xs },
-  choices: { position: 'absolute', top: spacing.xs, left: spacing.sm, flexDirection: 'row', gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { renderBlockThumbnail } from '../../../core/mesh';
+import { renderItemThumbnail } from '../../../core/mesh';
 import { createPackFiles, MAIN_FUNCTION_PATH } from '../../../core/pack/createPackFiles';
 import { encodePackIcon } from '../../../core/pack/packIcon';
 import { getFunctionName, TICK_JSON_PATH } from '../../../core/pack/packPaths';
@@ -20,8 +20,8 @@ export async function ensureLabPack(repository: ProjectRepository, lab: Lab, nam
   return (await repository.createProject({ files, labId: lab.id })).id;
 }
 
-function* renderLabIcon({ blockId }: Lab): Task<Uint8Array> {
-  return yield* encodePackIcon(yield* renderBlockThumbnail(blockId, ICON_SOURCE_SIZE));
+function* renderLabIcon({ itemId }: Lab): Task<Uint8Array> {
+  return yield* encodePackIcon(yield* renderItemThumbnail({ id: itemId, dataValue: 0 }, ICON_SOURCE_SIZE));
 }
 
 /** Deletes all functions. The manifest stays, so that the game takes the next export for an update. */

@@ -1,20 +1,32 @@
 import { useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useIsWide } from '../../../ui';
+import { useHasLargeText, useIsShort, useIsWide } from '../../../ui';
 
 export interface LabLayout {
-  /** The instruction and the 3D view stand beside the code. */
+  /** The 3D view stands beside the code, instead of above it. */
   readonly hasColumns: boolean;
-  /** A small phone, or any phone in landscape. */
-  readonly isShort: boolean;
+  /** A tablet's window: it fits two 3D views, even above the keyboard. */
+  readonly isLarge: boolean;
+  /** Height is scarce, so the instruction is set smaller and has no title. */
+  readonly isCompact: boolean;
+  /** Large text leaves room for either the instruction or the 3D view. */
+  readonly hasResultsToggle: boolean;
   readonly isKeyboardVisible: boolean;
 }
 
-const SHORT_WINDOW_HEIGHT = 600;
+const MIN_REGULAR_HEIGHT = 700;
 
 export function useLabLayout(): LabLayout {
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasColumns = useIsWide() || width > height;
-  return { hasColumns, isKeyboardVisible, isShort: height < SHORT_WINDOW_HEIGHT };
+  const hasLargeText = useHasLargeText();
+  const isShort = useIsShort();
+  const isLarge = useIsWide() && !isShort;
+  return {
+    hasColumns: width > height,
+    isLarge,
+    isCompact: isKeyboardVisible || hasLargeText || height < MIN_REGULAR_HEIGHT,
+    hasResultsToggle: hasLargeText && !isLarge,
+    isKeyboardVisible,
+  };
 }

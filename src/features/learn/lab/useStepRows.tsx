@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { View } from 'react-native';
 import { Icon, type SheetAction } from '../../../ui';
 import type { Lab } from '../content/Lab';
 import { useProgress, useRecordProgress } from '../progress/useProgress';
@@ -14,7 +15,9 @@ export function useStepRows(lab: Lab, onStepOpened?: () => void): SheetAction[] 
     title: `${stepIndex + 1}. ${t(step.title)}`,
     leading:
       stepIndex < passedStepCount ? (
-        <Icon icon={CircleCheck} color="accent" />
+        <View role="img" aria-label={t`Finished`}>
+          <Icon icon={CircleCheck} color="accent" />
+        </View>
       ) : (
         <Icon icon={Circle} color="textMuted" />
       ),

@@ -1,26 +1,30 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../../ui';
+import { spacing, useIsWide, useTabContentWidth } from '../../../ui';
 import type { Lab } from '../content/Lab';
 import { LabCard } from './LabCard';
 
 interface LabGridProps {
+  readonly kind: Lab['kind'];
   readonly labs: readonly Lab[];
   readonly onRestart: (lab: Lab) => void;
 }
 
-const MIN_CARD_WIDTH = 320;
+/** At a font scale of 1, including the gap. */
+const MIN_TILE_WIDTHS = { lab: 240, drill: 176 };
 const CELL_PADDING = spacing.md / 2;
 
-export function LabGrid({ labs, onRestart }: LabGridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
-  const columnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * fontScale)));
+/** A list of rows on a phone, and a grid of tiles in a wide window. */
+export function LabGrid({ kind, labs, onRestart }: LabGridProps): ReactNode {
+  const isWide = useIsWide();
+  const contentWidth = useTabContentWidth();
+  const minTileWidth = MIN_TILE_WIDTHS[kind] * useWindowDimensions().fontScale;
+  const columnCount = isWide ? Math.max(1, Math.floor(contentWidth / minTileWidth)) : 1;
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={styles.grid}>
       {labs.map((lab) => (
         <View key={lab.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-          <LabCard lab={lab} onRestart={() => onRestart(lab)} />
+          <LabCard lab={lab} isTile={columnCount > 1} onRestart={() => onRestart(lab)} />
         </View>
       ))}
     </View>

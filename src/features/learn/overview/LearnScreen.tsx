@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { IconButton, Notice, PageTitle, Screen, ScrollPage, SegmentedControl, useDialog } from '../../../ui';
 import type { Lab } from '../content/Lab';
 import { listLabs } from '../content/labCatalog';
-import { describeTotal } from '../progress/describeProgress';
+import { describeNextStep, describeTotal } from '../progress/describeProgress';
 import { findNextLab } from '../progress/labProgress';
 import { RestartDialog } from '../progress/RestartDialog';
 import { ShareProgressSheet } from '../progress/ShareProgressSheet';
@@ -15,12 +15,13 @@ import { LabGrid } from './LabGrid';
 const KINDS: readonly Lab['kind'][] = ['lab', 'drill'];
 
 export function LearnScreen(): ReactNode {
-  const { t } = useLingui();
+  const { t, i18n } = useLingui();
   const table = useProgressTable();
   const [kind, setKind] = useState<Lab['kind']>('lab');
   const [isSharing, setIsSharing] = useState(false);
   const restartDialog = useDialog<Lab>();
   const nextLab = findNextLab(table, listLabs(kind));
+  const otherLabs = listLabs(kind).filter(({ id }) => id !== nextLab?.id);
   const options = KINDS.map((value) => ({ value, label: t(describeTotal(table, value)) }));
 
   return (
@@ -36,13 +37,18 @@ export function LearnScreen(): ReactNode {
         </PageTitle>
         <SegmentedControl label={t`Learn`} options={options} value={kind} onChange={setKind} />
         {nextLab ? (
-          <FeaturedLabCard lab={nextLab} />
+          <FeaturedLabCard
+            lab={nextLab}
+            buttonVariant="primary"
+            detail={describeNextStep(i18n, table, nextLab)}
+            onRestart={() => restartDialog.openDialog(nextLab)}
+          />
         ) : (
           <Notice tone="accent" action={{ label: t`Share`, onPress: () => setIsSharing(true) }}>
             {t`You finished them all. Amazing work!`}
           </Notice>
         )}
-        <LabGrid labs={listLabs(kind)} onRestart={restartDialog.openDialog} />
+        <LabGrid kind={kind} labs={otherLabs} onRestart={restartDialog.openDialog} />
       </ScrollPage>
       <ShareProgressSheet isOpen={isSharing} onClose={() => setIsSharing(false)} />
       {restartDialog.value && (

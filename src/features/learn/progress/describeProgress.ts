@@ -1,6 +1,7 @@
 import type { I18n, MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
-import type { LabSummary } from '../content/Lab';
+import { getStep } from '../../../core/labs';
+import type { Lab, LabSummary } from '../content/Lab';
 import { listLabSummaries } from '../content/labCatalog';
 import { countCompletedLabs, getProgress, type LabProgress, type ProgressTable } from './labProgress';
 
@@ -20,6 +21,11 @@ export function describeStepNumber(lab: LabSummary, stepIndex: number): MessageD
   const stepNumber = stepIndex + 1;
   const { stepCount } = lab;
   return msg`Step ${stepNumber} of ${stepCount}`;
+}
+
+export function describeNextStep(i18n: I18n, table: ProgressTable, lab: Lab): string {
+  const title = i18n._(getStep(lab.steps, getProgress(table, lab).stepIndex).title);
+  return i18n._(msg`Next: ${title}`);
 }
 
 export function describeTotal(table: ProgressTable, kind: LabSummary['kind']): MessageDescriptor {

@@ -10,7 +10,7 @@ const MISSING_ITEM_MISTAKE = {
 export const CLEAR_DRILL = defineDrill({
   commandName: 'clear',
   title: msg`Take items away`,
-  blockId: 'sponge',
+  itemId: 'sponge',
   tasks: [
     {
       instruction: msg`This line empties your whole inventory, diamonds and all. Make it take only your <code>dirt</code>.`,

@@ -5,7 +5,7 @@ import { createBlocks } from '../scenes';
 export const CLONE_DRILL = defineDrill({
   commandName: 'clone',
   title: msg`Copy a build`,
-  blockId: 'bookshelf',
+  itemId: 'bookshelf',
   tasks: [
     {
       instruction: msg`This line already has both corners of the lamp post. Finish it, so that a copy stands at <code>~5 ~ ~</code>.`,

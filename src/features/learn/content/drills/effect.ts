@@ -5,7 +5,7 @@ import { FRIENDS_SCENE } from '../scenes';
 export const EFFECT_DRILL = defineDrill({
   commandName: 'effect',
   title: msg`Get superpowers`,
-  blockId: 'slime',
+  itemId: 'golden_apple',
   tasks: [
     {
       instruction: msg`See in the dark! Give yourself <code>night_vision</code> for 60 seconds.`,

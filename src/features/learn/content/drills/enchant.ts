@@ -5,7 +5,7 @@ import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 export const ENCHANT_DRILL = defineDrill({
   commandName: 'enchant',
   title: msg`Enchant your tools`,
-  blockId: 'enchanting_table',
+  itemId: 'enchanted_book',
   tasks: [
     {
       instruction: msg`<code>enchant</code> works on the item in your hand. Make your tool last longer with <code>unbreaking</code>.`,

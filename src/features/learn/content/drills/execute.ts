@@ -5,7 +5,7 @@ import { createBlocks, createMob, createPlayer, createRun, FRIENDS_SCENE } from 
 export const EXECUTE_DRILL = defineDrill({
   commandName: 'execute',
   title: msg`Who, where and if`,
-  blockId: 'command_block',
+  itemId: 'command_block',
   tasks: [
     {
       instruction: msg`<code>execute as</code> lets someone else run a command. Make every <code>cow</code> say something.`,

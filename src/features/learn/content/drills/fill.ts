@@ -6,7 +6,7 @@ import { createBlocks } from '../scenes';
 export const FILL_DRILL = defineDrill({
   commandName: 'fill',
   title: msg`Fill an area`,
-  blockId: 'brick_block',
+  itemId: 'brick_block',
   tasks: [
     {
       instruction: msg`Lay a floor of <code>oak_planks</code> from <code>~1 ~ ~1</code> to <code>~4 ~ ~4</code>.`,

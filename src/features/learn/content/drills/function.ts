@@ -6,7 +6,7 @@ const LAMP_FUNCTIONS = { lamp: 'fill ~2 ~ ~ ~2 ~2 ~ oak_fence\nsetblock ~2 ~3 ~ 
 export const FUNCTION_DRILL = defineDrill({
   commandName: 'function',
   title: msg`Call a function`,
-  blockId: 'chain_command_block',
+  itemId: 'chain_command_block',
   tasks: [
     {
       instruction: msg`This pack has a finished function called <code>lamp</code>. Call it to build a street lamp.`,

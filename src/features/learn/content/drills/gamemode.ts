@@ -5,7 +5,7 @@ import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 export const GAMEMODE_DRILL = defineDrill({
   commandName: 'gamemode',
   title: msg`Switch game modes`,
-  blockId: 'crafting_table',
+  itemId: 'golden_pickaxe',
   tasks: [
     {
       instruction: msg`Time to fly and build. Switch yourself to <code>creative</code> mode.`,

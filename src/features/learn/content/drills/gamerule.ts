@@ -4,7 +4,7 @@ import { defineDrill } from '../defineDrill';
 export const GAMERULE_DRILL = defineDrill({
   commandName: 'gamerule',
   title: msg`Change the rules`,
-  blockId: 'redstone_block',
+  itemId: 'totem_of_undying',
   tasks: [
     {
       instruction: msg`With <code>keepinventory</code> on, players keep their items when they die. This line turns it off. Turn it on.`,

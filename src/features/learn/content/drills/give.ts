@@ -5,7 +5,7 @@ import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 export const GIVE_DRILL = defineDrill({
   commandName: 'give',
   title: msg`Hand out items`,
-  blockId: 'diamond_block',
+  itemId: 'diamond',
   tasks: [
     {
       instruction: msg`<code>@s</code> means you. Give yourself a <code>diamond</code>.`,

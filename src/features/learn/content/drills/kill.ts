@@ -5,7 +5,7 @@ import { createMob, createRun } from '../scenes';
 export const KILL_DRILL = defineDrill({
   commandName: 'kill',
   title: msg`Clear out monsters`,
-  blockId: 'tnt',
+  itemId: 'diamond_sword',
   tasks: [
     {
       instruction: msg`Careful! <code>@e</code> picks every entity, even you. Add a filter, so that only each <code>creeper</code> goes.`,

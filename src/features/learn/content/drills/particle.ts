@@ -10,7 +10,7 @@ const MISSING_PREFIX_MISTAKE = {
 export const PARTICLE_DRILL = defineDrill({
   commandName: 'particle',
   title: msg`Add some sparkle`,
-  blockId: 'amethyst_block',
+  itemId: 'firework_rocket',
   tasks: [
     {
       instruction: msg`Particles are tiny pictures that float and fade in the game. Make this heart appear 2 blocks above your feet.`,

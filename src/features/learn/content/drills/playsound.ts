@@ -5,7 +5,7 @@ import { createBlocks, FRIENDS_SCENE } from '../scenes';
 export const PLAYSOUND_DRILL = defineDrill({
   commandName: 'playsound',
   title: msg`Make some noise`,
-  blockId: 'noteblock',
+  itemId: 'noteblock',
   tasks: [
     {
       instruction: msg`Play the sound <code>random.levelup</code> for yourself. You will hear it when you run this in the game.`,

@@ -5,7 +5,7 @@ import { FRIENDS_SCENE } from '../scenes';
 export const REPLACEITEM_DRILL = defineDrill({
   commandName: 'replaceitem',
   title: msg`Gear up`,
-  blockId: 'chest',
+  itemId: 'diamond_chestplate',
   tasks: [
     {
       instruction: msg`<code>replaceitem</code> puts an item straight into one slot. Put a <code>golden_helmet</code> on your head.`,

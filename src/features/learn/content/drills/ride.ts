@@ -5,7 +5,7 @@ import { createMob, createRun, FRIENDS_SCENE } from '../scenes';
 export const RIDE_DRILL = defineDrill({
   commandName: 'ride',
   title: msg`Hitch a ride`,
-  blockId: 'hay_block',
+  itemId: 'saddle',
   tasks: [
     {
       instruction: msg`Why walk? Finish the line to ride off on a new <code>camel</code>.`,

@@ -5,7 +5,7 @@ import { createMob, createRun } from '../scenes';
 export const SAY_DRILL = defineDrill({
   commandName: 'say',
   title: msg`Talk in the chat`,
-  blockId: 'lectern',
+  itemId: 'goat_horn',
   tasks: [
     {
       instruction: msg`Tell everyone what you want to build today. Any words will do.`,

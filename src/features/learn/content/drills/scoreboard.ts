@@ -7,7 +7,7 @@ const STARS_SCENE = { ...FRIENDS_SCENE, scores: { stars: { Player: 2, Mia: 5, Le
 export const SCOREBOARD_DRILL = defineDrill({
   commandName: 'scoreboard',
   title: msg`Count the stars`,
-  blockId: 'gold_block',
+  itemId: 'gold_ingot',
   tasks: [
     {
       instruction: msg`An objective holds one number for each player. Add an objective called <code>stars</code>.`,

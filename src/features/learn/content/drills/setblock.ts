@@ -5,7 +5,7 @@ import { createBlocks } from '../scenes';
 export const SETBLOCK_DRILL = defineDrill({
   commandName: 'setblock',
   title: msg`Place a block`,
-  blockId: 'grass_block',
+  itemId: 'grass_block',
   tasks: [
     {
       instruction: msg`Place a <code>pumpkin</code> at <code>~2 ~ ~</code>. That is 2 blocks east of you.`,

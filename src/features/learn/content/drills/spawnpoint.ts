@@ -5,7 +5,7 @@ import { createBlocks, createPlayer, FRIENDS_SCENE } from '../scenes';
 export const SPAWNPOINT_DRILL = defineDrill({
   commandName: 'spawnpoint',
   title: msg`Set a checkpoint`,
-  blockId: 'lodestone',
+  itemId: 'compass',
   tasks: [
     {
       instruction: msg`A spawn point is where you come back after you die. This line sets only yours. Set it for all players with <code>@a</code>.`,

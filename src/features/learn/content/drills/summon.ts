@@ -4,7 +4,7 @@ import { defineDrill } from '../defineDrill';
 export const SUMMON_DRILL = defineDrill({
   commandName: 'summon',
   title: msg`Summon a mob`,
-  blockId: 'carved_pumpkin',
+  itemId: 'allay_spawn_egg',
   tasks: [
     {
       instruction: msg`This <code>cow</code> appears right where you stand. Summon it at <code>~3 ~ ~</code> instead, 3 blocks east of you.`,

@@ -5,7 +5,7 @@ import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 export const TAG_DRILL = defineDrill({
   commandName: 'tag',
   title: msg`Label your players`,
-  blockId: 'red_wool',
+  itemId: 'name_tag',
   tasks: [
     {
       instruction: msg`A tag is an invisible label that other commands can look for. Add the tag <code>hero</code> to yourself.`,

@@ -5,7 +5,7 @@ import { createBlocks, createMob, FRIENDS_SCENE } from '../scenes';
 export const TELEPORT_DRILL = defineDrill({
   commandName: 'teleport',
   title: msg`Travel in a blink`,
-  blockId: 'purpur_block',
+  itemId: 'ender_pearl',
   tasks: [
     {
       instruction: msg`The gold block is at <code>~3 ~2 ~-2</code>. Teleport yourself so that you stand on top of it.`,

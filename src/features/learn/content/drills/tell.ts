@@ -5,7 +5,7 @@ import { createPlayer, createRun, FRIENDS_SCENE } from '../scenes';
 export const TELL_DRILL = defineDrill({
   commandName: 'tell',
   title: msg`Whisper a secret`,
-  blockId: 'sculk',
+  itemId: 'feather',
   tasks: [
     {
       instruction: msg`<code>tell</code> sends a private message. Whisper a reminder to yourself, in any words.`,

@@ -7,7 +7,7 @@ const VISIT_COUNTER = 'scoreboard objectives add visits dummy\nscoreboard player
 export const TELLRAW_DRILL = defineDrill({
   commandName: 'tellraw',
   title: msg`Build a message`,
-  blockId: 'cartography_table',
+  itemId: 'writable_book',
   tasks: [
     {
       instruction: msg`<code>tellraw</code> writes in the chat with no name in front, like a storyteller. Type any words between the empty quotes.`,

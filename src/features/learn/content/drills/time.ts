@@ -4,7 +4,7 @@ import { defineDrill } from '../defineDrill';
 export const TIME_DRILL = defineDrill({
   commandName: 'time',
   title: msg`Move the sun`,
-  blockId: 'glowstone',
+  itemId: 'clock',
   tasks: [
     {
       instruction: msg`Bring out the stars. Set the time to <code>midnight</code>.`,

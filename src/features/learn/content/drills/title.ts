@@ -5,7 +5,7 @@ import { FRIENDS_SCENE } from '../scenes';
 export const TITLE_DRILL = defineDrill({
   commandName: 'title',
   title: msg`Write on the screen`,
-  blockId: 'sea_lantern',
+  itemId: 'oak_sign',
   tasks: [
     {
       instruction: msg`This tip covers the middle of the screen. Move it to the <code>actionbar</code>, the small line near the bottom.`,

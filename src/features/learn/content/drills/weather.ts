@@ -5,7 +5,7 @@ import { createBlocks } from '../scenes';
 export const WEATHER_DRILL = defineDrill({
   commandName: 'weather',
   title: msg`Make it rain`,
-  blockId: 'blue_ice',
+  itemId: 'water_bucket',
   tasks: [
     {
       instruction: msg`The crops are thirsty. Change the weather to <code>rain</code>.`,

@@ -5,7 +5,7 @@ import { createPlayer, FRIENDS_SCENE } from '../scenes';
 export const XP_DRILL = defineDrill({
   commandName: 'xp',
   title: msg`Level up`,
-  blockId: 'emerald_block',
+  itemId: 'experience_bottle',
   tasks: [
     {
       instruction: msg`Experience points fill the green bar. Give yourself 5 points.`,
