@@ -52,7 +52,7 @@ test('builds only the cropped part of the photo', async ({ page }) => {
   const getHandle = (name) => page.getByRole('slider', { name });
   await dragFinger(getHandle('Bottom right corner'), getHandle('Top right corner'));
   await tapButton(page, 'Use photo');
-  await expect(page.getByText('Builds 32 × 4 blocks')).toBeVisible();
+  await expect(page.getByText('The build is 32 × 4 blocks')).toBeVisible();
 });
 
 test('says when a picture is scaled down to the build limit', async ({ page }) => {

@@ -38,5 +38,5 @@ it('keeps the current picture when its replacement is unreadable', async () => {
   photoLibrary.pickResult = new Error('unreadable image');
   await pressButton('New photo');
   await screen.findByText(/^That picture is damaged/);
-  expect(await screen.findByText(/^Builds 16 × 16 blocks/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The build is 16 × 16 blocks/)).toBeOnTheScreen();
 });
