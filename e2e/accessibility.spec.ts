@@ -5,7 +5,7 @@ import { openLab } from './support/labs';
 import { openPreview } from './support/preview';
 import { createProject } from './support/projects';
 import { grantPro } from './support/purchases';
-import { expect, tapButton, test } from './support/test';
+import { expect, openTab, tapButton, test } from './support/test';
 import { runMenuAction } from './support/workspace';
 
 // A panel that is fading in would fail the contrast rule.
@@ -18,7 +18,7 @@ async function expectNoSeriousViolation(page, screenName) {
 test.describe('axe has no serious finding', () => {
   test('on the tabs and the Paywall', async ({ page }) => {
     for (const name of ['Projects', 'Learn', 'Icons', 'Settings']) {
-      await page.getByRole('tab', { name }).tap();
+      await openTab(page, name);
       await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
       await expectNoSeriousViolation(page, name);
     }

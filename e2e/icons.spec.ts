@@ -2,12 +2,8 @@ import { decode } from 'fast-png';
 import { exportArchive, readArchive } from './support/archives';
 import { runPanelAction } from './support/developerPanel';
 import { createProject, getProjectCard } from './support/projects';
-import { expect, tapButton, test } from './support/test';
+import { expect, openTab, tapButton, test } from './support/test';
 import { runMenuAction } from './support/workspace';
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).tap();
-}
 
 function getIconPackCard(page, name) {
   return page.getByRole('button', { name: `${name}, ` });

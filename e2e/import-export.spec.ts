@@ -1,7 +1,7 @@
 import jpeg from 'jpeg-js';
 import { createArchive, createManifest, exportArchive, pickArchive, readArchive } from './support/archives';
 import { expectCode, setCode } from './support/code';
-import { runPanelAction } from './support/developerPanel';
+import { disconnectCloudDrive } from './support/developerPanel';
 import { getPixelShare } from './support/preview';
 import { createProject, getProjectCard, runProjectAction } from './support/projects';
 import { getPaywallHeading, grantPro } from './support/purchases';
@@ -50,8 +50,7 @@ test('an offline cloud project keeps the version that it exported', async ({ pag
   await tapButton(page, 'Done');
   await getProjectCard(page).tap();
   await setCode(page, 'say new');
-  await runPanelAction(page, 'Cloud drive', 'Unavailable');
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await disconnectCloudDrive(page);
   await expect(page.getByText('you can read this pack but not change it')).toBeVisible();
   await openExport(page);
   await exportArchive(page);

@@ -1,6 +1,6 @@
 import { findEvaluatedModules } from './support/findEvaluatedModules';
 import { createProject, getProjectCard } from './support/projects';
-import { expect, test } from './support/test';
+import { expect, openTab, test } from './support/test';
 
 /** For each costly module, text from its source that survives minification. */
 const MARKERS_BY_MODULE = {
@@ -21,7 +21,7 @@ test('launch evaluates neither three, JSZip, the catalog nor Lab content', async
 test('the Learn tab evaluates Lab content', async ({ page }) => {
   await page.coverage.startJSCoverage();
   await page.reload();
-  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await openTab(page, 'Learn');
   await expect(page.getByRole('heading', { name: 'Learn', exact: true })).toBeVisible();
   expect(findEvaluatedModules(await page.coverage.stopJSCoverage(), MARKERS_BY_MODULE)).toContain(
     'labContent',

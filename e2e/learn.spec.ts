@@ -1,6 +1,6 @@
 import { expectCode } from './support/code';
 import { getLabCard, getTargetLines, openLab, passStepWithFix, typeAnswer } from './support/labs';
-import { expect, tapButton, test } from './support/test';
+import { expect, openTab, tapButton, test } from './support/test';
 
 test('acceptance 12: a wrong answer gets a hint, its fix passes, and progress survives a relaunch', async ({
   page,
@@ -17,7 +17,7 @@ test('acceptance 12: a wrong answer gets a hint, its fix passes, and progress su
   await expect(page.getByText('Step 2 of 6 · Saved')).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await openTab(page, 'Learn');
   await tapButton(page, 'Share progress');
   await expect(page.getByText('Lab 3 · Step 2 of 6 · 1 hint, 1 fix')).toBeVisible();
   await tapButton(page.getByRole('dialog', { name: 'Share progress' }), 'Close');
@@ -56,7 +56,7 @@ test('a confirmed restart returns to the first starter', async ({ page }) => {
 });
 
 test('a finished drill can be sent to the game', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await openTab(page, 'Learn');
   await page.getByRole('radio', { name: 'Drills' }).tap();
   await getLabCard(page, 'Fill an area').tap();
   for (const buttonName of ['Next', 'Next', 'Finish']) {
@@ -68,7 +68,7 @@ test('a finished drill can be sent to the game', async ({ page }) => {
 });
 
 test('a drill says when the 3D view cannot show its command', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await openTab(page, 'Learn');
   await page.getByRole('radio', { name: 'Drills' }).tap();
   await getLabCard(page, 'Enchant your tools').tap();
   await expect(page.getByText('The preview cannot show enchant.')).toBeVisible();

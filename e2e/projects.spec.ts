@@ -1,6 +1,6 @@
-import { runPanelAction } from './support/developerPanel';
+import { disconnectCloudDrive, runPanelAction } from './support/developerPanel';
 import { createProject, getProjectCard, runProjectAction } from './support/projects';
-import { expect, tapButton, test } from './support/test';
+import { expect, openTab, tapButton, test } from './support/test';
 
 function getNameField(page) {
   return page.getByRole('textbox', { name: 'Name', exact: true });
@@ -70,7 +70,7 @@ test('a pack can be deleted forever when the disk is full', async ({ page }) => 
 });
 
 test('a setting that cannot be saved is reported', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await runPanelAction(page, 'Disk', 'Full');
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await expect(page.getByRole('alert')).toContainText('aren’t saved yet');
@@ -84,9 +84,7 @@ test('a pack moves to the cloud drive', async ({ page }) => {
 
 test('a cloud pack opens read-only while the drive is unavailable', async ({ page }) => {
   await addProjectCard(page, { isInCloud: true });
-  await runPanelAction(page, 'Cloud drive', 'Unavailable');
-  // The app checks the drive whenever it returns to the foreground.
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await disconnectCloudDrive(page);
   await expect(getProjectCard(page)).toContainText('Offline');
   await getProjectCard(page).tap();
   await expect(page.getByText('you can read this pack but not change it')).toBeVisible();

@@ -1,3 +1,4 @@
+import { exportArchive } from './support/archives';
 import { runPanelAction } from './support/developerPanel';
 import { createProject, getProjectCard, runProjectAction } from './support/projects';
 import { getPaywallHeading, grantPro } from './support/purchases';
@@ -67,9 +68,7 @@ test.describe('after Pro lapses with four projects', () => {
   test('the oldest project exports as a .mcpack', async ({ page }) => {
     await runProjectAction(page, 'Castle', 'Export');
     await expect(page.getByRole('radio', { name: /^Pack/ })).toBeChecked();
-    const downloadPromise = page.waitForEvent('download');
-    await tapButton(page, 'Export');
-    expect((await downloadPromise).suggestedFilename()).toBe('Castle.mcpack');
+    expect((await exportArchive(page)).name).toBe('Castle.mcpack');
   });
 
   test('a deletion can be undone', async ({ page }) => {

@@ -1,11 +1,7 @@
-import { expect, tapButton, test } from './support/test';
-
-function openSettings(page) {
-  return page.getByRole('tab', { name: 'Settings' }).tap();
-}
+import { expect, openTab, tapButton, test } from './support/test';
 
 async function fillSupportForm(page) {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await tapButton(page, 'Contact support');
   await page.getByRole('textbox', { name: 'Email' }).fill('sam@example.com');
   await page.getByRole('textbox', { name: 'Message' }).fill('My pack does not open.');
@@ -13,7 +9,7 @@ async function fillSupportForm(page) {
 
 test('Yes on the consent card turns usage data on', async ({ page }) => {
   await tapButton(page, 'Yes');
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(page.getByRole('switch', { name: 'Share anonymous usage data' })).toBeChecked();
 });
 
@@ -23,7 +19,7 @@ test('an answer dismisses the consent card', async ({ page }) => {
 });
 
 test('the language row shows the chosen language', async ({ page }) => {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^Language/ }).tap();
   await page.getByRole('radio', { name: 'Deutsch' }).tap();
   await expect(page.getByRole('button', { name: /Deutsch$/ })).toBeVisible();
@@ -49,7 +45,7 @@ test('Discard leaves an unsent support message', async ({ page }) => {
 });
 
 test('a row of Licences opens its notice', async ({ page }) => {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await tapButton(page, 'Licences');
   await page.getByRole('button', { name: '@codemirror/autocomplete' }).tap();
   await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');

@@ -1,4 +1,4 @@
-import { expect, test } from './support/test';
+import { expect, openTab, test } from './support/test';
 
 const DARK_THEME_TEXT_COLOR = 'rgb(234, 238, 243)';
 
@@ -8,7 +8,7 @@ test('follows the dark mode of the device by default', async ({ page }) => {
 });
 
 test('applies a chosen theme at once', async ({ page }) => {
-  await page.getByRole('tab', { name: 'Settings' }).tap();
+  await openTab(page, 'Settings');
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
 });

@@ -1,12 +1,12 @@
 import { getEditorPage } from './code';
-import { expect, tapButton } from './test';
+import { expect, openTab, tapButton } from './test';
 
 export function getLabCard(page, title) {
   return page.getByRole('button', { name: `${title}, ` });
 }
 
 export async function openLab(page, title) {
-  await page.getByRole('tab', { name: 'Learn' }).tap();
+  await openTab(page, 'Learn');
   await getLabCard(page, title).tap();
   await expect(getTargetLines(page).first()).toBeVisible();
 }

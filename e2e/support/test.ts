@@ -22,3 +22,7 @@ export function isTablet(page) {
 export async function tapButton(scope, name) {
   await scope.getByRole('button', { name, exact: true }).tap();
 }
+
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).tap();
+}

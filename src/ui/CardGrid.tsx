@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from './theme/tokens';
-import { useIsWide, usePageMargin } from './useIsWide';
+import { useIsWide } from './useIsWide';
+import { usePageMargin } from './usePageMargin';
 
 export interface CardGridProps<Item> {
   readonly items: readonly Item[];

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { size, spacing } from './theme/tokens';
-import { usePageMargin } from './useIsWide';
+import { usePageMargin } from './usePageMargin';
 
 export interface PageTitleProps {
   readonly title: string;

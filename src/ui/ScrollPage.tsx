@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, spacing } from './theme/tokens';
-import { usePageMargin } from './useIsWide';
+import { usePageMargin } from './usePageMargin';
 
 export interface ScrollPageProps {
   readonly children: ReactNode;

@@ -1,13 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { size, spacing } from './theme/tokens';
-import { useIsShort } from './useIsShort';
+import { size } from './theme/tokens';
 
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= size.wideBreakpoint;
-}
-
-/** The horizontal margin between a page's content and its edges. */
-export function usePageMargin(): number {
-  const isShort = useIsShort();
-  return useIsWide() && !isShort ? spacing.xxl : spacing.lg;
 }

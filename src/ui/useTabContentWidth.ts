@@ -2,7 +2,7 @@ import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { WindowInsetsContext } from './overlay/WindowInsetsContext';
 import { size } from './theme/tokens';
-import { usePageMargin } from './useIsWide';
+import { usePageMargin } from './usePageMargin';
 import { useTabLayout } from './useTabLayout';
 
 const TAB_LAYOUT_WIDTHS = { bottomBar: 0, rail: size.railWidth, sidebar: size.sidebarWidth };

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { MemoryFileStorage } from '../../dev/standIns/MemoryFileStorage';
+import { pressControl } from '../support/pressButton';
 import { renderApp } from '../support/renderApp';
 
 it('launches into the tabs', async () => {
@@ -20,7 +21,7 @@ it('launches on retry after the stored data could not be read', async () => {
 it('applies the chosen theme to the views that the system draws', async () => {
   const appearance = { setColorScheme: jest.fn() };
   await renderApp({ appearance });
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressControl('tab', 'Settings');
+  await pressControl('radio', 'Dark');
   expect(appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
 });

@@ -1,7 +1,6 @@
 export { describeDiagnostic } from './diagnostics/describeDiagnostic';
 export { describeFix } from './diagnostics/describeFix';
 export { describeCompletion } from './help/describeCompletion';
-export type { CommandHelp } from './help/commandHelp';
 export { findCommandHelp } from './help/findCommandHelp';
 export { getSnippetText } from '../../core/language/completion/getSnippetText';
 export { listSnippets } from './snippets/listSnippets';

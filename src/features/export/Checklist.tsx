@@ -1,14 +1,15 @@
-import { plural } from '@lingui/core/macro';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Fragment, type ReactNode } from 'react';
-import type { ExportProblem } from '../../core/pack/export/exportCheck';
+import { type ExportCheckId, type ExportProblem } from '../../core/pack/export/exportCheck';
 import { hasExportFix } from '../../core/pack/export/exportFixes';
 import type { ExportReport } from '../../core/pack/export/exportReport';
 import { MANIFEST_PATH } from '../../core/pack/packPaths';
 import { Button, Card, Divider } from '../../ui';
 import { describeDiagnostic } from '../commands';
 import { CheckRow } from './CheckRow';
-import { CHECK_TITLES, describeProblem } from './describeProblem';
+import { describeProblem } from './describeProblem';
 import { FileLinks, type FileLink } from './FileLinks';
 
 export interface ChecklistProps {
@@ -17,6 +18,17 @@ export interface ChecklistProps {
   readonly onFix: (problem: ExportProblem) => void;
   readonly onOpenFile: (link: FileLink) => void;
 }
+
+const CHECK_TITLES: Readonly<Record<ExportCheckId, MessageDescriptor>> = {
+  manifest: msg`Manifest`,
+  uuids: msg`UUIDs`,
+  versions: msg`Versions`,
+  icon: msg`Pack icon`,
+  functions: msg`Functions`,
+  encoding: msg`Text format`,
+  conflictCopies: msg`Conflict copies`,
+  dependencies: msg`Other packs`,
+};
 
 export function Checklist({ report, canFix, onFix, onOpenFile }: ChecklistProps): ReactNode {
   const { t } = useLingui();

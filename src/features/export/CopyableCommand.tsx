@@ -1,21 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, IconButton, radius, spacing, Text, useToast } from '../../ui';
+import { createStyles, IconButton, radius, spacing, Text, useCopyText } from '../../ui';
 
 const COMMAND_NAME = '/function';
 
 export function CopyableCommand({ functionName }: { readonly functionName: string }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const command = `${COMMAND_NAME} ${functionName}`;
-
-  async function copyCommand(): Promise<void> {
-    if (await setStringAsync(command)) showToast({ tone: 'accent', message: t`Copied` });
-  }
 
   return (
     <View style={styles.row}>
@@ -25,7 +20,7 @@ export function CopyableCommand({ functionName }: { readonly functionName: strin
         </Text>{' '}
         {functionName}
       </Text>
-      <IconButton icon={Copy} variant="tonal" label={t`Copy ${command}`} onPress={copyCommand} />
+      <IconButton icon={Copy} variant="tonal" label={t`Copy ${command}`} onPress={() => copyText(command)} />
     </View>
   );
 }

@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { getFunctionName } from '../../core/pack/packPaths';
+import { getFileTitle } from '../../core/editing/packEntry';
 import { Button, createStyles, Icon, radius, size, spacing, Text, Touchable } from '../../ui';
+import { describeLocation } from '../preview';
 
 export interface FileLink {
   readonly path: string;
@@ -30,8 +31,7 @@ export function FileLinks<Link extends FileLink>({
   if (links.length === 0) return null;
 
   function formatLocation({ path, line }: FileLink): string {
-    const name = getFunctionName(path) ?? path;
-    return line === undefined ? name : t`${name}, line ${line}`;
+    return line === undefined ? getFileTitle(path) : t(describeLocation({ path, line }));
   }
 
   return (

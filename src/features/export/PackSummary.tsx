@@ -1,10 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { base64 } from '@scure/base';
 import { Image } from 'expo-image';
 import Package from 'lucide-react-native/icons/package';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatPngUri } from '../../core/art/formatPngUri';
 import { formatVersion } from '../../core/catalog/gameVersion';
 import { findManifest } from '../../core/pack/manifest';
 import type { PackFiles } from '../../core/pack/packFiles';
@@ -27,7 +27,7 @@ interface PackDetails {
 const ICON_SIZE = 64;
 
 /** Encoding a larger icon as a data URI would stall a phone. */
-const MAX_ICON_BYTE_COUNT = 512 * 1024;
+const MAX_ICON_BYTE_LENGTH = 512 * 1024;
 
 export function PackSummary({ name, files }: PackSummaryProps): ReactNode {
   const { t } = useLingui();
@@ -65,12 +65,12 @@ export function PackSummary({ name, files }: PackSummaryProps): ReactNode {
 function readPackDetails(files: PackFiles): PackDetails {
   const version = findManifest(files)?.version;
   const iconBytes = files.get(PACK_ICON_PATH);
-  const canShowIcon = iconBytes !== undefined && iconBytes.length <= MAX_ICON_BYTE_COUNT;
+  const canShowIcon = iconBytes !== undefined && iconBytes.length <= MAX_ICON_BYTE_LENGTH;
   return {
     description: readPackTitle(files).description,
     version: version && formatVersion(version),
     functionCount: [...files.keys()].filter((path) => getFunctionName(path) !== undefined).length,
-    iconUri: canShowIcon ? `data:image/png;base64,${base64.encode(iconBytes)}` : undefined,
+    iconUri: canShowIcon ? formatPngUri(iconBytes) : undefined,
   };
 }
 

@@ -1,17 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import type { ExportCheckId, ExportProblem } from '../../core/pack/export/exportCheck';
-
-export const CHECK_TITLES: Readonly<Record<ExportCheckId, MessageDescriptor>> = {
-  manifest: msg`Manifest`,
-  uuids: msg`UUIDs`,
-  versions: msg`Versions`,
-  icon: msg`Pack icon`,
-  functions: msg`Functions`,
-  encoding: msg`Text format`,
-  conflictCopies: msg`Conflict copies`,
-  dependencies: msg`Other packs`,
-};
+import type { ExportProblem } from '../../core/pack/export/exportCheck';
 
 const PROBLEM_DESCRIPTIONS: Readonly<Record<ExportProblem['code'], MessageDescriptor>> = {
   missingManifest: msg`The pack has no manifest.json.`,

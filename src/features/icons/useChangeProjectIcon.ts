@@ -2,7 +2,13 @@ import { useLingui } from '@lingui/react/macro';
 import { PACK_ICON_PATH } from '../../core/pack/packPaths';
 import { useToast } from '../../ui';
 import { useProGate } from '../purchases';
-import { applyUndoableChanges, useProjectRepository, useUndoToast } from '../storage';
+import {
+  applyUndoableChanges,
+  CLOUD_OFFLINE_MESSAGE,
+  DISK_FAILURE_MESSAGE,
+  useProjectRepository,
+  useUndoToast,
+} from '../storage';
 import type { IconChoice } from './iconChoice';
 import { renderPackIcon } from './renderPackIcon';
 
@@ -15,15 +21,14 @@ export function useChangeProjectIcon(): (projectId: string, choice: IconChoice) 
   const showUndoToast = useUndoToast();
 
   function showDiskFailure(): void {
-    showToast({ tone: 'error', message: t`That didn’t work. Free up some space, then try again.` });
+    showToast({ tone: 'error', message: t(DISK_FAILURE_MESSAGE) });
   }
 
   async function changeProjectIcon(projectId: string, choice: IconChoice): Promise<void> {
     const project = await repository.openProject(projectId);
     if (project.readOnlyReason === 'projectLimit' && !(await requestPro('projectLimit'))) return;
     if (project.readOnlyReason === 'cloudOffline') {
-      const message = t`Your cloud drive is offline, so you can read this pack but not change it.`;
-      return showToast({ tone: 'warning', message });
+      return showToast({ tone: 'warning', message: t(CLOUD_OFFLINE_MESSAGE) });
     }
 
     const { iconPackId, iconKey } = repository.findProject(projectId) ?? {};

@@ -34,7 +34,6 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     queryKey: ['import', route.key, document.uri],
     queryFn: ({ signal }) => readContents(signal),
     staleTime: Infinity,
-    gcTime: 0,
     structuralSharing: false,
   });
 

@@ -10,7 +10,8 @@ import { readTickJson } from '../../core/pack/tickJson';
 import type { ScreenProps } from '../../navigation/routes';
 import { ARTWORK, Badge, Button, EmptyState, IconButton, ListRow, SearchSheet, Section } from '../../ui';
 import { ProjectLoader, useProjectValue, type OpenProject } from '../storage';
-import { InvalidFileNotice, PackFileScreen } from './PackFileScreen';
+import { InvalidFileNotice } from './InvalidFileNotice';
+import { PackFileScreen } from './PackFileScreen';
 import { useFileText } from './useFileText';
 
 export function EveryTickScreen({ route }: ScreenProps<'EveryTick'>): ReactNode {

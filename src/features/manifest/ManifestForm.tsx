@@ -20,10 +20,10 @@ interface ManifestFormProps {
 
 /** Saves each field as soon as its value is valid. */
 export function ManifestForm({ project, manifest }: ManifestFormProps): ReactNode {
-  const { t } = useLingui();
-  const readOnly = useProjectValue(project, 'isReadOnly');
+  const { t, i18n } = useLingui();
+  const isReadOnly = useProjectValue(project, 'isReadOnly');
   const packName = useProject(project.id)?.name;
-  const schema = useMemo(() => createManifestFormSchema(manifest), [manifest]);
+  const schema = useMemo(() => createManifestFormSchema(i18n, manifest), [i18n, manifest]);
   const { control, subscribe, formState } = useForm<ManifestFormValues>({
     defaultValues: getManifestFormValues(manifest),
     resolver: zodResolver(schema, undefined, { raw: true }),
@@ -49,7 +49,7 @@ export function ManifestForm({ project, manifest }: ManifestFormProps): ReactNod
           control={control}
           name="name"
           label={t`Name`}
-          readOnly={readOnly}
+          readOnly={isReadOnly}
           hint={
             isTranslationKey
               ? t`The game looks this up in the pack’s language files and shows “${packName}”.`
@@ -61,7 +61,7 @@ export function ManifestForm({ project, manifest }: ManifestFormProps): ReactNod
           name="description"
           label={t`Description`}
           multiline
-          readOnly={readOnly}
+          readOnly={isReadOnly}
         />
       </Section>
       <Section title={t`Versions`} isPadded>
@@ -70,14 +70,14 @@ export function ManifestForm({ project, manifest }: ManifestFormProps): ReactNod
           name="version"
           label={t`Pack version`}
           hint={t`The game only replaces a pack with a higher version.`}
-          readOnly={readOnly}
+          isReadOnly={isReadOnly}
         />
         <VersionField
           control={control}
           name="minEngineVersion"
           label={t`Oldest game version`}
           hint={t`This also decides which commands you can use.`}
-          readOnly={readOnly}
+          isReadOnly={isReadOnly}
         />
       </Section>
       <DiscardGuard isActive={Object.keys(formState.errors).length > 0} />

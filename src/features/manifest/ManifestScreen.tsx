@@ -6,8 +6,9 @@ import { useRootNavigation, type ScreenProps } from '../../navigation/routes';
 import { Notice } from '../../ui';
 import { ProjectLoader, type OpenProject } from '../storage';
 import { IconSection } from './IconSection';
+import { InvalidFileNotice } from './InvalidFileNotice';
 import { ManifestForm } from './ManifestForm';
-import { InvalidFileNotice, PackFileScreen } from './PackFileScreen';
+import { PackFileScreen } from './PackFileScreen';
 import { useFileText } from './useFileText';
 import { UuidSection } from './UuidSection';
 

@@ -2,21 +2,18 @@ import { useLingui } from '@lingui/react/macro';
 import Braces from 'lucide-react-native/icons/braces';
 import type { ReactNode } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
-import { IconButton, Notice, Screen, ScreenHeader, ScrollPage } from '../../ui';
+import { IconButton, Screen, ScreenHeader, ScrollPage } from '../../ui';
 import { SaveNotice, SaveStatusText, useProjectValue, type OpenProject } from '../storage';
 
-interface PackFileProps {
+interface PackFileScreenProps {
   readonly project: OpenProject;
   readonly path: string;
+  readonly title: string;
+  readonly children: ReactNode;
 }
 
 /** The frame of a form that edits one JSON file of the pack. */
-export function PackFileScreen({
-  project,
-  path,
-  title,
-  children,
-}: PackFileProps & { readonly title: string; readonly children: ReactNode }): ReactNode {
+export function PackFileScreen({ project, path, title, children }: PackFileScreenProps): ReactNode {
   const { t } = useLingui();
   const navigation = useRootNavigation();
   const hasFile = useProjectValue(project, 'paths').includes(path);
@@ -36,24 +33,5 @@ export function PackFileScreen({
         {children}
       </ScrollPage>
     </Screen>
-  );
-}
-
-export function InvalidFileNotice({
-  project,
-  path,
-  line,
-}: PackFileProps & { readonly line: number }): ReactNode {
-  const { t } = useLingui();
-  const navigation = useRootNavigation();
-  const action = {
-    label: t`Edit as text`,
-    onPress: () => navigation.popTo('Editor', { projectId: project.id, path, line }),
-  };
-  return (
-    <Notice
-      tone="error"
-      action={action}
-    >{t`${path} has a mistake near line ${line}. Fix it to use this form.`}</Notice>
   );
 }

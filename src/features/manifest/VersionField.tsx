@@ -10,10 +10,10 @@ interface VersionFieldProps {
   readonly name: VersionFieldName;
   readonly label: string;
   readonly hint: string;
-  readonly readOnly: boolean;
+  readonly isReadOnly: boolean;
 }
 
-export function VersionField({ control, name, label, hint, readOnly }: VersionFieldProps): ReactNode {
+export function VersionField({ control, name, label, hint, isReadOnly }: VersionFieldProps): ReactNode {
   const { t } = useLingui();
   const { field, fieldState } = useController({ control, name });
   const { value: parts, onChange } = field;
@@ -34,7 +34,7 @@ export function VersionField({ control, name, label, hint, readOnly }: VersionFi
                 value={part}
                 onChangeText={(text) => onChange(parts.with(partIndex, text))}
                 isInvalid={fieldState.invalid}
-                readOnly={readOnly}
+                readOnly={isReadOnly}
                 keyboardType="number-pad"
                 selectTextOnFocus
                 textAlign="center"

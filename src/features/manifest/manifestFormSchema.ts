@@ -1,5 +1,5 @@
-import { i18n } from '@lingui/core';
-import { t } from '@lingui/core/macro';
+import type { I18n } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import { z } from 'zod';
 import { compareVersions, type GameVersion } from '../../core/catalog/gameVersion';
 import * as syntaxVersions from '../../core/catalog/syntaxVersions';
@@ -17,17 +17,19 @@ type ManifestFormShape = {
   [Name in keyof ManifestFormValues]: z.ZodType<Manifest[Name], ManifestFormValues[Name]>;
 };
 
-export function createManifestFormSchema(manifest: Manifest): z.ZodObject<ManifestFormShape> {
+export function createManifestFormSchema(i18n: I18n, manifest: Manifest): z.ZodObject<ManifestFormShape> {
   const versionSchema = z
     .array(z.string())
     .refine((parts) => parts.every((part) => /^\d{1,5}$/.test(part)), {
-      error: t`Enter three whole numbers.`,
+      error: i18n._(msg`Enter three whole numbers.`),
       abort: true,
     })
     .transform(([major, minor, patch]): GameVersion => [Number(major), Number(minor), Number(patch)]);
   const engineVersionSchema = versionSchema.refine(
     (version) => !manifest.minEngineVersion || hasSameSyntax(version, manifest.minEngineVersion),
-    t`Commands are written differently in that version. To move an old pack forward, choose Update pack in the editor.`,
+    i18n._(
+      msg`Commands are written differently in that version. To move an old pack forward, choose Update pack in the editor.`,
+    ),
   );
   return z.object({
     name: createProjectNameSchema(i18n),

@@ -37,7 +37,7 @@ export interface PreviewOverlayProps {
 }
 
 /** In a shorter view, the game's text shrinks, and a selection or the camera buttons replace the timeline. */
-const MIN_SPARE_HEIGHT = 640;
+const MIN_FULL_LAYOUT_HEIGHT = 640;
 
 /** The controls and the game's text over the preview. */
 export function PreviewOverlay({
@@ -56,9 +56,9 @@ export function PreviewOverlay({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const hasCompass = layout !== 'compact' && !scene.hasRendererFailed;
   const showsCameraButtons = hasCompass && isCameraOpen;
-  const hasSpareHeight = (scene.viewport?.height ?? Infinity) >= MIN_SPARE_HEIGHT && !hasLargeText;
+  const hasFullLayout = (scene.viewport?.height ?? Infinity) >= MIN_FULL_LAYOUT_HEIGHT && !hasLargeText;
   const direction = layout === 'landscape' ? 'row' : 'column';
-  const showsTimeline = hasSpareHeight || (!selection && !showsCameraButtons);
+  const showsTimeline = hasFullLayout || (!selection && !showsCameraButtons);
   const hasOpenTool = selection !== undefined || scene.maxY !== undefined || showsCameraButtons;
   const showsGameText = result !== undefined && !hasOpenTool && !scene.hasRendererFailed;
   return (
@@ -71,7 +71,7 @@ export function PreviewOverlay({
           )}
           <BuildProgress simulationProgress={timeline.progress} meshingProgress={scene.meshingProgress} />
           {showsGameText && direction === 'column' && (
-            <TitleOverlay result={result} isLarge={hasSpareHeight} style={styles.titleBesideTools} />
+            <TitleOverlay result={result} isLarge={hasFullLayout} style={styles.titleBesideTools} />
           )}
         </View>
         <View style={[styles.tools, { flexDirection: direction }]}>
@@ -97,11 +97,11 @@ export function PreviewOverlay({
       </View>
       <View style={[overlayStyles.middle, layout === 'landscape' && styles.landscapeMiddle]}>
         {showsGameText && direction === 'row' && <TitleOverlay result={result} />}
-        {showsGameText && <SidebarScores result={result} maxRowCount={hasSpareHeight ? 8 : 3} />}
+        {showsGameText && <SidebarScores result={result} maxRowCount={hasFullLayout ? 8 : 3} />}
       </View>
       {!scene.hasRendererFailed && (
         <View style={[styles.bottomStack, layout === 'landscape' && styles.cornerStack]}>
-          {showsGameText && <ChatOverlay result={result} maxMessageCount={hasSpareHeight ? 4 : 1} />}
+          {showsGameText && <ChatOverlay result={result} maxMessageCount={hasFullLayout ? 4 : 1} />}
           {finalResult && <EmptyNotice result={finalResult} />}
           {!selection && <CappedNotice content={scene.content} />}
           {selection && (
@@ -113,7 +113,7 @@ export function PreviewOverlay({
             />
           )}
           {showsCameraButtons && !selection && <CameraButtons scene={scene} />}
-          {(hasSpareHeight || !selection) && <LayerSlider scene={scene} />}
+          {(hasFullLayout || !selection) && <LayerSlider scene={scene} />}
           {showsTimeline && (
             <TimelineBar
               timeline={timeline}

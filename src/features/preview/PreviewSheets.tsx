@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { SourceLocation } from '../../core/simulator';
-import { Sheet } from '../../ui';
+import { Sheet, useDeferredSelection } from '../../ui';
 import { AppearancePicker } from './appearance/AppearancePicker';
 import { Inspector } from './inspector/Inspector';
 import type { Timeline } from './timeline/useTimeline';
@@ -24,17 +24,7 @@ export function PreviewSheets({
 }: PreviewSheetsProps): ReactNode {
   const { t } = useLingui();
   // The editor can take the focus only after the sheet has closed.
-  const pendingLocation = useRef<SourceLocation>(undefined);
-
-  function chooseLocation(location: SourceLocation): void {
-    pendingLocation.current = location;
-    onClose();
-  }
-
-  function openPendingLocation(): void {
-    if (pendingLocation.current) onOpenLine(pendingLocation.current);
-    pendingLocation.current = undefined;
-  }
+  const { selectValue, onClosed } = useDeferredSelection(onOpenLine, onClose);
 
   return (
     <>
@@ -49,9 +39,9 @@ export function PreviewSheets({
         title={t`Warnings`}
         layout="fill"
         onClose={onClose}
-        onClosed={openPendingLocation}
+        onClosed={onClosed}
       >
-        {finalResult && <WarningList warnings={finalResult.warnings} onOpenLine={chooseLocation} />}
+        {finalResult && <WarningList warnings={finalResult.warnings} onOpenLine={selectValue} />}
       </Sheet>
     </>
   );

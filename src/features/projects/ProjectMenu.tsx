@@ -5,14 +5,14 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
-import { ActionSheet, ConfirmDialog, type DialogState, type SheetAction } from '../../ui';
+import { ActionSheet, ConfirmDialog, useDialog, type DialogState, type SheetAction } from '../../ui';
 import {
+  CLOUD_SIGN_IN_MESSAGE,
   DELETED_PROJECT_RETENTION_DAYS,
   useIsProjectLocked,
   useStorageStatus,
   type Project,
 } from '../storage';
-import { CLOUD_SIGN_IN_MESSAGE } from './failureMessages';
 import { PurgeDialog } from './PurgeDialog';
 import { RenameDialog } from './RenameDialog';
 import { STORAGE_LOCATIONS } from './storageLocations';
@@ -26,7 +26,9 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
   const { cloudStatus, isCloudOffline } = useStorageStatus();
   const isCloudUnavailable = cloudStatus === 'unavailable';
   const isLocked = useIsProjectLocked(menu.value?.id);
-  const [openDialog, setOpenDialog] = useState<'rename' | 'delete' | 'purge'>();
+  const [openDialog, setOpenDialog] = useState<'rename' | 'delete'>();
+  // A toast opens this dialog, and by then `menu` may hold another project.
+  const purgeDialog = useDialog<Project>();
   const closeDialog = (): void => setOpenDialog(undefined);
 
   const project = menu.value;
@@ -65,11 +67,11 @@ export function ProjectMenu({ menu }: { readonly menu: DialogState<Project> }): 
         isDestructive
         onConfirm={() => {
           closeDialog();
-          void deleteProject(project, () => setOpenDialog('purge'));
+          void deleteProject(project, () => purgeDialog.openDialog(project));
         }}
         onClose={closeDialog}
       />
-      <PurgeDialog isOpen={openDialog === 'purge'} project={project} onClose={closeDialog} />
+      <PurgeDialog dialog={purgeDialog} />
     </>
   );
 }

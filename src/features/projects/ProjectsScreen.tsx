@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { normalizeSearchText } from '../../core/text/normalizeSearchText';
 import { useRootNavigation } from '../../navigation/routes';
 import {
   ARTWORK,
@@ -47,8 +48,8 @@ export function ProjectsScreen({ header, footer }: ProjectsScreenProps): ReactNo
   const [query, setQuery] = useState('');
 
   const isSearchable = projects.length >= MIN_SEARCHABLE_PROJECT_COUNT;
-  const searchTerm = isSearchable ? query.trim().toLowerCase() : '';
-  const matchingProjects = projects.filter(({ name }) => name.toLowerCase().includes(searchTerm));
+  const searchTerm = isSearchable ? normalizeSearchText(query.trim()) : '';
+  const matchingProjects = projects.filter(({ name }) => normalizeSearchText(name).includes(searchTerm));
 
   async function openWizard(): Promise<void> {
     if (await requestProjectSlot()) navigation.navigate('Wizard');

@@ -1,18 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from '../../ui';
+import { ConfirmDialog, type DialogState } from '../../ui';
 import type { Project } from '../storage';
 import { useProjectActions } from './useProjectActions';
 
-interface PurgeDialogProps {
-  readonly isOpen: boolean;
-  readonly project: Project;
-  readonly onClose: () => void;
-}
-
-export function PurgeDialog({ isOpen, project, onClose }: PurgeDialogProps): ReactNode {
+export function PurgeDialog({ dialog }: { readonly dialog: DialogState<Project> }): ReactNode {
   const { t } = useLingui();
   const { purgeProject } = useProjectActions();
+  const { value: project, isOpen, closeDialog } = dialog;
+  if (project === undefined) return null;
+
   const { name } = project;
   return (
     <ConfirmDialog
@@ -22,10 +19,10 @@ export function PurgeDialog({ isOpen, project, onClose }: PurgeDialogProps): Rea
       confirmLabel={t`Delete forever`}
       isDestructive
       onConfirm={() => {
-        onClose();
+        closeDialog();
         void purgeProject(project);
       }}
-      onClose={onClose}
+      onClose={closeDialog}
     />
   );
 }

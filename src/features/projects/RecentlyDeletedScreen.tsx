@@ -61,13 +61,7 @@ export function RecentlyDeletedScreen({ navigation }: ScreenProps<'RecentlyDelet
           />
         ))}
       </ScrollPage>
-      {purgeDialog.value && (
-        <PurgeDialog
-          isOpen={purgeDialog.isOpen}
-          project={purgeDialog.value}
-          onClose={purgeDialog.closeDialog}
-        />
-      )}
+      <PurgeDialog dialog={purgeDialog} />
     </Screen>
   );
 }

@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Notice, PromptDialog } from '../../ui';
-import { useProjectRepository, type Project } from '../storage';
-import { DISK_FAILURE_MESSAGE } from './failureMessages';
+import { DISK_FAILURE_MESSAGE, useProjectRepository, type Project } from '../storage';
 import { createProjectNameSchema } from './projectName';
 
 interface RenameDialogProps {

@@ -4,8 +4,14 @@ import type { ReactNode } from 'react';
 import { isConflictCopyPath } from '../../core/pack/conflictCopy';
 import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
-import { flushStorage, useProjects, useStorage, useStorageStatus } from '../storage';
-import { CLOUD_FAILURE_MESSAGE, UNSAVED_CHANGES_MESSAGE } from './failureMessages';
+import {
+  CLOUD_FAILURE_MESSAGE,
+  flushStorage,
+  UNSAVED_CHANGES_MESSAGE,
+  useProjects,
+  useStorage,
+  useStorageStatus,
+} from '../storage';
 import { useCloudConnection } from './useCloudConnection';
 import { useStoreFailureToast } from './useStoreFailureToast';
 

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { useToast } from '../../ui';
-import { useStorage } from '../storage';
-import { CLOUD_FAILURE_MESSAGE } from './failureMessages';
+import { CLOUD_FAILURE_MESSAGE, useStorage } from '../storage';
 
 /** Returns an action that asks for access if needed, starts a sync, and resolves to the drive's availability. */
 export function useCloudConnection(): () => Promise<boolean> {

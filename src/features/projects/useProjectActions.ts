@@ -1,9 +1,14 @@
 import { useLingui } from '@lingui/react/macro';
 import { useToast } from '../../ui';
 import { useProjectGate } from '../purchases';
-import { useStorage, type Project, type StorageLocation } from '../storage';
+import {
+  CLOUD_FAILURE_MESSAGE,
+  DISK_FAILURE_MESSAGE,
+  useStorage,
+  type Project,
+  type StorageLocation,
+} from '../storage';
 import { useRecordEvent } from '../telemetry';
-import { CLOUD_FAILURE_MESSAGE, DISK_FAILURE_MESSAGE } from './failureMessages';
 import { getCopyName } from './projectName';
 
 /** Each action reports its own outcome in a toast, and never rejects. */

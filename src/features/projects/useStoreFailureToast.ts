@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useToast } from '../../ui';
-import { useStorage } from '../storage';
-import { UNSAVED_CHANGES_MESSAGE } from './failureMessages';
+import { UNSAVED_CHANGES_MESSAGE, useStorage } from '../storage';
 
 /** Any screen can change the store. Reports its failed save wherever no notice already says so. */
 export function useStoreFailureToast(): void {

@@ -1,4 +1,3 @@
-export type { ProReason } from '../../core/entitlement/tierRules';
 export { LegalLinks } from './checkout/LegalLinks';
 export { PurchaseNotice } from './checkout/PurchaseNotice';
 export { RestoreButton } from './checkout/RestoreButton';

@@ -18,7 +18,7 @@ export type SaveStatus = 'saved' | 'saving' | 'failed';
 export type ReadOnlyReason = 'cloudOffline' | 'projectLimit';
 
 /** `changes` is empty when only `saveStatus` or `readOnlyReason` changed. */
-export type ProjectListener = (changes: readonly FileChange[], origin?: unknown) => void;
+export type ProjectListener = (changes: readonly FileChange[]) => void;
 
 /** A project's files in memory, shared by every screen. Reads always include unsaved edits. */
 export class OpenProject {
@@ -76,11 +76,8 @@ export class OpenProject {
     return new Map([...this.files].map(([path, file]) => [path, file.getBytes()]));
   }
 
-  /**
-   * Applies `changes` in order, at once, and saves them together. Paths name files, not directories.
-   * Listeners receive `origin`, by which an editor pane recognizes its own edits.
-   */
-  applyChanges(changes: readonly FileChange[], origin?: unknown): void {
+  /** Applies `changes` in order, at once, and saves them together. Paths name files, not directories. */
+  applyChanges(changes: readonly FileChange[]): void {
     if (changes.length === 0) return;
     const keepsPaths = changes.every(({ kind, path }) => kind.startsWith('write') && this.files.has(path));
     this.files = changeProjectFiles(this.files, changes);
@@ -88,7 +85,7 @@ export class OpenProject {
     this.cachedSource = keepsPaths ? this.patchCachedSource(changes) : undefined;
     if (this.saveStatus === 'saved') this.saveStatus = 'saving';
     this.scheduleSave();
-    this.notifyListeners(changes, origin);
+    this.notifyListeners(changes);
   }
 
   /** Saves now, or retries a failed save. Resolves to whether it succeeded; failed edits stay in memory. */
@@ -147,8 +144,8 @@ export class OpenProject {
     this.saveTimer = setTimeout(() => void this.flush(), delayMs);
   }
 
-  private notifyListeners(changes: readonly FileChange[], origin?: unknown): void {
-    for (const listener of [...this.listeners]) listener(changes, origin);
+  private notifyListeners(changes: readonly FileChange[]): void {
+    for (const listener of [...this.listeners]) listener(changes);
   }
 }
 

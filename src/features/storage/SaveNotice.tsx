@@ -6,7 +6,8 @@ import { FREE_PROJECT_LIMIT } from '../../core/entitlement/tierRules';
 import { useRootNavigation } from '../../navigation/routes';
 import { Notice } from '../../ui';
 import type { OpenProject } from './OpenProject';
-import { useProjectValue } from './useOpenProject';
+import { CLOUD_OFFLINE_MESSAGE, UNSAVED_CHANGES_MESSAGE } from './storageMessages';
+import { useProjectValue } from './useProjectValue';
 
 interface SaveNoticeProps {
   readonly project: OpenProject;
@@ -23,7 +24,7 @@ export function SaveNotice({ project, style }: SaveNoticeProps): ReactNode {
   if (hasFailed) {
     return (
       <Notice tone="error" action={{ label: t`Try again`, onPress: () => project.flush() }} style={style}>
-        {t`Your latest changes aren’t saved yet. Free up some space, then try again.`}
+        {t(UNSAVED_CHANGES_MESSAGE)}
       </Notice>
     );
   }
@@ -39,7 +40,7 @@ export function SaveNotice({ project, style }: SaveNoticeProps): ReactNode {
   return (
     readOnlyReason === 'cloudOffline' && (
       <Notice tone="warning" style={style}>
-        {t`Your cloud drive is offline, so you can read this pack but not change it.`}
+        {t(CLOUD_OFFLINE_MESSAGE)}
       </Notice>
     )
   );

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Text } from '../../ui';
 import type { OpenProject } from './OpenProject';
-import { useProjectValue } from './useOpenProject';
+import { useProjectValue } from './useProjectValue';
 
 /** For a header's subtitle, whose limit on the font scale it inherits. */
 export function SaveStatusText({ project }: { readonly project: OpenProject }): ReactNode {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { OpenProject } from './OpenProject';
 import { useStorage } from './StorageProvider';
 
@@ -6,8 +6,6 @@ export type OpenProjectState =
   | { readonly status: 'loading' }
   | { readonly status: 'failed'; readonly retry: () => void }
   | { readonly status: 'ready'; readonly project: OpenProject };
-
-type ObservedProperty = 'paths' | 'source' | 'saveStatus' | 'isReadOnly' | 'readOnlyReason';
 
 /** Loads a project. Edits do not re-render the caller: observe them with `useProjectValue`. */
 export function useOpenProject(projectId: string): OpenProjectState {
@@ -36,12 +34,4 @@ export function useOpenProject(projectId: string): OpenProjectState {
     () => settledState ?? (project ? { status: 'ready', project } : { status: 'loading' }),
     [settledState, project],
   );
-}
-
-/** Returns one property of `project`, and re-renders when it changes. */
-export function useProjectValue<Name extends ObservedProperty>(
-  project: OpenProject,
-  name: Name,
-): OpenProject[Name] {
-  return useSyncExternalStore(project.subscribe, () => project[name]);
 }

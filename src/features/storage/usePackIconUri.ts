@@ -1,5 +1,5 @@
-import { base64 } from '@scure/base';
 import { useMemo, useSyncExternalStore } from 'react';
+import { formatPngUri } from '../../core/art/formatPngUri';
 import { PACK_ICON_PATH } from '../../core/pack/packPaths';
 import type { OpenProject } from './OpenProject';
 
@@ -7,8 +7,7 @@ import type { OpenProject } from './OpenProject';
 export function usePackIconUri(project: OpenProject, maxByteLength = Infinity): string | undefined {
   const bytes = useSyncExternalStore(project.subscribe, () => project.readBytes(PACK_ICON_PATH));
   return useMemo(
-    () =>
-      bytes && bytes.length <= maxByteLength ? `data:image/png;base64,${base64.encode(bytes)}` : undefined,
+    () => (bytes && bytes.length <= maxByteLength ? formatPngUri(bytes) : undefined),
     [bytes, maxByteLength],
   );
 }

@@ -4,7 +4,7 @@ import type { ErrorEvent } from '../../core/api/eventsEndpoint';
 import { useRecordEvent } from './useRecordEvent';
 
 /** Returns a stable function that records an unexpected error, without its message. */
-export function useRecordError(source: ErrorEvent['source'] = 'handled'): (error: unknown) => void {
+export function useRecordError(source: ErrorEvent['source']): (error: unknown) => void {
   const recordEvent = useRecordEvent();
   return useCallback((error) => recordEvent(createErrorEvent(error, source)), [recordEvent, source]);
 }

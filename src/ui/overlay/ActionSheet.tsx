@@ -1,6 +1,7 @@
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Sheet } from './Sheet';
+import { useDeferredSelection } from './useDeferredSelection';
 
 export interface SheetAction extends ListRowProps {
   /** Runs after the sheet has closed, so it may open a picker or another sheet. */
@@ -16,24 +17,12 @@ export interface ActionSheetProps {
 
 /** A menu. */
 export function ActionSheet({ isOpen, title, actions, onClose }: ActionSheetProps): ReactNode {
-  const selectedActionRef = useRef<SheetAction>(undefined);
-
-  function runSelectedAction(): void {
-    selectedActionRef.current?.onPress();
-    selectedActionRef.current = undefined;
-  }
+  const { selectValue, onClosed } = useDeferredSelection<SheetAction>((action) => action.onPress(), onClose);
 
   return (
-    <Sheet isOpen={isOpen} title={title} layout="rows" onClose={onClose} onClosed={runSelectedAction}>
+    <Sheet isOpen={isOpen} title={title} layout="rows" onClose={onClose} onClosed={onClosed}>
       {actions.map((action, actionIndex) => (
-        <ListRow
-          key={actionIndex}
-          {...action}
-          onPress={() => {
-            selectedActionRef.current = action;
-            onClose();
-          }}
-        />
+        <ListRow key={actionIndex} {...action} onPress={() => selectValue(action)} />
       ))}
     </Sheet>
   );

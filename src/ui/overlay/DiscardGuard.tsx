@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useDeferredSelection } from './useDeferredSelection';
 import { useDialog } from './useDialog';
 
 /** While `isActive`, asks before the screen is left by any means. */
@@ -9,18 +10,12 @@ export function DiscardGuard({ isActive }: { readonly isActive: boolean }): Reac
   const { t } = useLingui();
   const navigation = useNavigation();
   const { value: pendingAction, isOpen, openDialog, closeDialog } = useDialog<NavigationAction>();
-  const isConfirmedRef = useRef(false);
+  // Deferred, so that iOS does not remove a screen that is still presenting the dialog.
+  const { selectValue, onClosed } = useDeferredSelection<NavigationAction>(
+    (action) => navigation.dispatch(action),
+    closeDialog,
+  );
   usePreventRemove(isActive, ({ data }) => openDialog(data.action));
-
-  function confirmDiscard(): void {
-    isConfirmedRef.current = true;
-    closeDialog();
-  }
-
-  // Waits for the dialog to close, so that iOS does not remove a screen that is still presenting it.
-  function leaveIfConfirmed(): void {
-    if (isConfirmedRef.current && pendingAction) navigation.dispatch(pendingAction);
-  }
 
   return (
     <ConfirmDialog
@@ -29,9 +24,9 @@ export function DiscardGuard({ isActive }: { readonly isActive: boolean }): Reac
       confirmLabel={t`Discard`}
       cancelLabel={t`Keep editing`}
       isDestructive
-      onConfirm={confirmDiscard}
+      onConfirm={() => pendingAction && selectValue(pendingAction)}
       onClose={closeDialog}
-      onClosed={leaveIfConfirmed}
+      onClosed={onClosed}
     />
   );
 }

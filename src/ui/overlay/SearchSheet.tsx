@@ -3,9 +3,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchNames } from '../../core/language/completion/searchNames';
-import { ARTWORK } from '../artwork';
-import { EmptyState } from '../EmptyState';
 import { ListRow, type ListRowProps } from '../ListRow';
+import { NoMatches } from '../NoMatches';
 import { SearchInput } from '../SearchInput';
 import { spacing } from '../theme/tokens';
 import { Sheet } from './Sheet';
@@ -60,7 +59,7 @@ function SearchList({ names, getRowProps, autoFocus, onSelect, onClose }: Search
         renderItem={({ item: name }) => (
           <ListRow title={name} {...getRowProps?.(name)} onPress={() => selectName(name)} />
         )}
-        ListEmptyComponent={<EmptyState artwork={ARTWORK.emptyScene} title={t`No matches`} />}
+        ListEmptyComponent={<NoMatches />}
         keyboardShouldPersistTaps="handled"
         recycleItems
         style={styles.list}

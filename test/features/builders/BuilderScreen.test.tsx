@@ -2,11 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSubscription } from '../../../dev/standIns/FakeBilling';
 import { createManifest, createPackContents } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
-import { launchWithFile } from '../import/launchWithFile';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { launchWithFile } from '../../support/launchWithFile';
+import { pressButton } from '../../support/pressButton';
+import { readSavedFunction } from '../../support/readSavedFunction';
 
 async function openDemolition({ contents = {}, isPro = true } = {}) {
   const services = createTestServices();
@@ -15,6 +13,13 @@ async function openDemolition({ contents = {}, isPro = true } = {}) {
   for (const name of ['More', 'Builders', /^Demolition/]) await pressButton(name);
   return services;
 }
+
+it('saves the build as a function of the pack', async () => {
+  const services = await openDemolition();
+  await pressButton('Add to pack');
+  await screen.findByText('Preview');
+  expect(readSavedFunction(services, 'castle/demolition')).toContain('# region castle/demolition');
+});
 
 it('shows the paywall on the free tier', async () => {
   await openDemolition({ isPro: false });

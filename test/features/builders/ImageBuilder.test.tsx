@@ -2,13 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSubscription } from '../../../dev/standIns/FakeBilling';
 import { createPackContents } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
-import { launchWithFile } from '../import/launchWithFile';
+import { launchWithFile } from '../../support/launchWithFile';
+import { pressButton } from '../../support/pressButton';
 
 const WHITE_PHOTO = { kind: 'picked', photo: { uri: 'file:///white.png', width: 16, height: 16 } };
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 async function choosePhoto(pickResult) {
   const services = createTestServices();

@@ -1,11 +1,9 @@
-import { setupI18n } from '@lingui/core';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { describeComment } from '../../../src/features/builders/output/describeComment';
 import { createOutputSchema } from '../../../src/features/builders/output/outputSchema';
 import { findRunFunction } from '../../../src/features/builders/runs/findRunFunction';
 import { createPackReader } from '../../core/editing/createPackReader';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
+import { i18n } from '../../support/i18n';
 
 describe('the name of a new function', () => {
   function getNameError(newFunction, mode = 'new') {

@@ -1,10 +1,8 @@
-import { setupI18n } from '@lingui/core';
 import { validateLine } from '../../../src/core/language';
 import { describeDiagnostic } from '../../../src/features/commands/diagnostics/describeDiagnostic';
 import { describeFix } from '../../../src/features/commands/diagnostics/describeFix';
 import { CONTEXT, listFixes } from '../../core/language/checkLine';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
+import { i18n } from '../../support/i18n';
 
 function getMessage(text: string) {
   return i18n._(describeDiagnostic(validateLine(text, CONTEXT)[0]!));

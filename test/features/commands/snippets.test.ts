@@ -1,4 +1,3 @@
-import { setupI18n } from '@lingui/core';
 import { createLineContext, validateLine } from '../../../src/core/language';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import {
@@ -9,8 +8,9 @@ import {
   type SnippetTag,
 } from '../../../src/features/commands';
 import { getBlockCounts, getChatTexts } from '../../core/simulator/simulateCode';
+import { i18n } from '../../support/i18n';
 
-const snippets = listSnippets(setupI18n({ locale: 'en', messages: { en: {} } }));
+const snippets = listSnippets(i18n);
 const context = createLineContext(createPackSource({}));
 
 function getDefaultText(id: string) {
@@ -76,6 +76,10 @@ describe('searchSnippets', () => {
 
   it('ignores accents', () => {
     expect(searchIds('pyrámid')).toEqual(['pyramid']);
+  });
+
+  it('matches a Turkish dotless i with its capital', () => {
+    expect(searchSnippets([{ ...snippets[0]!, title: 'Işık' }], 'ışık')).toHaveLength(1);
   });
 
   it('puts a match in the title before one in the code', () => {

@@ -1,13 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ChangeChannel, getTextChanges } from '../../../src/editor-page/protocol';
 import { createPackContents } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
-import { launchWithFile } from '../import/launchWithFile';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { launchWithFile } from '../../support/launchWithFile';
+import { pressButton } from '../../support/pressButton';
+import { readSavedFunction } from '../../support/readSavedFunction';
+import { setKeyboardHeight } from '../../support/setKeyboardHeight';
 
 async function submitFunctionName(name) {
   await pressButton('New function');
@@ -15,11 +14,31 @@ async function submitFunctionName(name) {
   await pressButton('Create');
 }
 
-function setKeyboardHeight(height) {
-  (useKeyboardState as jest.Mock).mockImplementation((select) => select({ isVisible: height > 0, height }));
+function PageView({ onMessage }) {
+  return <View testID="page" onMessage={onMessage} />;
+}
+
+async function sendPageEvent(event) {
+  const { onMessage } = (await screen.findByTestId('page')).props;
+  await act(() => onMessage(JSON.stringify(event)));
 }
 
 beforeEach(() => setKeyboardHeight(0));
+
+it('saves what is typed in the page', async () => {
+  const services = await launchWithFile(createPackContents(), createTestServices({ PageView }));
+  const message = new ChangeChannel('page').createMessage(getTextChanges('say hi\n', 'say hi!\n'));
+  await sendPageEvent({ kind: 'ready' });
+  await sendPageEvent({ kind: 'documentChanged', documentId: 1, message });
+  await sendPageEvent({ kind: 'shortcutPressed', shortcutId: 'save' });
+  await waitFor(() => expect(readSavedFunction(services, 'main')).toBe('say hi!\n'));
+});
+
+it('previews the open function', async () => {
+  await launchWithFile(createPackContents());
+  await pressButton('Preview');
+  expect(await screen.findByText('[Player] hi')).toBeOnTheScreen();
+});
 
 it('counts the problems of a file that is not open', async () => {
   await launchWithFile(createPackContents({ 'functions/broken.mcfunction': 'tp @x' }));
@@ -46,7 +65,7 @@ it('offers Quick open after the last tab closes', async () => {
 
 it('hides the header and the tabs when the keyboard leaves little room', async () => {
   setKeyboardHeight(Dimensions.get('window').height - 180);
-  await launchWithFile(createPackContents(), createTestServices({ PageView: () => <View testID="page" /> }));
+  await launchWithFile(createPackContents(), createTestServices({ PageView }));
   await screen.findByTestId('page');
   expect(screen.queryAllByRole('button', { name: /^(More|Close main)$/ })).toEqual([]);
 });

@@ -1,12 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import JSZip from 'jszip';
 import { createPackContents } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
-import { launchWithFile } from '../import/launchWithFile';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+import { launchWithFile } from '../../support/launchWithFile';
+import { pressButton } from '../../support/pressButton';
 
 async function openExportFromEditor() {
   await pressButton('More');

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
 
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function showToolsInWizard() {
-  await pressControl('button', 'New pack');
+  await pressButton('New pack');
   await pressControl('radio', 'Tools');
 }
 
@@ -21,7 +18,7 @@ it('keeps the icons locked after a cancelled purchase', async () => {
   const { billing } = await renderApp();
   billing.purchaseOutcome = 'cancelled';
   await showToolsInWizard();
-  await pressControl('button', 'Buy for $0.99');
+  await pressButton('Buy for $0.99');
   await screen.findByText(/You didn’t pay anything/);
   expect(screen.queryByRole('radio', { name: 'Hammer' })).toBeNull();
 });
@@ -30,7 +27,7 @@ it('unlocks the icons when a parent approves a pending purchase', async () => {
   const { billing } = await renderApp();
   billing.purchaseOutcome = 'pending';
   await showToolsInWizard();
-  await pressControl('button', 'Buy for $0.99');
+  await pressButton('Buy for $0.99');
   await screen.findByText(/a parent approves/);
   await act(() => billing.approvePendingPurchase());
   expect(await screen.findByRole('radio', { name: 'Hammer' })).toBeOnTheScreen();

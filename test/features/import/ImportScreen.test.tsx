@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openStorage } from '../../../src/features/storage';
 import {
   createManifest,
@@ -8,8 +8,9 @@ import {
   HEADER_UUID,
 } from '../../core/pack/packFixtures';
 import { createTestServices } from '../../support/createTestServices';
+import { launchWithFile } from '../../support/launchWithFile';
+import { pressButton, pressControl } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
-import { launchWithFile } from './launchWithFile';
 
 const ADD_ON = {
   'castle/manifest.json': createManifest(),
@@ -21,18 +22,14 @@ async function listStoredProjects(services) {
   return (await openStorage(services)).repository.listProjects();
 }
 
-async function pressImport() {
-  await fireEvent.press(await screen.findByRole('button', { name: 'Import' }));
-}
-
 const waitForEditor = () => screen.findByRole('button', { name: 'More' });
 
 async function importDuplicate(optionName) {
   const services = createTestServices();
   await (await openStorage(services)).repository.createProject({ files: createTestPack(), name: 'Mine' });
   await launchWithFile(createPackContents(), services);
-  await fireEvent.press(await screen.findByRole('radio', { name: optionName }));
-  await pressImport();
+  await pressControl('radio', optionName);
+  await pressButton('Import');
   await waitForEditor();
   const projects = await listStoredProjects(services);
   return Object.fromEntries(projects.map(({ name, packUuid }) => [name, packUuid]));
@@ -54,8 +51,8 @@ it('names the missing part of a file that arrives while the app runs', async () 
 
 it('imports only the chosen pack of an add-on', async () => {
   const services = await launchWithFile(ADD_ON);
-  await fireEvent.press(await screen.findByRole('radio', { name: /Moat/ }));
-  await pressImport();
+  await pressControl('radio', /Moat/);
+  await pressButton('Import');
   await waitForEditor();
   expect(await listStoredProjects(services)).toMatchObject([{ name: 'Moat' }]);
 });
@@ -69,7 +66,7 @@ it('creates nothing on a full disk', async () => {
   const services = await launchWithFile(ADD_ON);
   await screen.findByText('Not imported');
   services.fileStorage.faults.isDiskFull = true;
-  await pressImport();
+  await pressButton('Import');
   await screen.findByText(/could not be saved/);
   services.fileStorage.faults.isDiskFull = false;
   expect(await listStoredProjects(services)).toEqual([]);

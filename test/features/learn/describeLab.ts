@@ -1,4 +1,4 @@
-import { setupI18n, type MessageDescriptor } from '@lingui/core';
+import type { MessageDescriptor } from '@lingui/core';
 import { checkStep, planStepSetup } from '../../../src/core/labs';
 import { createLineContext, validateLine, validatePack } from '../../../src/core/language';
 import { applyFileChanges } from '../../../src/core/pack/applyFileChanges';
@@ -8,6 +8,7 @@ import { runTaskSync } from '../../../src/core/scheduler';
 import type { Lab } from '../../../src/features/learn/content/Lab';
 import { getHint } from '../../../src/features/learn/hints/getHint';
 import { planFix } from '../../core/labs/checkCode';
+import { i18n } from '../../support/i18n';
 
 // The preview's index also exports screens, which cannot load without React Native.
 jest.mock('../../../src/features/preview', () =>
@@ -22,8 +23,6 @@ export interface StepAnswers {
   /** Part of the first hint for `mistake`, in English and without `<code>` tags. */
   hint: string;
 }
-
-export const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
 
 /** Declares the tests that every step of a Lab or drill must pass. */
 export function describeLab(lab: Lab, answers: readonly StepAnswers[] = []) {

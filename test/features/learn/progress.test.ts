@@ -6,7 +6,7 @@ import {
   INITIAL_PROGRESS,
   type LabProgress,
 } from '../../../src/features/learn/progress/labProgress';
-import { i18n } from './describeLab';
+import { i18n } from '../../support/i18n';
 
 const lab = LABS[0]!;
 const STARTED: LabProgress = { ...INITIAL_PROGRESS, state: 'inProgress', stepIndex: 2, updatedAt: 1 };

@@ -6,6 +6,7 @@ import { PreviewPanel } from '../../../src/features/preview';
 import { OpenProject } from '../../../src/features/storage';
 import { ServicesContext } from '../../../src/services/Services';
 import { createTestServices } from '../../support/createTestServices';
+import { pressButton } from '../../support/pressButton';
 
 const path = 'functions/main.mcfunction';
 
@@ -37,14 +38,14 @@ it('suggests a command for a function that has only comments', async () => {
 
 it('moves from an earlier step to the end after an edit', async () => {
   const { project } = await renderPanel('say one\nsay two');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Next command' }));
+  await pressButton('Next command');
   await act(() => project.applyChanges([{ kind: 'writeText', path, text: 'say one\nsay two\nsay three' }]));
   expect(await screen.findByText('[Player] three')).toBeOnTheScreen();
 });
 
 it('opens the line of the current step', async () => {
   const { onOpenLine } = await renderPanel('# Greeting\nsay one\nsay two');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Next command' }));
+  await pressButton('Next command');
   await fireEvent.press(await screen.findByText('say one'));
   expect(onOpenLine).toHaveBeenCalledWith({ path, line: 2 });
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
+import { setPhoneWidth } from '../../support/setPhoneWidth';
 import { launchDevice, launchPairedDevices, syncInOrder, type TestDevice } from '../storage/testDevice';
 
 function renderDevice({ disk, cloudDrive }: TestDevice) {
@@ -17,7 +19,7 @@ it('disables the cloud option of a new pack while the drive is unavailable', asy
   const device = await launchDevice();
   device.cloudDrive.availability = 'unavailable';
   await renderDevice(device);
-  await fireEvent.press(await screen.findByRole('button', { name: 'New pack' }));
+  await pressButton('New pack');
   expect(await screen.findByRole('radio', { name: 'Cloud drive' })).toBeDisabled();
 });
 
@@ -28,4 +30,13 @@ it('tells the user about a conflict that the sync at launch finds', async () => 
   await syncInOrder(tablet);
   await renderDevice(phone);
   expect(await screen.findByText(/“Castle” was changed on two devices/)).toBeOnTheScreen();
+});
+
+it('opens a new pack in the editor', async () => {
+  setPhoneWidth();
+  await renderApp();
+  await pressButton('New pack');
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Castle');
+  await pressButton('Create');
+  expect(await screen.findByRole('radio', { name: 'main' })).toBeChecked();
 });

@@ -1,7 +1,7 @@
-import { setupI18n } from '@lingui/core';
 import { createProjectNameSchema, getCopyName } from '../../../src/features/projects/projectName';
+import { i18n } from '../../support/i18n';
 
-const schema = createProjectNameSchema(setupI18n({ locale: 'en', messages: { en: {} } }));
+const schema = createProjectNameSchema(i18n);
 
 it.each(['', '   ', '§a§l', 'x'.repeat(41)])('refuses the name "%s"', (name) => {
   expect(schema.safeParse(name).success).toBe(false);

@@ -1,9 +1,7 @@
-import { setupI18n } from '@lingui/core';
 import { createSubscription } from '../../../dev/standIns/FakeBilling';
 import { describeSubscription } from '../../../src/features/purchases/entitlement/describeSubscription';
 import { describeBilling } from '../../../src/features/purchases/paywall/describeBilling';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
+import { i18n } from '../../support/i18n';
 
 it.each([
   [{}, 'Pro renews on March 5, 2030.'],

@@ -1,14 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSubscription, FakeBilling } from '../../../dev/standIns/FakeBilling';
+import { pressButton, pressControl } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openSettings(serviceOverrides = {}) {
   const services = await renderApp(serviceOverrides);
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
   return services;
 }
 

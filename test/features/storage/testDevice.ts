@@ -69,3 +69,8 @@ export async function launchPairedDevices() {
   await syncInOrder(phone, tablet);
   return { phone, tablet, projectId };
 }
+
+/** The path of a project's main function on the cloud drive. */
+export function getCloudMainPath(projectId: string) {
+  return `${projectId}/pack/functions/main.mcfunction`;
+}

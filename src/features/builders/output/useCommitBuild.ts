@@ -6,7 +6,7 @@ import { getFunctionPath } from '../../../core/pack/packPaths';
 import { encodeJson } from '../../../services/files/jsonFiles';
 import { useAppStore } from '../../../store';
 import { playHaptic, useToast } from '../../../ui';
-import { useProjectRepository, type OpenProject } from '../../storage';
+import { UNSAVED_CHANGES_MESSAGE, useProjectRepository, type OpenProject } from '../../storage';
 import { useRecordEvent } from '../../telemetry';
 import { getParametersFileName } from '../runs/BuilderRun';
 import { useBuilderRuns } from '../runs/useBuilderRuns';
@@ -57,10 +57,7 @@ export function useCommitBuild(project: OpenProject): UseMutationResult<string, 
   }
 
   function reportFailure(): void {
-    showToast({
-      tone: 'error',
-      message: t`Your latest changes aren’t saved yet. Free up some space, then try again.`,
-    });
+    showToast({ tone: 'error', message: t(UNSAVED_CHANGES_MESSAGE) });
   }
 
   return useMutation({ mutationFn: commitBuild, onError: reportFailure });

@@ -21,7 +21,6 @@ export function useLoadedRun(
   const { data: parameters, isLoading } = useQuery({
     queryKey: ['builderRun', runId],
     queryFn: run ? () => readParameters(run.id) : skipToken,
-    gcTime: 0,
     throwOnError: true,
   });
   return { run: run && parameters && { ...run, parameters }, isLoading };

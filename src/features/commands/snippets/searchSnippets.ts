@@ -1,4 +1,5 @@
 import { getSnippetText } from '../../../core/language/completion/getSnippetText';
+import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
 import type { Snippet, SnippetTag } from './snippet';
 
 /** Returns the snippets with `tag` whose title or code has every word of `query`. Title matches come first. */
@@ -15,12 +16,4 @@ export function searchSnippets(snippets: readonly Snippet[], query: string, tag?
     ...matches.filter(({ title }) => hasEveryWord(title)),
     ...matches.filter(({ title }) => !hasEveryWord(title)),
   ];
-}
-
-/** Removes letter case and Latin accents. */
-function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
 }

@@ -7,5 +7,4 @@ export type {
   ScreenShortcutId,
 } from './CodePaneProps';
 export { HighlightedCode } from './HighlightedCode';
-export { ShortcutList } from './shortcuts/ShortcutList';
 export { ShortcutSheet } from './shortcuts/ShortcutSheet';

@@ -24,7 +24,7 @@ export function useFileOperations(): FileOperations {
 
   function getPathError(newPath: string, movedEntry?: PackEntry): string | undefined {
     const problem = findPathProblem(project.paths, newPath, movedEntry);
-    return problem && describePathProblem(problem);
+    return problem && t(describePathProblem(problem));
   }
 
   function createFunction(functionName: string, onCreated: (location: CodeLocation) => void): void {

@@ -6,7 +6,7 @@ import { changeManifest } from '../../../core/pack/editManifest';
 import { ARTWORK, Button, createStyles, EmptyState, radius, useIsWide } from '../../../ui';
 import { CodePane, type PackFix, type ScreenShortcutId } from '../code';
 import { useFileOperations } from '../files/useFileOperations';
-import { useHasRoomForBars } from '../workspace/useHasRoomForBars';
+import { useAreBarsVisible } from '../workspace/useAreBarsVisible';
 import { useWorkspace } from '../workspace/useWorkspace';
 import { useWorkspaceActions } from '../workspace/useWorkspaceActions';
 import { TabStrip } from './TabStrip';
@@ -18,7 +18,7 @@ export function EditorPane({ paneId }: { readonly paneId: PaneId }): ReactNode {
   const actions = useWorkspaceActions();
   const { createFunction } = useFileOperations();
   const isWide = useIsWide();
-  const hasRoomForBars = useHasRoomForBars();
+  const areBarsVisible = useAreBarsVisible();
   const path = getPaneTab(session, paneId);
 
   const shortcutHandlers: Record<ScreenShortcutId, () => unknown> = {
@@ -45,8 +45,8 @@ export function EditorPane({ paneId }: { readonly paneId: PaneId }): ReactNode {
   }
 
   return (
-    <View style={[styles.pane, isWide && hasRoomForBars && styles.roundedPane]}>
-      {hasRoomForBars && <TabStrip paneId={paneId} />}
+    <View style={[styles.pane, isWide && areBarsVisible && styles.roundedPane]}>
+      {areBarsVisible && <TabStrip paneId={paneId} />}
       {path === undefined ? (
         <NoOpenFile />
       ) : (

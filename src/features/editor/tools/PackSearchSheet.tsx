@@ -11,10 +11,9 @@ import {
   type SearchQuery,
 } from '../../../core/editing/searchPack';
 import {
-  ARTWORK,
   Button,
-  EmptyState,
   IconButton,
+  NoMatches,
   SearchInput,
   Sheet,
   spacing,
@@ -80,7 +79,7 @@ function SearchResults({ query }: { readonly query: SearchQuery }): ReactNode {
       )}
       {matchCount === 0 && !isRunning && query.text !== '' && (
         <ScrollView keyboardShouldPersistTaps="handled">
-          <EmptyState artwork={ARTWORK.emptyScene} title={t`No matches`} />
+          <NoMatches />
         </ScrollView>
       )}
     </>

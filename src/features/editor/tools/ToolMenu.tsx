@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { Fragment, useRef, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   createStyles,
@@ -11,6 +11,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useDeferredSelection,
   useHasLargeText,
 } from '../../../ui';
 import { useToolSheet } from '../workspace/useWorkspace';
@@ -32,26 +33,19 @@ export function ToolMenu(): ReactNode {
   const styles = useStyles();
   const sheetProps = useToolSheet('menu');
   const actions = useWorkspaceActions();
-  const selectedNameRef = useRef<WorkspaceActionName>(undefined);
-
-  function selectAction(name: WorkspaceActionName): void {
-    selectedNameRef.current = name;
-    sheetProps.onClose();
-  }
-
-  function runSelectedAction(): void {
-    if (selectedNameRef.current) actions[selectedNameRef.current].onPress();
-    selectedNameRef.current = undefined;
-  }
+  const { selectValue, onClosed } = useDeferredSelection<WorkspaceActionName>(
+    (name) => actions[name].onPress(),
+    sheetProps.onClose,
+  );
 
   return (
-    <Sheet {...sheetProps} title={t`More`} layout="rows" onClosed={runSelectedAction}>
+    <Sheet {...sheetProps} title={t`More`} layout="rows" onClosed={onClosed}>
       {ACTION_GROUPS.map((names, groupIndex) => (
         <Fragment key={groupIndex}>
           {groupIndex > 0 && <Divider />}
           <View style={styles.group}>
             {names.map((name) => (
-              <MenuItem key={name} {...actions[name]} onPress={() => selectAction(name)} />
+              <MenuItem key={name} {...actions[name]} onPress={() => selectValue(name)} />
             ))}
           </View>
         </Fragment>

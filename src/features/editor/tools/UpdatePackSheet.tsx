@@ -4,7 +4,6 @@ import { Trans, useLingui } from '@lingui/react/macro';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { compareVersions, formatVersion } from '../../../core/catalog/gameVersion';
-import { getFileTitle } from '../../../core/editing/packEntry';
 import {
   getPackUpdateChanges,
   planPackUpdate,
@@ -25,6 +24,7 @@ import {
   useTaskWithProgress,
   useToast,
 } from '../../../ui';
+import { describeLocation } from '../../preview';
 import { useProjectValue, useUndoableChanges, type OpenProject } from '../../storage';
 
 interface UpdatePackSheetProps {
@@ -105,10 +105,9 @@ function UpdatePlan({ project, onClose }: UpdatePackSheetProps): ReactNode {
 function LineDifference({ path, line, before, after }: LineChange): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
-  const name = getFileTitle(path);
   return (
     <View style={styles.block}>
-      <Text variant="captionStrong">{t`${name}, line ${line}`}</Text>
+      <Text variant="captionStrong">{t(describeLocation({ path, line }))}</Text>
       <View style={styles.difference}>
         <View accessible style={[styles.line, styles.removedLine]}>
           <Text variant="codeSmall">−</Text>

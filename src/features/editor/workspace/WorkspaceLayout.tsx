@@ -7,7 +7,7 @@ import { FileTree } from '../files/FileTree';
 import { EditorPane } from '../panes/EditorPane';
 import { LivePreview } from '../panes/LivePreview';
 import { SplitView } from '../panes/SplitView';
-import { useHasRoomForBars } from './useHasRoomForBars';
+import { useAreBarsVisible } from './useAreBarsVisible';
 import { useWorkspace } from './useWorkspace';
 import { useWorkspaceLayout } from './useWorkspaceLayout';
 import { WorkspaceHeader } from './WorkspaceHeader';
@@ -17,7 +17,7 @@ export function WorkspaceLayout(): ReactNode {
   const { project, session, updateSession } = useWorkspace();
   const { hasSidebar, hasInlinePreview } = useWorkspaceLayout();
   const isWide = useIsWide();
-  const hasRoomForBars = useHasRoomForBars();
+  const areBarsVisible = useAreBarsVisible();
   const showsPreview = hasInlinePreview && session.previewEnabled;
 
   const codePanes = (
@@ -32,9 +32,9 @@ export function WorkspaceLayout(): ReactNode {
   );
   return (
     <>
-      {hasRoomForBars && <WorkspaceHeader />}
+      {areBarsVisible && <WorkspaceHeader />}
       <SaveNotice project={project} style={styles.notice} />
-      <View style={[styles.row, isWide && hasRoomForBars && styles.insetRow]}>
+      <View style={[styles.row, isWide && areBarsVisible && styles.insetRow]}>
         {hasSidebar && (
           <View style={styles.sidebar}>
             <FileTree />

@@ -60,7 +60,7 @@ export function useWorkspaceActions(): Readonly<Record<WorkspaceActionName, Work
   const projectId = project.id;
 
   /** The page's keyboard would otherwise stay up over the next sheet or screen. */
-  function createLeavingAction(label: string, icon: LucideIcon, runAction: () => void): WorkspaceAction {
+  function createBlurringAction(label: string, icon: LucideIcon, runAction: () => void): WorkspaceAction {
     function onPress(): void {
       getFocusedPane()?.blur();
       runAction();
@@ -69,7 +69,7 @@ export function useWorkspaceActions(): Readonly<Record<WorkspaceActionName, Work
   }
 
   function createToolAction(name: ToolName, label: string, icon: LucideIcon): WorkspaceAction {
-    return createLeavingAction(label, icon, () => toolDialog.openDialog(name));
+    return createBlurringAction(label, icon, () => toolDialog.openDialog(name));
   }
 
   function createPaneAction(command: PaneCommand, label: string, icon: LucideIcon): WorkspaceAction {
@@ -116,12 +116,12 @@ export function useWorkspaceActions(): Readonly<Record<WorkspaceActionName, Work
     openSnippets: createPaneAction('openSnippets', t`Snippets`, Puzzle),
     openHelp: createPaneAction('openHelp', t`Command help`, BookOpen),
     fixAll: createPaneAction('fixAll', t`Fix all`, WandSparkles),
-    newTab: { ...createLeavingAction(t`New function`, Plus, openCreateDialog), isDisabled: isReadOnly },
+    newTab: { ...createBlurringAction(t`New function`, Plus, openCreateDialog), isDisabled: isReadOnly },
     split: createToggleAction('splitEnabled', t`Split view`, Columns2),
     pinPreview: createToggleAction('previewPinned', t`Pin preview`, Pin),
     preview: hasInlinePreview
       ? createToggleAction('previewEnabled', t`Preview`, Box)
-      : createLeavingAction(t`Preview`, Box, () =>
+      : createBlurringAction(t`Preview`, Box, () =>
           navigation.navigate('Preview', { projectId, entryFunction }),
         ),
     theme: {
@@ -129,8 +129,10 @@ export function useWorkspaceActions(): Readonly<Record<WorkspaceActionName, Work
       icon: isDark ? Sun : Moon,
       onPress: () => setTheme(isDark ? 'light' : 'dark'),
     },
-    builders: createLeavingAction(t`Builders`, Hammer, () => navigation.navigate('Builders', { projectId })),
-    manifest: createLeavingAction(t`Manifest`, FileCog, () => navigation.navigate('Manifest', { projectId })),
-    export: createLeavingAction(t`Export`, Share, () => navigation.navigate('Export', { projectId })),
+    builders: createBlurringAction(t`Builders`, Hammer, () => navigation.navigate('Builders', { projectId })),
+    manifest: createBlurringAction(t`Manifest`, FileCog, () =>
+      navigation.navigate('Manifest', { projectId }),
+    ),
+    export: createBlurringAction(t`Export`, Share, () => navigation.navigate('Export', { projectId })),
   };
 }

@@ -1,8 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useHasLargeText, useIsWide } from '../../../ui';
+import { useHasLargeText, useIsShort, useIsWide } from '../../../ui';
 
 const MIN_SIDEBAR_WINDOW_WIDTH = 1000;
-const MIN_PREVIEW_WINDOW_HEIGHT = 500;
 
 export interface WorkspaceLayoutFlags {
   /** Otherwise the file tree is a drawer. */
@@ -12,10 +11,12 @@ export interface WorkspaceLayoutFlags {
 }
 
 export function useWorkspaceLayout(): WorkspaceLayoutFlags {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isWide = useIsWide();
+  const isShort = useIsShort();
   const hasLargeText = useHasLargeText();
   return {
     hasSidebar: width >= MIN_SIDEBAR_WINDOW_WIDTH && !hasLargeText,
-    hasInlinePreview: useIsWide() && height >= MIN_PREVIEW_WINDOW_HEIGHT,
+    hasInlinePreview: isWide && !isShort,
   };
 }

@@ -1,20 +1,16 @@
 import { addScaledVector, subtractVectors } from '../../../core/geometry/vector';
+import { ObservableValue } from '../../../core/observable/ObservableValue';
 import { DEFAULT_CAMERA, type OrbitCamera } from './orbitCamera';
 
 /** Holds the camera outside React state, so that a gesture re-renders only the components that subscribe. */
 export class CameraController {
   /** True once the user has moved the camera. */
   hasUserMoved = false;
-  private camera = DEFAULT_CAMERA;
+  private readonly camera = new ObservableValue(DEFAULT_CAMERA);
   private animationFrameId: number | undefined;
-  private readonly listeners = new Set<() => void>();
 
-  readonly getCamera = (): OrbitCamera => this.camera;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly getCamera = this.camera.getValue;
+  readonly subscribe = this.camera.subscribe;
 
   markUserMoved(): void {
     this.hasUserMoved = true;
@@ -26,18 +22,17 @@ export class CameraController {
 
   applyGesture(transform: (camera: OrbitCamera) => OrbitCamera): void {
     this.markUserMoved();
-    this.moveTo(transform(this.camera));
+    this.moveTo(transform(this.getCamera()));
   }
 
   moveTo(camera: OrbitCamera): void {
     this.stopAnimation();
-    this.camera = camera;
-    for (const listener of this.listeners) listener();
+    this.camera.setValue(camera);
   }
 
   /** Moves with a cubic ease-out. */
   animateTo(destination: OrbitCamera, durationMs: number): void {
-    const start = this.camera;
+    const start = this.getCamera();
     const startTime = Date.now();
     const advanceFrame = (): void => {
       const elapsedMs = Date.now() - startTime;

@@ -15,14 +15,16 @@ const MAX_LABEL_COUNT = 12;
  */
 export function placeLabels<Label extends LabelFrame>(labels: readonly Label[], viewport: Viewport): Label[] {
   const placedLabels: Label[] = [];
-  const findObstacle = (label: Label): Label | undefined =>
+  const findOverlappingLabel = (label: Label): Label | undefined =>
     placedLabels.find((placed) => hasOverlap(placed, label));
   for (const label of labels) {
     if (placedLabels.length === MAX_LABEL_COUNT) break;
     if (!isInViewport(label, viewport)) continue;
-    const obstacle = findObstacle(label);
-    const candidate = obstacle ? { ...label, y: obstacle.y - obstacle.height } : label;
-    if (!findObstacle(candidate)) placedLabels.push(candidate);
+    const overlappingLabel = findOverlappingLabel(label);
+    const candidate = overlappingLabel
+      ? { ...label, y: overlappingLabel.y - overlappingLabel.height }
+      : label;
+    if (!findOverlappingLabel(candidate)) placedLabels.push(candidate);
   }
   return placedLabels;
 }

@@ -14,7 +14,7 @@ export interface RunSummary {
 }
 
 /** Five minutes of game time. Each move simulates from the start, so later ticks would be slow. */
-export const MAX_TICK_COUNT = 6000;
+const MAX_TICK_COUNT = 6000;
 
 const MIN_STEPS_PER_SECOND = 3;
 const MAX_REPLAY_SECONDS = 8;

@@ -6,9 +6,8 @@ import { useRootNavigation } from '../../../navigation/routes';
 import { useToast } from '../../../ui';
 import { renderPackIcon } from '../../icons';
 import { useProjectGate } from '../../purchases';
-import { useProjectRepository } from '../../storage';
+import { DISK_FAILURE_MESSAGE, useProjectRepository } from '../../storage';
 import { useRecordEvent } from '../../telemetry';
-import { DISK_FAILURE_MESSAGE } from '../failureMessages';
 import { createExampleFunctions } from './createExampleFunctions';
 import type { ExamplePack } from './ExamplePack';
 

@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { Field, SegmentedControl } from '../../../ui';
-import { useStorageStatus, type StorageLocation } from '../../storage';
-import { CLOUD_SIGN_IN_MESSAGE } from '../failureMessages';
+import { CLOUD_SIGN_IN_MESSAGE, useStorageStatus, type StorageLocation } from '../../storage';
 import { STORAGE_LOCATIONS } from '../storageLocations';
 import { useCloudConnection } from '../useCloudConnection';
 

@@ -19,9 +19,14 @@ import {
 } from '../../../ui';
 import { DEFAULT_ICON_CHOICE, renderPackIcon } from '../../icons';
 import { useProjectGate } from '../../purchases';
-import { suggestNamespace, useProjectRepository, type Project, type ProjectRepository } from '../../storage';
+import {
+  DISK_FAILURE_MESSAGE,
+  suggestNamespace,
+  useProjectRepository,
+  type Project,
+  type ProjectRepository,
+} from '../../storage';
 import { useRecordEvent } from '../../telemetry';
-import { DISK_FAILURE_MESSAGE } from '../failureMessages';
 import { PackPreviewCard } from './PackPreviewCard';
 import { WizardFields } from './WizardFields';
 import { createWizardSchema, type WizardValues } from './wizardSchema';

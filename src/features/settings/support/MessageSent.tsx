@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { ARTWORK, Button, EmptyState, ScrollPage, useToast } from '../../../ui';
+import { ARTWORK, Button, EmptyState, ScrollPage, useCopyText } from '../../../ui';
 
 interface MessageSentProps {
   readonly referenceCode: string;
@@ -11,11 +10,7 @@ interface MessageSentProps {
 
 export function MessageSent({ referenceCode, onDone }: MessageSentProps): ReactNode {
   const { t } = useLingui();
-  const showToast = useToast();
-
-  async function copyReferenceCode(): Promise<void> {
-    if (await setStringAsync(referenceCode)) showToast({ tone: 'accent', message: t`Copied` });
-  }
+  const copyText = useCopyText();
 
   return (
     <ScrollPage>
@@ -24,7 +19,11 @@ export function MessageSent({ referenceCode, onDone }: MessageSentProps): ReactN
         title={t`Message sent`}
         description={t`We’ll reply by email. If you write again, include this code.`}
       >
-        <Button icon={Copy} accessibilityLabel={t`Copy ${referenceCode}`} onPress={copyReferenceCode}>
+        <Button
+          icon={Copy}
+          accessibilityLabel={t`Copy ${referenceCode}`}
+          onPress={() => copyText(referenceCode)}
+        >
           {referenceCode}
         </Button>
         <Button variant="primary" onPress={onDone}>{t`Done`}</Button>

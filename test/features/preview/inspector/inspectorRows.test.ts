@@ -1,13 +1,11 @@
-import { setupI18n } from '@lingui/core';
 import {
   listChatRows,
   listEntityRows,
   listScoreRows,
   listWorldRows,
 } from '../../../../src/features/preview/inspector/inspectorRows';
+import { i18n } from '../../../support/i18n';
 import { simulateLines } from '../buildContent';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
 
 it.each([
   ['tag @s add red', 'Tags', 'red'],

@@ -1,8 +1,6 @@
-import { setupI18n } from '@lingui/core';
 import { describeScene } from '../../../../src/features/preview/scene/describeScene';
+import { i18n } from '../../../support/i18n';
 import { buildContent } from '../buildContent';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
 
 function describeLines(lines) {
   return describeScene(buildContent(lines), i18n).replaceAll('\u00A0', ' ');

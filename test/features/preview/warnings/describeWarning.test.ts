@@ -1,8 +1,6 @@
-import { setupI18n } from '@lingui/core';
 import type { WarningDetail } from '../../../../src/core/simulator';
 import { describeWarning } from '../../../../src/features/preview/warnings/describeWarning';
-
-const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
+import { i18n } from '../../../support/i18n';
 
 function getWarningText(warning: WarningDetail) {
   return i18n._(describeWarning(warning));

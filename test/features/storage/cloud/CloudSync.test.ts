@@ -1,25 +1,7 @@
 import { decodeText, encodeText } from '../../../../src/core/pack/packText';
-import { launchDevice, launchPairedDevices, syncInOrder, type TestDevice } from '../testDevice';
+import { getCloudMainPath, launchDevice, launchPairedDevices, syncInOrder } from '../testDevice';
 
 const HOUR_MS = 3_600_000;
-
-const getMainPath = (projectId: string) => `${projectId}/pack/functions/main.mcfunction`;
-
-function restoreCloudFiles({ cloudDisk }: TestDevice, snapshot: Map<string, Uint8Array>) {
-  cloudDisk.files.clear();
-  for (const [path, bytes] of snapshot) cloudDisk.files.set(path, bytes);
-}
-
-/** The phone edits main, and a second later the tablet does. */
-async function editOnBothDevices() {
-  const { phone, tablet, projectId } = await launchPairedDevices();
-  await phone.saveFunction(projectId, 'main', 'say older');
-  jest.advanceTimersByTime(1000);
-  await tablet.saveFunction(projectId, 'main', 'say newer');
-  return { phone, tablet, projectId };
-}
-
-const BOTH_VERSIONS = { main: 'say newer', 'main.conflict-1': 'say older' };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -74,91 +56,11 @@ describe('changes', () => {
   });
 });
 
-describe('conflicts', () => {
-  it('keeps both versions when the older edit reaches the drive first', async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    await syncInOrder(phone, tablet, tablet, phone);
-    expect(await phone.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
-  });
-
-  it('keeps both versions when the newer edit reaches the drive first', async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    await syncInOrder(tablet, phone, phone, tablet);
-    expect(await tablet.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
-  });
-
-  it("keeps a conflict copy apart from another device's copy of the same name", async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    await syncInOrder(phone, tablet, tablet);
-    jest.advanceTimersByTime(1000);
-    await phone.saveFunction(projectId, 'main', 'say again');
-    await syncInOrder(phone, phone, tablet);
-    expect(await tablet.readFunctions(projectId)).toEqual({
-      main: 'say again',
-      'main.conflict-1': 'say older',
-      'main.conflict-2': 'say newer',
-    });
-  });
-
-  it('counts the conflict copy on the project', async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    await syncInOrder(phone, tablet);
-    expect(tablet.repository.findProject(projectId)?.conflictCopyCount).toBe(1);
-  });
-
-  it('keeps both versions when the drive silently drops one upload', async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    const snapshot = new Map(phone.cloudDisk.files);
-    await syncInOrder(phone);
-    restoreCloudFiles(phone, snapshot);
-    await syncInOrder(tablet, phone);
-    expect(await phone.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
-  });
-
-  it("keeps both versions when the drive keeps one device's file with the other's index", async () => {
-    const { phone, tablet, projectId } = await editOnBothDevices();
-    await syncInOrder(tablet);
-    await phone.cloudDrive.writeFile(getMainPath(projectId), encodeText('say older'));
-    await syncInOrder(phone, tablet);
-    expect(await tablet.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
-  });
-
-  it('keeps a file that one device edited while another deleted it', async () => {
-    const { phone, tablet, projectId } = await launchPairedDevices();
-    await phone.saveFunction(projectId, 'main', 'say new');
-    jest.advanceTimersByTime(1000);
-    await tablet.deleteFunction(projectId, 'main');
-    await syncInOrder(tablet, phone, tablet);
-    expect(await tablet.readFunctions(projectId)).toEqual({ main: 'say new' });
-  });
-
-  it('does not overwrite text that is typed during a download', async () => {
-    const { phone, tablet, projectId } = await launchPairedDevices();
-    await phone.saveFunction(projectId, 'main', 'say older');
-    await syncInOrder(phone);
-    jest.advanceTimersByTime(1000);
-    jest.spyOn(tablet.cloudDrive, 'readFile').mockImplementation(async (path) => {
-      if (path === getMainPath(projectId)) await tablet.saveFunction(projectId, 'main', 'say newer');
-      return phone.cloudDrive.readFile(path);
-    });
-    await syncInOrder(tablet);
-    expect(await tablet.readFunctions(projectId)).toEqual({ main: 'say newer' });
-  });
-
-  it('keeps an edit made outside the app before overwriting it', async () => {
-    const { phone, projectId } = await launchPairedDevices();
-    await phone.cloudDrive.writeFile(getMainPath(projectId), encodeText('say older'));
-    await phone.saveFunction(projectId, 'main', 'say newer');
-    await syncInOrder(phone);
-    expect(await phone.readFunctions(projectId)).toEqual(BOTH_VERSIONS);
-  });
-});
-
 describe('a slow or damaged drive', () => {
   it('does not list a project until all of its files have arrived', async () => {
     const { phone, projectId } = await launchPairedDevices();
     const newDevice = await launchDevice({ cloudDisk: phone.cloudDisk });
-    newDevice.cloudDrive.downloadingPaths.add(getMainPath(projectId));
+    newDevice.cloudDrive.downloadingPaths.add(getCloudMainPath(projectId));
     await syncInOrder(newDevice);
     expect(newDevice.repository.listProjects()).toEqual([]);
   });
@@ -167,14 +69,14 @@ describe('a slow or damaged drive', () => {
     const { phone, tablet, projectId } = await launchPairedDevices();
     await phone.saveFunction(projectId, 'main', 'say new');
     await syncInOrder(phone);
-    await phone.cloudDrive.writeFile(getMainPath(projectId), encodeText('say n'));
+    await phone.cloudDrive.writeFile(getCloudMainPath(projectId), encodeText('say n'));
     await syncInOrder(tablet);
     expect(await tablet.readFunctions(projectId)).toEqual({ main: 'say old' });
   });
 
   it('accepts a file that still differs from the index after an hour', async () => {
     const { phone, projectId } = await launchPairedDevices();
-    await phone.cloudDrive.writeFile(getMainPath(projectId), encodeText('say outside'));
+    await phone.cloudDrive.writeFile(getCloudMainPath(projectId), encodeText('say outside'));
     jest.advanceTimersByTime(HOUR_MS);
     const newDevice = await launchDevice({ cloudDisk: phone.cloudDisk });
     await syncInOrder(newDevice);
@@ -185,7 +87,7 @@ describe('a slow or damaged drive', () => {
     const { phone, projectId } = await launchPairedDevices();
     phone.cloudDisk.files.clear();
     await syncInOrder(phone);
-    expect(await phone.cloudDrive.readFile(getMainPath(projectId))).toMatchObject({ kind: 'found' });
+    expect(await phone.cloudDrive.readFile(getCloudMainPath(projectId))).toMatchObject({ kind: 'found' });
   });
 
   it('ignores an index that names a path outside the project', async () => {
@@ -296,6 +198,6 @@ describe('moving and deleting', () => {
     await phone.repository.deleteProject(projectId);
     jest.advanceTimersByTime(30 * 24 * HOUR_MS);
     await syncInOrder(phone);
-    expect(await phone.cloudDrive.readFile(getMainPath(projectId))).toEqual({ kind: 'missing' });
+    expect(await phone.cloudDrive.readFile(getCloudMainPath(projectId))).toEqual({ kind: 'missing' });
   });
 });

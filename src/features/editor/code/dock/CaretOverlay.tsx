@@ -37,8 +37,8 @@ export function CaretOverlay({
   const rowHeight = useRowHeight();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [dockedHeight, setDockedHeight] = useState(0);
-  const hasRoom = area.height - dockedHeight >= MIN_UNCOVERED_HEIGHT;
-  const bottomInset = hasRoom ? dockedHeight : 0;
+  const isDockVisible = area.height - dockedHeight >= MIN_UNCOVERED_HEIGHT;
+  const bottomInset = isDockVisible ? dockedHeight : 0;
   const { completion, problemLineBottom = Infinity, formattedText, find, isFocused } = status ?? {};
   const floatingFrame = completion && isWide ? getFloatingListFrame(completion, area, rowHeight) : undefined;
   const hasDockedList = completion !== undefined && !floatingFrame;
@@ -46,7 +46,7 @@ export function CaretOverlay({
   const isFinding = find !== undefined && !isFocused;
   const problem = hasProblemCard && !completion && !isFinding ? status?.problem : undefined;
   // On a wide window, the card rises from the bottom edge into a gap below its line.
-  const gapLine = isWide && hasRoom ? problem?.line : undefined;
+  const gapLine = isWide && isDockVisible ? problem?.line : undefined;
   const inlineCardStyle = gapLine !== undefined && {
     marginLeft: spacing.xxl,
     transform: [{ translateY: Math.min(0, problemLineBottom + dockedHeight - area.height) }],
@@ -89,9 +89,9 @@ export function CaretOverlay({
   return (
     <View onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)} style={layoutStyles.overlay}>
       <View
-        aria-hidden={!hasRoom}
+        aria-hidden={!isDockVisible}
         onLayout={({ nativeEvent }) => setDockedHeight(nativeEvent.layout.height)}
-        style={hasRoom ? inlineCardStyle : layoutStyles.offScreen}
+        style={isDockVisible ? inlineCardStyle : layoutStyles.offScreen}
       >
         {renderDockedContent()}
       </View>

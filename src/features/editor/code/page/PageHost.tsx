@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { memo, type ReactNode, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { getFunctionName } from '../../../../core/pack/packPaths';
+import { getFileTitle } from '../../../../core/editing/packEntry';
 import editorPageAsset from '../../../../generated/editorPage.html';
 import { useServices } from '../../../../services/Services';
 import { usePreference } from '../../../../store';
@@ -33,9 +33,9 @@ export const PageHost = memo(function PageHost({
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const emptyFunctionLabel = t`Type a command, like fill`;
 
-  useAppearance(connection, errorColorName);
+  usePageAppearance(connection, errorColorName);
   useEffect(() => {
-    const labels = { textArea: getFunctionName(path) ?? path, emptyFunction: emptyFunctionLabel };
+    const labels = { textArea: getFileTitle(path), emptyFunction: emptyFunctionLabel };
     connection.configurePage({ isReadOnly, labels });
   }, [connection, isReadOnly, path, emptyFunctionLabel]);
 
@@ -56,7 +56,7 @@ export const PageHost = memo(function PageHost({
   );
 });
 
-function useAppearance(connection: PageConnection, errorColorName: ColorName): void {
+function usePageAppearance(connection: PageConnection, errorColorName: ColorName): void {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [preferredFontSize] = usePreference('editorFontSize');

@@ -3,9 +3,9 @@ import { useLingui } from '@lingui/react/macro';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { type CommandSpec, listCommands, MAX_FUNCTION_PERMISSION_LEVEL } from '../../../../core/catalog';
-import { ListRow, SearchInput, spacing } from '../../../../ui';
+import { normalizeSearchText } from '../../../../core/text/normalizeSearchText';
+import { ListRow, NoMatches, SearchInput, spacing } from '../../../../ui';
 import { findCommandHelp } from '../../../commands';
-import { NoResults } from './NoResults';
 
 const ESTIMATED_ROW_HEIGHT = 60;
 
@@ -13,7 +13,7 @@ const ESTIMATED_ROW_HEIGHT = 60;
 export function CommandList({ onSelect }: { readonly onSelect: (commandName: string) => void }): ReactNode {
   const { t } = useLingui();
   const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
+  const searchText = normalizeSearchText(query.trim());
   const matches = listCommands()
     .filter(({ permissionLevel }) => permissionLevel <= MAX_FUNCTION_PERMISSION_LEVEL)
     .sort(compareCommands)
@@ -21,7 +21,7 @@ export function CommandList({ onSelect }: { readonly onSelect: (commandName: str
       const help = findCommandHelp(name);
       return { name, description: help ? t(help.description) : '' };
     })
-    .filter(({ name, description }) => `${name} ${description}`.toLowerCase().includes(searchText));
+    .filter(({ name, description }) => normalizeSearchText(`${name} ${description}`).includes(searchText));
 
   return (
     <>
@@ -33,7 +33,7 @@ export function CommandList({ onSelect }: { readonly onSelect: (commandName: str
         renderItem={({ item: { name, description } }) => (
           <ListRow title={name} subtitle={description} hasChevron onPress={() => onSelect(name)} />
         )}
-        ListEmptyComponent={<NoResults onShowAll={() => setQuery('')} />}
+        ListEmptyComponent={<NoMatches onShowAll={() => setQuery('')} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems
         keyboardShouldPersistTaps="handled"

@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, Icon, SearchInput, Sheet, spacing, Text, Touchable } from '../../../../ui';
+import { Chip, Icon, NoMatches, SearchInput, Sheet, spacing, Text, Touchable } from '../../../../ui';
 import {
   getSnippetText,
   searchSnippets,
@@ -15,7 +15,6 @@ import { HighlightedCode } from '../HighlightedCode';
 import type { PaneSheetProps } from '../usePaneTools';
 import { useSnippets } from '../useSnippets';
 import { CodeBlock } from './CodeBlock';
-import { NoResults } from './NoResults';
 
 interface SnippetSheetProps extends PaneSheetProps {
   readonly isReadOnly: boolean;
@@ -89,7 +88,7 @@ function SnippetPicker({
             </CodeBlock>
           </Touchable>
         )}
-        ListEmptyComponent={<NoResults onShowAll={clearFilters} />}
+        ListEmptyComponent={<NoMatches onShowAll={clearFilters} />}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems
         keyboardShouldPersistTaps="handled"
