@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { clampValue } from '../core/math/clampValue';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
@@ -33,7 +34,7 @@ export function NumberField({
   const [typedText, setTypedText] = useState('');
 
   function stepValue(difference: number): void {
-    onChange(Number.isNaN(value) ? minimum : Math.min(maximum, Math.max(minimum, value + difference)));
+    onChange(Number.isNaN(value) ? minimum : clampValue(value + difference, minimum, maximum));
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { clampValue } from '../core/math/clampValue';
 import { createStyles } from './theme/createStyles';
 import { radius, spacing } from './theme/tokens';
 
@@ -27,7 +28,7 @@ export function ProgressBar({ label, progress, segmentCount = 1 }: ProgressBarPr
       style={styles.bar}
     >
       {Array.from({ length: segmentCount }, (_, segmentIndex) => {
-        const filledFraction = Math.min(1, Math.max(0, progress * segmentCount - segmentIndex));
+        const filledFraction = clampValue(progress * segmentCount - segmentIndex, 0, 1);
         return (
           <View key={segmentIndex} style={styles.segment}>
             <View style={[styles.fill, { width: `${filledFraction * 100}%` }]} />

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
+import { clampValue } from '../core/math/clampValue';
 import { createStyles } from './theme/createStyles';
 import { radius, shadow, size } from './theme/tokens';
 
@@ -22,7 +23,7 @@ export function Slider({ label, value, minimum, maximum, onChange }: SliderProps
   const thumbOffset = maximum > minimum ? (trackWidth * (value - minimum)) / (maximum - minimum) : 0;
 
   function changeValue(unclampedValue: number): void {
-    const nextValue = Math.min(maximum, Math.max(minimum, Math.round(unclampedValue)));
+    const nextValue = clampValue(Math.round(unclampedValue), minimum, maximum);
     if (nextValue !== value) onChange(nextValue);
   }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { clampValue } from '../../core/math/clampValue';
 import { CardGrid, useIsWide, useTabContentWidth } from '../../ui';
 import type { Project } from '../storage';
 import { ProjectCard } from './card/ProjectCard';
@@ -39,6 +40,6 @@ function useGridLayout(): { columnCount: number; hasWideCards: boolean } {
   const isWide = useIsWide();
   const scaledWidth = useTabContentWidth() / Math.max(1, fontScale);
   const minColumnWidth = isWide ? MIN_TABLET_COLUMN_WIDTH : MIN_PHONE_COLUMN_WIDTH;
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(scaledWidth / minColumnWidth)));
+  const columnCount = clampValue(Math.floor(scaledWidth / minColumnWidth), 1, MAX_COLUMN_COUNT);
   return { columnCount, hasWideCards: scaledWidth / columnCount >= MIN_WIDE_CARD_WIDTH };
 }

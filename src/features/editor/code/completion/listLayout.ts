@@ -1,3 +1,4 @@
+import { clampValue } from '../../../../core/math/clampValue';
 import type { CompletionStatus } from '../../../../editor-page/protocol';
 import { spacing } from '../../../../ui/theme/tokens';
 
@@ -37,7 +38,7 @@ export function getFloatingListFrame(
 
   const width = Math.min(MAX_FLOATING_WIDTH, area.width - 2 * spacing.sm);
   const height = getListHeight(rowCount, rowHeight);
-  const left = Math.max(spacing.sm, Math.min(anchor.left - LABEL_OFFSET, area.width - width - spacing.sm));
+  const left = clampValue(anchor.left - LABEL_OFFSET, spacing.sm, area.width - width - spacing.sm);
   const top = rowCount === rowCountBelow ? anchor.bottom + spacing.sm : anchor.top - spacing.sm - height;
   return { left, top, width, height };
 }
