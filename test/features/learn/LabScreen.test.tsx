@@ -1,23 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { MemoryFileStorage } from '../../../dev/standIns/MemoryFileStorage';
 import { MemorySharing } from '../../../dev/standIns/MemorySharing';
+import { pressButton, pressControl } from '../../support/pressButton';
 import { renderApp } from '../../support/renderApp';
+import { setKeyboardHeight } from '../../support/setKeyboardHeight';
 
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function setKeyboardVisible(isVisible: boolean) {
-  (useKeyboardState as jest.Mock).mockImplementation((select) => select({ isVisible, height: 336 }));
-}
+const KEYBOARD_HEIGHT = 336;
 
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
-beforeEach(() => setKeyboardVisible(false));
+beforeEach(() => setKeyboardHeight(0));
+
+it('opens the next step after a fixed answer passes', async () => {
+  await renderApp();
+  await pressButton(/^Your first function/);
+  await pressButton('Fix for me');
+  await screen.findByRole('button', { name: 'Undo' });
+  await pressButton('Check');
+  await pressButton('Next');
+  expect(await screen.findByText('Pack a snack')).toBeOnTheScreen();
+});
 
 it('hides the 3D view while the keyboard is open', async () => {
-  setKeyboardVisible(true);
+  setKeyboardHeight(KEYBOARD_HEIGHT);
   await renderApp();
   await pressButton(/^Your first function/);
   await screen.findByRole('button', { name: 'Check' });
@@ -25,7 +30,7 @@ it('hides the 3D view while the keyboard is open', async () => {
 });
 
 it('shows a hint while the keyboard is open', async () => {
-  setKeyboardVisible(true);
+  setKeyboardHeight(KEYBOARD_HEIGHT);
   await renderApp();
   await pressButton(/^Your first function/);
   await pressButton('Hint');
@@ -47,7 +52,7 @@ it('opens a Lab on retry after its pack could not be created', async () => {
 it('hands the progress summary to the share sheet', async () => {
   const sharing = new MemorySharing();
   await renderApp({ sharing });
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Learn' }));
+  await pressControl('tab', 'Learn');
   await pressButton('Share progress');
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada');
   await pressButton('Share');
