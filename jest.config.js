@@ -3,31 +3,37 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 
 /** Prefixes of the packages that publish only ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
-  ...['expo', '@expo', 'react-native', '@react-native', '@react-navigation', 'standard-navigation'],
-  ...[
-    '@lingui',
-    '@messageformat',
-    '@formatjs',
-    '@legendapp',
-    'tinybase',
-    'three',
-    'lucide',
-    'react-error-boundary',
-  ],
-  ...[
-    'jsonc-parser',
-    'fast-png',
-    'iobuffer',
-    'nbtify',
-    'mutf-8',
-    '@noble',
-    '@scure',
-    'jose',
-    'fast-check',
-    'pure-rand',
-  ],
+  '@expo',
+  '@formatjs',
+  '@legendapp',
+  '@lingui',
+  '@messageformat',
+  '@noble',
+  '@react-native',
+  '@react-navigation',
+  '@scure',
+  'expo',
+  'fast-check',
+  'fast-png',
+  'iobuffer',
+  'jose',
+  'jsonc-parser',
+  'lucide',
+  'mutf-8',
+  'nbtify',
+  'pure-rand',
+  'react-error-boundary',
+  'react-native',
+  'standard-navigation',
+  'three',
+  'tinybase',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`];
+
+const swcTransformer = ['@swc/jest', { jsc: { target: 'es2023' } }];
+
+/** The core has no macro or worklet, so it does not need Babel, which is slower. */
+const coreTransform = { '/src/core/.+\\.ts$': swcTransformer };
 
 function createPhoneProject(displayName, { passWithNoTests, watchPlugins, ...preset }) {
   return {
@@ -36,7 +42,7 @@ function createPhoneProject(displayName, { passWithNoTests, watchPlugins, ...pre
     roots: ['<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...coreTransform, ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [...transformIgnorePatterns, '/node_modules/@react-native/babel-preset/'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneTests.ts'],
@@ -52,7 +58,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'core',
       testMatch: ['<rootDir>/test/core/**/*.test.ts'],
-      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2023' } }] },
+      transform: { '\\.m?[jt]s$': swcTransformer },
     },
     {
       // Logic outside the core that renders nothing. Babel expands its Lingui macros.
@@ -61,6 +67,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/core/'],
       transform: {
+        ...coreTransform,
         '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'babel-jest', isServer: true, platform: 'web' } }],
       },
     },

@@ -38,7 +38,7 @@ export function ShareProgressSheet({ isOpen, onClose }: ShareProgressSheetProps)
     >
       {share.isError && <Notice tone="error">{t`Couldn’t share that. Try again.`}</Notice>}
       <TextField
-        label={t`Name`}
+        label={t`Your name`}
         hint={t`So your teacher knows who it’s from. The app doesn’t keep it.`}
         maxLength={MAX_NAME_LENGTH}
         value={learnerName}
