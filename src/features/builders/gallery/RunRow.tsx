@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../../store';
 import { ConfirmDialog, IconButton, ListRow, Notice, radius, size, spacing } from '../../../ui';
-import { useProjectRepository } from '../../storage';
+import { UNSAVED_CHANGES_MESSAGE, useProjectRepository } from '../../storage';
 import { getBuilderEntry } from '../builderEntries';
 import { getParametersFileName, type BuilderRun } from '../runs/BuilderRun';
 
@@ -48,9 +48,7 @@ export function RunRow({ run, functionName, onPress }: RunRowProps): ReactNode {
         onConfirm={removal.mutate}
         onClose={() => setIsDialogOpen(false)}
       >
-        {removal.isError && (
-          <Notice tone="error">{t`Your latest changes aren’t saved yet. Free up some space, then try again.`}</Notice>
-        )}
+        {removal.isError && <Notice tone="error">{t(UNSAVED_CHANGES_MESSAGE)}</Notice>}
       </ConfirmDialog>
     </View>
   );

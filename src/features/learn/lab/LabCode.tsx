@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStep } from '../../../core/labs';
 import { getFunctionName, getFunctionPath } from '../../../core/pack/packPaths';
+import { getBaseName } from '../../../core/paths/relativePaths';
 import { Card, Chip, spacing, typography } from '../../../ui';
 import { CodePane, type CodePaneHandle } from '../../editor';
 import { useProjectValue } from '../../storage';
@@ -37,7 +38,7 @@ export function LabCode({ lab, project, stepIndex, editor, paneRef }: LabCodePro
             {paths.map((path) => (
               <Chip
                 key={path}
-                label={getFunctionName(path) ?? path.slice(path.lastIndexOf('/') + 1)}
+                label={getFunctionName(path) ?? getBaseName(path)}
                 isSelected={path === editor.path}
                 onPress={() => editor.showFile(path)}
               />

@@ -49,7 +49,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
   const { feedback, runAction, undoFix } = useStepFeedback(openStep, editor.showStepLines);
 
   const step = getStep(lab.steps, stepIndex);
-  const { hasResults, hasInstruction } = getVisibleParts(layout, feedback?.kind, isResultsToggleOn);
+  const { hasResults, hasInstruction, hasCode } = getVisibleParts(layout, feedback?.kind, isResultsToggleOn);
   const stepNumberText = t(describeStepNumber(lab, stepIndex));
   useAnnouncement(`${stepNumberText}: ${t(step.title)}`);
 
@@ -111,6 +111,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
       )}
       <SaveNotice project={project} style={styles.margins} />
       <StepLayout
+        isCodeVisible={hasCode}
         results={<StepResults {...openStep} feedback={feedback} isVisible={hasResults} />}
         instruction={
           hasInstruction && (

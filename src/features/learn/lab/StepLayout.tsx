@@ -9,20 +9,34 @@ interface StepLayoutProps {
   readonly code: ReactNode;
   /** Left out while the keyboard is open. */
   readonly footer: ReactNode;
+  /** When false, `code` and `footer` are hidden, and `results` fills the screen. */
+  readonly isCodeVisible: boolean;
 }
 
 /** Arranges a step. `results` and `code` keep their position in the tree, so rotation does not remount them. */
-export function StepLayout({ results, instruction, code, footer }: StepLayoutProps): ReactNode {
+export function StepLayout({
+  results,
+  instruction,
+  code,
+  footer,
+  isCodeVisible,
+}: StepLayoutProps): ReactNode {
   const layout = useLabLayout();
   const { hasColumns, isLarge, isKeyboardVisible } = layout;
   const hasResultsColumn = hasColumns && isLarge;
   return (
     <View style={[styles.body, hasColumns && styles.columns]}>
-      <View style={getGuideStyle(layout)}>
+      <View style={[getGuideStyle(layout), !isCodeVisible && styles.fullGuide]}>
         {results}
         {!hasResultsColumn && instruction}
       </View>
-      <View style={hasColumns ? styles.sideWork : [styles.bottomWork, isKeyboardVisible && styles.shrinking]}>
+      <View
+        style={[
+          hasColumns ? styles.sideWork : styles.bottomWork,
+          isKeyboardVisible && styles.shrinking,
+          !isCodeVisible && styles.hidden,
+        ]}
+      >
         {hasResultsColumn && <View style={styles.sideInstruction}>{instruction}</View>}
         {code}
         {!isKeyboardVisible && <View style={[styles.footer, !hasColumns && styles.margins]}>{footer}</View>}
@@ -42,6 +56,8 @@ const styles = StyleSheet.create({
   margins: { paddingHorizontal: spacing.md },
   topGuide: { flexShrink: 1, gap: spacing.md },
   sideGuide: { flex: 1, gap: spacing.sm, paddingBottom: spacing.md },
+  fullGuide: { flexGrow: 1, paddingBottom: spacing.md },
+  hidden: { display: 'none' },
   bottomWork: { flexGrow: 1 },
   shrinking: { flexShrink: 1 },
   sideWork: { flex: 1.1 },

@@ -37,7 +37,7 @@ const HEIGHT_RATIOS = { single: 0.31, pair: 0.38 };
 /** The goal and the learner's own result. A phone shows one at a time, and turns to the learner's after a check. */
 export function StepResults({ lab, project, stepIndex, feedback, isVisible }: StepResultsProps): ReactNode {
   const { t } = useLingui();
-  const { hasColumns, isLarge } = useLabLayout();
+  const { hasColumns, isLarge, hasResultsToggle } = useLabLayout();
   const height = Math.round(
     useWindowDimensions().height * (isLarge ? HEIGHT_RATIOS.pair : HEIGHT_RATIOS.single),
   );
@@ -58,7 +58,14 @@ export function StepResults({ lab, project, stepIndex, feedback, isVisible }: St
   const isGoal = isChoiceCurrent ? choice.isGoal : feedback === undefined;
 
   return (
-    <View style={[styles.results, { height }, hasColumns && styles.growing, !isVisible && styles.hidden]}>
+    <View
+      style={[
+        styles.results,
+        { height },
+        (hasColumns || hasResultsToggle) && styles.growing,
+        !isVisible && styles.hidden,
+      ]}
+    >
       {isLarge ? (
         <View style={[styles.pair, !hasColumns && styles.row]}>
           <ResultView {...viewProps} source={goalSource} label={t`Goal`} />
