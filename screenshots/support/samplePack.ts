@@ -1,6 +1,6 @@
 import { createArchive, createManifest, pickArchive } from '../../e2e/support/archives';
 import { getTextArea } from '../../e2e/support/code';
-import { createDefaultPackIcon } from '../../src/core/pack/packIcon';
+import { createDefaultPackIcon } from '../../src/core/pack/createDefaultPackIcon';
 import { LONG_NAME } from './projects';
 import { expect } from './test';
 

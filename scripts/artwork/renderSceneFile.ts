@@ -10,7 +10,7 @@ import {
 import { EXAMPLE_FUNCTIONS } from '../../src/core/examples';
 import { createPackSource } from '../../src/core/pack/packSource';
 import { runTaskSync } from '../../src/core/scheduler';
-import { simulate } from '../../src/core/simulator';
+import { simulateFunction } from '../../src/core/simulator';
 
 const SETTING_PATTERN = /^# ([a-z]+): (\S+)\s*$/gm;
 const SUPERSAMPLING = 3;
@@ -33,7 +33,7 @@ export function renderSceneFile(text: string): RgbaImage {
     Object.fromEntries([...text.matchAll(SETTING_PATTERN)].map((match) => match.slice(1))),
   );
   const { world, player, entities, warnings } = runTaskSync(
-    simulate(createPackSource({ ...EXAMPLE_FUNCTIONS, scene: text }), { entryFunction: 'scene' }),
+    simulateFunction(createPackSource({ ...EXAMPLE_FUNCTIONS, scene: text }), { entryFunction: 'scene' }),
   );
   if (warnings.length > 0)
     throw new Error(`scene must run without warnings, got ${JSON.stringify(warnings)}`);

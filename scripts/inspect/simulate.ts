@@ -4,7 +4,7 @@ import { readPackSource } from '../../src/core/pack/readPackSource';
 import { runTaskSync } from '../../src/core/scheduler';
 import {
   countBlocksById,
-  simulate,
+  simulateFunction,
   type ObjectiveScores,
   type SimulationWarning,
 } from '../../src/core/simulator';
@@ -35,7 +35,10 @@ export function inspectSimulation(
   if (!source.functions.has(entryFunction))
     throw new InspectError({ kind: 'missingFunction', functionName: entryFunction });
 
-  const simulation = measureRuns(() => runTaskSync(simulate(source, { entryFunction, tickCount })), runCount);
+  const simulation = measureRuns(
+    () => runTaskSync(simulateFunction(source, { entryFunction, tickCount })),
+    runCount,
+  );
   const { world, objectives, chat, warnings } = simulation.result;
   return {
     simulateMs: simulation.elapsedMs,

@@ -1,5 +1,5 @@
 import type { FileChange } from '../pack/packFiles';
-import { getFunctionName, getFunctionPath } from '../pack/packPaths';
+import { getFunctionName, MAIN_FUNCTION_PATH } from '../pack/packPaths';
 
 export type PaneId = 'primary' | 'secondary';
 
@@ -9,8 +9,6 @@ export interface SessionTabs {
   readonly activeTab?: string;
   readonly secondaryTab?: string;
 }
-
-const MAIN_FUNCTION_PATH = getFunctionPath('main');
 
 export function getPaneTab(tabs: SessionTabs, paneId: PaneId): string | undefined {
   return paneId === 'primary' ? tabs.activeTab : tabs.secondaryTab;

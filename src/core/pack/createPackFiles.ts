@@ -1,13 +1,12 @@
 import { DEFAULT_ENGINE_VERSION, type GameVersion } from '../catalog/gameVersion';
-import { createDefaultPackIcon } from './packIcon';
+import { createDefaultPackIcon } from './createDefaultPackIcon';
 import { formatJson } from './packJson';
-import { getFunctionPath, MANIFEST_PATH, PACK_ICON_PATH } from './packPaths';
+import { MAIN_FUNCTION_PATH, MANIFEST_PATH, PACK_ICON_PATH } from './packPaths';
 import { encodeText } from './packText';
 import type { UuidGenerator } from './uuid';
 
 export const INITIAL_PACK_VERSION: GameVersion = [1, 0, 0];
-export const MANIFEST_FORMAT_VERSION = 2;
-export const MAIN_FUNCTION_PATH = getFunctionPath('main');
+const MANIFEST_FORMAT_VERSION = 2;
 
 export interface NewPackOptions {
   readonly name: string;

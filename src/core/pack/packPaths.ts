@@ -1,6 +1,7 @@
 export const MANIFEST_PATH = 'manifest.json';
 export const PACK_ICON_PATH = 'pack_icon.png';
 export const FUNCTIONS_DIRECTORY = 'functions';
+export const MAIN_FUNCTION_PATH = 'functions/main.mcfunction';
 export const TICK_JSON_PATH = 'functions/tick.json';
 
 const FUNCTION_PATH_PATTERN = /^functions\/(.+)\.mcfunction$/i;

@@ -4,7 +4,7 @@ export { countItems, listItems } from './entities/inventory';
 export { InstructionCache } from './execution/InstructionCache';
 export * from './previewLimits';
 export { findPlacingStep, formatChatMessage, getLineBoxes } from './resultQueries';
-export { simulate } from './simulate';
+export { simulateFunction } from './simulateFunction';
 export type * from './SimulationOptions';
 export type * from './SimulationResult';
 export * from './SimulationWarning';

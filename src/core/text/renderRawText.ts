@@ -1,3 +1,5 @@
+import { isJsonObject } from '../json/isJsonObject';
+
 /** Supplies the parts of a message that depend on the world. */
 export interface RawTextResolver {
   /** Returns the names of the entities that a selector such as `@p` matches. */
@@ -16,15 +18,15 @@ const PLACEHOLDER_PATTERN = /%%(s|[1-9])/g;
  * A `translate` key stands for itself, with its placeholders filled in.
  */
 export function renderRawText(json: unknown, resolver: RawTextResolver, depth = 0): string {
-  if (!isRecord(json) || depth > MAX_NESTING_DEPTH) return '';
+  if (!isJsonObject(json) || depth > MAX_NESTING_DEPTH) return '';
   const { rawtext, text, selector, score, translate } = json;
   if (typeof text === 'string') return text;
   if (typeof selector === 'string') return resolver.resolveSelector(selector);
-  if (isRecord(score) && typeof score.name === 'string' && typeof score.objective === 'string') {
+  if (isJsonObject(score) && typeof score.name === 'string' && typeof score.objective === 'string') {
     return resolver.resolveScore(score.name, score.objective);
   }
   if (typeof translate === 'string') {
-    const substitutions = isRecord(json.with) ? json.with.rawtext : json.with;
+    const substitutions = isJsonObject(json.with) ? json.with.rawtext : json.with;
     return fillPlaceholders(translate, renderComponents(substitutions, resolver, depth));
   }
   return renderComponents(rawtext, resolver, depth).join('').slice(0, MAX_TEXT_LENGTH);
@@ -49,8 +51,4 @@ function fillPlaceholders(template: string, substitutions: readonly string[]): s
       (_, name: string) => substitutions[name === 's' ? nextIndex++ : Number(name) - 1] ?? '',
     )
     .slice(0, MAX_TEXT_LENGTH);
-}
-
-function isRecord(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }

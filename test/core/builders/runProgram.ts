@@ -1,7 +1,7 @@
 import { createProgramSource, type Builder, type BuildProgram } from '../../../src/core/builders';
 import { validatePack } from '../../../src/core/language';
 import { runTaskSync } from '../../../src/core/scheduler';
-import { simulate, type SimulationOptions } from '../../../src/core/simulator';
+import { simulateFunction, type SimulationOptions } from '../../../src/core/simulator';
 
 export const TEST_CONTEXT = {
   buildName: 'castle/build',
@@ -20,7 +20,9 @@ export function generateProgram<Parameters>(
 /** Runs `program` until it is complete, unless `options.tickCount` says otherwise. */
 export function runProgram(program: BuildProgram, options: Partial<SimulationOptions> = {}) {
   const source = createProgramSource(program, 'main');
-  return runTaskSync(simulate(source, { entryFunction: 'main', tickCount: program.tickCount, ...options }));
+  return runTaskSync(
+    simulateFunction(source, { entryFunction: 'main', tickCount: program.tickCount, ...options }),
+  );
 }
 
 export function getProgramDiagnostics(program: BuildProgram) {

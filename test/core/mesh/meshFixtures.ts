@@ -4,11 +4,11 @@ import { meshWorld, QUAD_OFFSETS, type Mesh, type MeshOptions } from '../../../s
 import { getQuadVector, splitQuads } from '../../../src/core/mesh/quads';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { runTaskSync } from '../../../src/core/scheduler';
-import { simulate } from '../../../src/core/simulator';
+import { simulateFunction } from '../../../src/core/simulator';
 
 export function meshCommands(commands: string[], options?: MeshOptions) {
   const source = createPackSource({ main: commands.join('\n') });
-  const { world, warnings } = runTaskSync(simulate(source, { entryFunction: 'main' }));
+  const { world, warnings } = runTaskSync(simulateFunction(source, { entryFunction: 'main' }));
   expect(warnings).toEqual([]);
   return runTaskSync(meshWorld(world, options));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import JSZip from 'jszip';
-import { createDefaultPackIcon } from '../../../src/core/pack/packIcon';
+import { createDefaultPackIcon } from '../../../src/core/pack/createDefaultPackIcon';
 
 export const HEADER_UUID = '11111111-1111-4111-8111-111111111111';
 export const MODULE_UUID = '22222222-2222-4222-8222-222222222222';

@@ -1,5 +1,7 @@
 import { decode } from 'fast-png';
-import { createDefaultPackIcon, encodePackIcon, readPngSize } from '../../../src/core/pack/packIcon';
+import { readPngSize } from '../../../src/core/art/readPngSize';
+import { createDefaultPackIcon } from '../../../src/core/pack/createDefaultPackIcon';
+import { encodePackIcon } from '../../../src/core/pack/packIcon';
 import { runTaskSync } from '../../../src/core/scheduler';
 
 const RED = [255, 0, 0, 255];

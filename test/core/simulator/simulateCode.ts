@@ -2,7 +2,7 @@ import type { GameVersion } from '../../../src/core/catalog';
 import { TICK_JSON_PATH } from '../../../src/core/pack/packPaths';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { runTaskSync } from '../../../src/core/scheduler';
-import { countBlocksById, simulate, type SimulationOptions } from '../../../src/core/simulator';
+import { countBlocksById, simulateFunction, type SimulationOptions } from '../../../src/core/simulator';
 import type { SimulationResult } from '../../../src/core/simulator/SimulationResult';
 
 interface TestOptions extends Partial<SimulationOptions> {
@@ -23,7 +23,7 @@ export function simulateCode(
     { main: [code].flat().join('\n'), ...functions },
     { tickJson, engineVersion },
   );
-  return runTaskSync(simulate(source, { entryFunction: 'main', ...options }));
+  return runTaskSync(simulateFunction(source, { entryFunction: 'main', ...options }));
 }
 
 export function getBlockCounts(code: Code, options?: TestOptions) {

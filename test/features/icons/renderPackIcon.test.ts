@@ -1,5 +1,5 @@
 import { decode } from 'fast-png';
-import { readPngSize } from '../../../src/core/pack/packIcon';
+import { readPngSize } from '../../../src/core/art/readPngSize';
 import { DEFAULT_ICON_CHOICE } from '../../../src/features/icons/iconChoice';
 import { renderPackIcon } from '../../../src/features/icons/renderPackIcon';
 

@@ -5,7 +5,7 @@ import { runExportChecks } from '../../../src/core/pack/export/runExportChecks';
 import { encodeText } from '../../../src/core/pack/packText';
 import { readPackSource } from '../../../src/core/pack/readPackSource';
 import { runTaskSync } from '../../../src/core/scheduler';
-import { simulate } from '../../../src/core/simulator';
+import { simulateFunction } from '../../../src/core/simulator';
 import { DRILLS } from '../../../src/features/learn/content/drills';
 import type { Lab } from '../../../src/features/learn/content/Lab';
 import { getLab } from '../../../src/features/learn/content/labCatalog';
@@ -58,7 +58,7 @@ function listFailures(lab: Lab, functionNames: string[], tickCount: number) {
   const files = new Map(createFinishedFiles(lab)).set('functions/main.mcfunction', encodeText(calls));
   const scene = { player: { position: { x: 500, y: 70, z: -900 } } };
   const { warnings } = runTaskSync(
-    simulate(readPackSource(files), { entryFunction: 'main', scene, tickCount }),
+    simulateFunction(readPackSource(files), { entryFunction: 'main', scene, tickCount }),
   );
   return warnings.filter(({ code }) => code !== 'noTarget' && code !== 'unsupportedCommand');
 }

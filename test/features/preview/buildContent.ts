@@ -1,11 +1,13 @@
 import { getBackdrop } from '../../../src/core/art';
 import { createPackSource } from '../../../src/core/pack/packSource';
 import { runTaskSync } from '../../../src/core/scheduler';
-import { simulate } from '../../../src/core/simulator';
+import { simulateFunction } from '../../../src/core/simulator';
 import { buildSceneContent } from '../../../src/features/preview/scene/buildSceneContent';
 
 export function simulateLines(lines: string[]) {
-  return runTaskSync(simulate(createPackSource({ main: lines.join('\n') }), { entryFunction: 'main' }));
+  return runTaskSync(
+    simulateFunction(createPackSource({ main: lines.join('\n') }), { entryFunction: 'main' }),
+  );
 }
 
 export function buildContent(lines: string[], maxY?: number) {

@@ -1,6 +1,6 @@
 import type { PackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
-import { simulate } from '../../simulator';
+import { simulateFunction } from '../../simulator';
 import { writeSection } from './buildSections';
 import type { BuildTarget } from './planBuildChanges';
 
@@ -13,6 +13,6 @@ export function* countExistingCommands(
   if (!file) return 0;
   const text = writeSection(file.text, buildName, '');
   const functions = new Map(source.functions).set(functionName, { ...file, text });
-  const { steps } = yield* simulate({ ...source, functions }, { entryFunction: functionName });
+  const { steps } = yield* simulateFunction({ ...source, functions }, { entryFunction: functionName });
   return steps.length;
 }

@@ -2,7 +2,7 @@ import { normalizeIdentifier, type RegistryName } from '../../catalog';
 import type { Argument } from '../../language';
 import { createPackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
-import { simulate, type StartingScene } from '../../simulator';
+import { simulateFunction, type StartingScene } from '../../simulator';
 import type { CodeDifference } from '../Difference';
 import { parseCommands, type ParsedCommand } from '../parseCommands';
 import type { StepDefinition } from '../StepDefinition';
@@ -97,7 +97,10 @@ function* evaluateArgument(
   if (resolvedType) {
     const executePrefix = parsed.lineText.slice(0, parsed.command.from);
     const probe = executePrefix + resolvedType.createProbe(text ?? resolvedType.defaultText);
-    const { entities } = yield* simulate(createPackSource({ probe }), { entryFunction: 'probe', scene });
+    const { entities } = yield* simulateFunction(createPackSource({ probe }), {
+      entryFunction: 'probe',
+      scene,
+    });
     return JSON.stringify(entities.map(({ position, tags }) => [position, [...tags]]));
   }
 

@@ -1,6 +1,11 @@
 import type { PackSource } from '../../pack/packSource';
 import type { Task } from '../../scheduler';
-import { isPreviewNotice, simulate, type SimulationOptions, type SimulationWarning } from '../../simulator';
+import {
+  isPreviewNotice,
+  simulateFunction,
+  type SimulationOptions,
+  type SimulationWarning,
+} from '../../simulator';
 import { listRunOptions, renamePlayers, rotatePlayer, translateScene } from '../checkRuns';
 import { listCommandLines, normalizeSpaces } from '../codeLines';
 import { createReferenceSource } from '../createReferenceSource';
@@ -76,9 +81,9 @@ function* compareRun(
   options: SimulationOptions,
 ): Task<Difference | undefined> {
   const outcomes = {
-    baseline: yield* simulate(sources.baseline, options),
-    expected: yield* simulate(sources.expected, options),
-    actual: yield* simulate(sources.actual, options),
+    baseline: yield* simulateFunction(sources.baseline, options),
+    expected: yield* simulateFunction(sources.expected, options),
+    actual: yield* simulateFunction(sources.actual, options),
   };
   const difference =
     (yield* compareBlocks(outcomes)) ??

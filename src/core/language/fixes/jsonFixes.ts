@@ -1,11 +1,11 @@
 import { parse, type ParseError } from 'jsonc-parser/lib/esm/main.js';
+import { isJsonObject } from '../../json/isJsonObject';
 import { TEXT_COLORS } from '../../text/formattingCodes';
 import type { LineFix } from '../fix';
 import { getNestingDepth } from '../parser/brackets';
 import { MAX_JSON_DEPTH } from '../parser/readJson';
 import type { JsonNode } from '../syntaxTree';
 import { getRangeText } from '../textRange';
-import { isJsonObject } from '../validation/checkJson';
 import { createReplacement, type FixTarget, markAsManual } from './lineFixes';
 
 /** Java Edition has only the colors §0 to §f. */

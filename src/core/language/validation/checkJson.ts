@@ -1,4 +1,5 @@
 import { findNodeAtLocation, type JSONPath, parseTree } from 'jsonc-parser/lib/esm/main.js';
+import { isJsonObject } from '../../json/isJsonObject';
 import { createWarning, type Problem } from '../diagnostic';
 import type { JsonNode, ValueParameter } from '../syntaxTree';
 import { getRangeText, type TextRange } from '../textRange';
@@ -36,10 +37,6 @@ function addObjectiveReferences({ text, references }: LineCheck, json: JsonNode)
     const to = OBJECTIVE_PATTERN.lastIndex;
     references.push({ kind: 'objective', name, from: to - name.length, to });
   }
-}
-
-export function isJsonObject(value: unknown): value is Record<string, unknown> {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 function findProblem(value: unknown, shape: JsonShape): ShapeProblem | undefined {

@@ -5,13 +5,13 @@ import {
   MAX_WORLD_Y,
   MIN_WORLD_Y,
 } from '../../catalog';
+import { AXES } from '../../geometry/vector';
 import { createWarning, hasError } from '../diagnostic';
 import { getArgument } from '../getArgument';
 import type { CommandNode, CoordinateNode } from '../syntaxTree';
 import type { TextRange } from '../textRange';
 import type { LineCheck } from './LineCheck';
 
-const AXES = ['x', 'y', 'z'] as const;
 const CHUNK_WIDTH = 16;
 
 /** The text of two corners, and the fewest blocks that they span along each axis. */

@@ -1,12 +1,13 @@
 import type { RgbaImage } from '../../art/image';
 import { DEFAULT_ENGINE_VERSION } from '../../catalog/gameVersion';
 import type { Task } from '../../scheduler';
-import { INITIAL_PACK_VERSION, MAIN_FUNCTION_PATH } from '../createPackFiles';
+import { createDefaultPackIcon } from '../createDefaultPackIcon';
+import { INITIAL_PACK_VERSION } from '../createPackFiles';
 import { changeManifest, type ManifestChanges } from '../editManifest';
 import type { Manifest } from '../manifest';
 import type { FileChange, PackFiles } from '../packFiles';
-import { createDefaultPackIcon, encodePackIcon } from '../packIcon';
-import { MANIFEST_PATH, PACK_ICON_PATH } from '../packPaths';
+import { encodePackIcon } from '../packIcon';
+import { MAIN_FUNCTION_PATH, MANIFEST_PATH, PACK_ICON_PATH } from '../packPaths';
 import { readText, removeByteOrderMark } from '../packText';
 import { isUuid, type UuidGenerator } from '../uuid';
 import type { ExportProblem } from './exportCheck';

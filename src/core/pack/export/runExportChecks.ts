@@ -1,8 +1,8 @@
+import { readPngSize } from '../../art/readPngSize';
 import type { Task } from '../../scheduler';
 import { isConflictCopyPath } from '../conflictCopy';
 import { findManifest, readManifest, type Manifest } from '../manifest';
 import type { PackFiles } from '../packFiles';
-import { readPngSize } from '../packIcon';
 import { getFunctionName, MANIFEST_PATH, PACK_ICON_PATH, TICK_JSON_PATH } from '../packPaths';
 import { decodeText, hasByteOrderMark, isUtf8Text } from '../packText';
 import { isUuid, isVersion4Uuid } from '../uuid';

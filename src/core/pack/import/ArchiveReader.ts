@@ -1,5 +1,6 @@
 import crc32 from 'crc-32';
 import JSZip from 'jszip';
+import { listAncestorPaths } from '../../paths/relativePaths';
 import type { AsyncTask } from '../../scheduler';
 import { iterateZipStream, joinChunks } from '../iterateZipStream';
 import { decodeEntryName, isSystemFile, normalizeEntryPath } from './entryPath';
@@ -91,7 +92,7 @@ export class ArchiveReader {
   private async *omitDirectoryEntries(entries: readonly ArchiveEntry[]): AsyncTask<ArchiveEntry[]> {
     const directoryPaths = new Set<string>();
     for (const { path } of entries) {
-      for (const separator of path.matchAll(/\//g)) directoryPaths.add(path.slice(0, separator.index));
+      for (const ancestorPath of listAncestorPaths(path)) directoryPaths.add(ancestorPath);
       yield;
     }
     for (const entry of entries.filter(({ path }) => directoryPaths.has(path))) {

@@ -1,3 +1,4 @@
+import { getBaseName } from '../../paths/relativePaths';
 import { decodeText, isUtf8Text } from '../packText';
 import { ImportError } from './importResult';
 
@@ -23,13 +24,9 @@ export function getDirectoryPrefix(path: string): string {
   return path.slice(0, path.lastIndexOf('/') + 1);
 }
 
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
-
 /** Converts `a/Castle v1.2.mcpack.zip` to `Castle v1.2`. */
 export function getFileStem(path: string): string {
-  return getFileName(path).replace(/(\.(mc[a-z]+|zip|txt))+$/i, '');
+  return getBaseName(path).replace(/(\.(mc[a-z]+|zip|txt))+$/i, '');
 }
 
 /** Windows writes names in a code page that the archive does not identify. Latin-1 keeps them distinct. */

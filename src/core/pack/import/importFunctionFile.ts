@@ -1,8 +1,8 @@
 import { findCommand } from '../../catalog';
-import { createPackFiles, INITIAL_PACK_VERSION, MAIN_FUNCTION_PATH } from '../createPackFiles';
+import { createPackFiles, INITIAL_PACK_VERSION } from '../createPackFiles';
 import { createSlug } from '../createSlug';
 import { findManifest } from '../manifest';
-import { getFunctionPath } from '../packPaths';
+import { getFunctionPath, MAIN_FUNCTION_PATH } from '../packPaths';
 import { decodeText, isUtf8Text } from '../packText';
 import type { UuidGenerator } from '../uuid';
 import { getFileStem } from './entryPath';

@@ -1,3 +1,4 @@
+import { getBaseName } from '../../paths/relativePaths';
 import type { AsyncTask } from '../../scheduler';
 import { readManifest, type Manifest } from '../manifest';
 import type { NamedFile } from '../packFiles';
@@ -5,7 +6,7 @@ import { MANIFEST_PATH } from '../packPaths';
 import { readText } from '../packText';
 import { DEFAULT_LANGUAGE_PATH, readPackTitle, type PackTitle } from '../packTitle';
 import type { ArchiveEntry, ArchiveReader } from './ArchiveReader';
-import { getDirectoryPrefix, getFileName, getFileStem } from './entryPath';
+import { getDirectoryPrefix, getFileStem } from './entryPath';
 import type { SkippedContent } from './importResult';
 
 export interface BehaviorPackContent extends PackTitle {
@@ -45,7 +46,7 @@ export async function* scanArchive(
   const contents: ArchiveContent[] = [];
 
   for (const [prefix, packEntries] of entriesByPackPrefix) {
-    contents.push(yield* identifyPack(reader, packEntries, getFileName(prefix.slice(0, -1)) || archiveName));
+    contents.push(yield* identifyPack(reader, packEntries, getBaseName(prefix.slice(0, -1)) || archiveName));
   }
   for (const entry of looseEntries.filter(({ path }) => NESTED_ARCHIVE_PATTERN.test(path))) {
     const bytes = yield* reader.readEntry(entry);
@@ -84,7 +85,7 @@ function groupEntriesByPack(entries: readonly ArchiveEntry[]): GroupedEntries {
 
 function findPrefixes(entries: readonly ArchiveEntry[], fileName: string): string[] {
   return entries
-    .filter(({ path }) => getFileName(path).toLowerCase() === fileName)
+    .filter(({ path }) => getBaseName(path).toLowerCase() === fileName)
     .map(({ path }) => getDirectoryPrefix(path));
 }
 

@@ -59,7 +59,7 @@ function* runFunction(functionName: string, context: CommandContext, call: CallS
 function* runLines({ path, lines }: LoadedFunction, context: CommandContext, call: CallState): Task<void> {
   const { simulation } = context;
   const { trace, instructions } = simulation;
-  // With ticks, `simulate` reports progress by tick instead.
+  // With ticks, `simulateFunction` reports progress by tick instead.
   const reportsProgress = call.stack.length === 1 && !simulation.options.tickCount;
 
   for (let line = 1; line <= lines.length && call.commandCount <= call.commandLimit; line++) {

@@ -7,7 +7,7 @@ import {
 } from '../../../core/builders';
 import type { Box } from '../../../core/geometry/box';
 import { scaleProgress, type Task } from '../../../core/scheduler';
-import { simulate, type SimulationResult, type StartingScene } from '../../../core/simulator';
+import { simulateFunction, type SimulationResult, type StartingScene } from '../../../core/simulator';
 import { useTaskWithProgress, type TaskState } from '../../../ui';
 
 /** What a builder shows around its output. */
@@ -47,7 +47,11 @@ function* simulateBuild<Parameters>(
   const entryFunction = PREVIEW_CONTEXT.buildName;
   const program = yield* scaleProgress(builder.generateProgram(parameters, PREVIEW_CONTEXT), 0, 0.5);
   const options = { entryFunction, tickCount: program.tickCount, scene: additions.scene };
-  const result = yield* scaleProgress(simulate(createProgramSource(program, entryFunction), options), 0.5, 1);
+  const result = yield* scaleProgress(
+    simulateFunction(createProgramSource(program, entryFunction), options),
+    0.5,
+    1,
+  );
   return {
     ...additions,
     program,

@@ -1,7 +1,7 @@
 import { renderItemThumbnail } from '../../../core/mesh';
-import { createPackFiles, MAIN_FUNCTION_PATH } from '../../../core/pack/createPackFiles';
+import { createPackFiles } from '../../../core/pack/createPackFiles';
 import { encodePackIcon } from '../../../core/pack/packIcon';
-import { getFunctionName, TICK_JSON_PATH } from '../../../core/pack/packPaths';
+import { getFunctionName, MAIN_FUNCTION_PATH, TICK_JSON_PATH } from '../../../core/pack/packPaths';
 import { runTask, type Task } from '../../../core/scheduler';
 import type { ProjectRepository } from '../../storage';
 import type { Lab } from '../content/Lab';

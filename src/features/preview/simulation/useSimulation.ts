@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import type { PackSource } from '../../../core/pack/packSource';
 import {
   InstructionCache,
-  simulate,
+  simulateFunction,
   type SimulationOptions,
   type SimulationResult,
 } from '../../../core/simulator';
@@ -19,7 +19,8 @@ export function useSimulation(
   const [ownCache] = useState(() => new InstructionCache());
   const { entryFunction, tickCount, seed, stepLimit, scene, cache = ownCache } = options;
   const createTask = useMemo(
-    () => source && (() => simulate(source, { entryFunction, tickCount, seed, stepLimit, scene, cache })),
+    () =>
+      source && (() => simulateFunction(source, { entryFunction, tickCount, seed, stepLimit, scene, cache })),
     [source, entryFunction, tickCount, seed, stepLimit, scene, cache],
   );
   return useTaskWithProgress(createTask);

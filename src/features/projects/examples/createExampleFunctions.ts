@@ -1,10 +1,9 @@
 import type { I18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { EXAMPLE_FUNCTIONS } from '../../../core/examples';
-import { MAIN_FUNCTION_PATH } from '../../../core/pack/createPackFiles';
 import type { PackFiles } from '../../../core/pack/packFiles';
 import { formatJson } from '../../../core/pack/packJson';
-import { getFunctionPath, TICK_JSON_PATH } from '../../../core/pack/packPaths';
+import { getFunctionPath, MAIN_FUNCTION_PATH, TICK_JSON_PATH } from '../../../core/pack/packPaths';
 import { encodeText } from '../../../core/pack/packText';
 import type { ExamplePack } from './ExamplePack';
 

@@ -4,7 +4,7 @@ import { getFunctionPath } from '../../../../src/core/pack/packPaths';
 import { encodeText } from '../../../../src/core/pack/packText';
 import { readPackSource } from '../../../../src/core/pack/readPackSource';
 import { runTaskSync } from '../../../../src/core/scheduler';
-import { countBlocksById, countItems, simulate } from '../../../../src/core/simulator';
+import { countBlocksById, countItems, simulateFunction } from '../../../../src/core/simulator';
 import { findIcon } from '../../../../src/features/icons/iconChoice';
 import { createExampleFunctions } from '../../../../src/features/projects/examples/createExampleFunctions';
 import { EXAMPLE_PACKS } from '../../../../src/features/projects/examples/examplePacks';
@@ -21,7 +21,7 @@ function runInExample(example, ...commands) {
     getFunctionPath('test'),
     encodeText(commands.join('\n')),
   );
-  return runTaskSync(simulate(readPackSource(files), { entryFunction: 'test', tickCount: 5 }));
+  return runTaskSync(simulateFunction(readPackSource(files), { entryFunction: 'test', tickCount: 5 }));
 }
 
 describe.each(EXAMPLE_PACKS)('$id', (example) => {

@@ -11,7 +11,7 @@ import type { SimulationResult } from './SimulationResult';
 import { Simulation } from './state/Simulation';
 
 /** Runs the entry function as the player, then `tickCount` ticks. Equal inputs give equal results. */
-export function* simulate(source: PackSource, options: SimulationOptions): Task<SimulationResult> {
+export function* simulateFunction(source: PackSource, options: SimulationOptions): Task<SimulationResult> {
   const { entryFunction, tickCount = 0, scene = {} } = options;
   const simulation = new Simulation(source, options);
   const player = applyStartingScene(simulation, scene);
