@@ -54,7 +54,7 @@ it('hands the progress summary to the share sheet', async () => {
   await renderApp({ sharing });
   await pressControl('tab', 'Learn');
   await pressButton('Share progress');
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ada');
+  await fireEvent.changeText(await screen.findByLabelText('Your name'), 'Ada');
   await pressButton('Share');
   expect(sharing.sharedTexts).toEqual([expect.stringContaining('Ada\n\nLabs · 0 of 10')]);
 });
