@@ -1,4 +1,5 @@
 import { disconnectCloudDrive, runPanelAction } from './support/developerPanel';
+import { setDeviceLanguage } from './support/language';
 import { createProject, getProjectCard, runProjectAction } from './support/projects';
 import { expect, openTab, tapButton, test } from './support/test';
 
@@ -21,6 +22,14 @@ test('a pack without a name is refused at its field', async ({ page }) => {
   await tapButton(page, 'New pack');
   await tapButton(page, 'Create');
   await expect(page.getByRole('alert')).toHaveText('Enter a name.');
+});
+
+test('a field error follows a change of the device language', async ({ page }) => {
+  await tapButton(page, 'New pack');
+  await tapButton(page, 'Create');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await setDeviceLanguage(page, 'de');
+  await expect(page.getByRole('alert')).toHaveText('Gib einen Namen ein.');
 });
 
 test('the form keeps what was typed when the disk is full', async ({ page }) => {
@@ -74,6 +83,16 @@ test('a setting that cannot be saved is reported', async ({ page }) => {
   await runPanelAction(page, 'Disk', 'Full');
   await page.getByRole('radio', { name: 'Dark' }).tap();
   await expect(page.getByRole('alert')).toContainText('aren’t saved yet');
+});
+
+test('the notice of a failed save replaces its toast', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await runPanelAction(page, 'Disk', 'Full');
+  await page.getByRole('radio', { name: 'Dark' }).tap();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await openTab(page, 'Projects');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  expect(await page.getByRole('alert').count()).toBe(1);
 });
 
 test('a pack moves to the cloud drive', async ({ page }) => {

@@ -63,6 +63,13 @@ test('stops the divider at a quarter', async ({ page }) => {
   await expect(divider).toHaveAttribute('aria-valuenow', '25');
 });
 
+test('moves the divider to the next quarter on a tap', async ({ page }) => {
+  await runMenuAction(page, 'Split view');
+  const divider = page.getByRole('slider', { name: 'Divider between files' });
+  await divider.tap();
+  await expect(divider).toHaveAttribute('aria-valuenow', '75');
+});
+
 test('replaces text in every file of the pack', async ({ page }) => {
   await setCode(page, 'say stone');
   await createFunction(page, 'roof');

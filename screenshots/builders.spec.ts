@@ -46,6 +46,8 @@ test.describe('with Pro', () => {
     await captureState('builders-saved');
     await page.getByRole('button', { name: /^Demolition/ }).tap();
     await captureState('demolition-default');
+    await page.getByRole('switch', { name: 'Camera' }).tap();
+    await captureState('demolition-camera');
     await tapButton(page, 'Use a build from this pack');
     await captureState('demolition-builds');
   });

@@ -40,6 +40,8 @@ test('a Lab with entities', async ({ page, captureState }) => {
 test('a Lab with chat', async ({ page, captureState }) => {
   await openLab(page, 'Your first function');
   await captureState('lab-chat');
+  await page.getByRole('switch', { name: 'Camera' }).tap();
+  await captureState('lab-camera');
 });
 
 test('a Lab with a scoreboard', async ({ page, captureState }) => {

@@ -27,6 +27,8 @@ const PRICES = { monthly: 3.99, yearly: 24.99, iconPack: 0.99 };
 export class FakeBilling implements Billing {
   readonly publicKey = DEVELOPMENT_PUBLIC_KEY;
   purchaseOutcome: 'verified' | 'pending' | 'cancelled' | 'refused' = 'verified';
+  /** While true, `loadOffers` never settles. */
+  isStalled = false;
   private pendingProduct: Product | undefined;
   private readonly listeners = new Set<EntitlementListener>();
 
@@ -37,6 +39,7 @@ export class FakeBilling implements Billing {
 
   async loadOffers(productIds: readonly string[]): Promise<ProductOffer[]> {
     if (this.network.isOffline) throw new Error('FakeBilling is offline');
+    if (this.isStalled) return new Promise(() => undefined);
     return productIds.flatMap((productId) => findProduct(productId) ?? []).map(createOffer);
   }
 

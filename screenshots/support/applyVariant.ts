@@ -1,3 +1,5 @@
+import { setDeviceLanguage } from '../../e2e/support/language';
+
 const IDLE_DURATION_MS = 150;
 /** A spinner or a running preview never becomes idle. */
 const IDLE_TIMEOUT_MS = 1500;
@@ -8,7 +10,7 @@ export async function applyVariant(page, session, { viewport, insets, colorSchem
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
-  await page.evaluate(setDeviceLanguage, language);
+  await setDeviceLanguage(page, language);
   await page.evaluate(setFontScale, fontScale);
   await waitUntilIdle(page);
   // The safe areas were measured while the window was still changing size.
@@ -48,12 +50,6 @@ function waitUntilIdle(page) {
 }
 
 // The functions below run in the page.
-
-function setDeviceLanguage(language) {
-  if (navigator.languages[0] === language) return;
-  Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
-  window.dispatchEvent(new Event('languagechange'));
-}
 
 /** dev/browser/reportFontScale.ts passes the value on to the app. */
 function setFontScale(fontScale) {

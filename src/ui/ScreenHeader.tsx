@@ -4,8 +4,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
-import { MAX_HEADER_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 import { spacing } from './theme/tokens';
+import { useHasLargeText } from './useHasLargeText';
+import { useIsShort } from './useIsShort';
 
 export interface ScreenHeaderProps {
   readonly title: string;
@@ -27,26 +29,18 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useLingui();
+  const hasLargeText = useHasLargeText();
+  const isShort = useIsShort();
   return (
     <View style={styles.header}>
       <IconButton icon={isModal ? X : ChevronLeft} label={isModal ? t`Close` : t`Back`} onPress={onBack} />
       {leading}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        >
+        <Text role="heading" variant="heading" numberOfLines={hasLargeText && !isShort ? 2 : 1}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
             {subtitle}
           </Text>
         )}

@@ -13,18 +13,15 @@ export interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
-/** A header does not scroll, so it grows less than the content below it. */
-export const MAX_HEADER_FONT_SCALE = 1.35;
-
-/** As in the type scales of iOS and Android, text that is already large grows less. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.35, title: 1.7 };
+/** The display variant is twice the size of body text already. At MAX_FONT_SCALE one word would not fit a phone. */
+const MAX_DISPLAY_FONT_SCALE = 1.35;
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   const locale = use(LinguiContext)?.i18n.locale;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       {...props}
       style={[getTypography(variant, locale), { color: colors[color], textAlign: align }, style]}
     />

@@ -1,4 +1,13 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +23,7 @@ export interface Toast extends Pick<NoticeProps, 'tone' | 'action'> {
 const SHORT_TIMEOUT_MS = 3500;
 const LONG_TIMEOUT_MS = 8000;
 
-const ShowToastContext = createContext<(toast: Toast) => void>(() => {
+const SetToastContext = createContext<Dispatch<SetStateAction<Toast | undefined>>>(() => {
   throw new Error('useToast requires a ToastProvider ancestor');
 });
 
@@ -38,7 +47,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
   }
 
   return (
-    <ShowToastContext value={setToast}>
+    <SetToastContext value={setToast}>
       {children}
       {toast && (
         <View
@@ -60,13 +69,22 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
           </Animated.View>
         </View>
       )}
-    </ShowToastContext>
+    </SetToastContext>
   );
 }
 
 /** Returns `showToast`. */
 export function useToast(): (toast: Toast) => void {
-  return use(ShowToastContext);
+  return use(SetToastContext);
+}
+
+/** Returns `dismissToast`, which hides the current toast only if it shows `message`. */
+export function useDismissToast(): (message: string) => void {
+  const setToast = use(SetToastContext);
+  return useCallback(
+    (message) => setToast((toast) => (toast?.message === message ? undefined : toast)),
+    [setToast],
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import type { Manifest } from '../../core/pack/manifest';
-import { DiscardGuard, FormTextField, Section } from '../../ui';
+import { DiscardGuard, FormTextField, Section, useTranslatedForm } from '../../ui';
 import { useProject, useProjectValue, type OpenProject } from '../storage';
 import { applyManifestChanges } from './applyManifestChanges';
 import {
@@ -24,7 +23,7 @@ export function ManifestForm({ project, manifest }: ManifestFormProps): ReactNod
   const isReadOnly = useProjectValue(project, 'isReadOnly');
   const packName = useProject(project.id)?.name;
   const schema = useMemo(() => createManifestFormSchema(i18n, manifest), [i18n, manifest]);
-  const { control, subscribe, formState } = useForm<ManifestFormValues>({
+  const { control, subscribe, formState } = useTranslatedForm<ManifestFormValues>({
     defaultValues: getManifestFormValues(manifest),
     resolver: zodResolver(schema, undefined, { raw: true }),
     mode: 'onChange',

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { useLingui } from '@lingui/react/macro';
+import Video from 'lucide-react-native/icons/video';
+import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Box } from '../../core/geometry/box';
 import type { SimulationResult } from '../../core/simulator';
-import { spacing, Text } from '../../ui';
+import { IconButton, spacing, Text } from '../../ui';
 import type { ViewAngles } from './camera/useSceneCamera';
 import { BuildProgress } from './controls/BuildProgress';
+import { CameraButtons } from './controls/CameraButtons';
 import { Compass } from './controls/Compass';
 import { LayerSlider } from './controls/LayerSlider';
 import { OverlayPanel } from './controls/OverlayPanel';
@@ -48,6 +51,9 @@ export function SceneView({
   hasCompass = false,
   style,
 }: SceneViewProps): ReactNode {
+  const { t } = useLingui();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const showsGameText = result !== undefined && !isCameraOpen;
   const scene = useScene(result, { viewAngles, framesEveryChange: true, getInsets: () => LABEL_INSETS });
   return (
     <SceneViewport scene={scene} highlightedBoxes={highlightedBoxes} style={style}>
@@ -63,15 +69,23 @@ export function SceneView({
             )}
             <BuildProgress simulationProgress={progress} meshingProgress={scene.meshingProgress} />
           </View>
-          <SceneToolbar scene={scene} direction="row" hasLayerButton={hasLayerSlider} />
+          <SceneToolbar scene={scene} direction="row" hasLayerButton={hasLayerSlider}>
+            <IconButton
+              icon={Video}
+              label={t`Camera`}
+              isChecked={isCameraOpen}
+              onPress={() => setIsCameraOpen(!isCameraOpen)}
+            />
+          </SceneToolbar>
           {hasCompass && <Compass scene={scene} />}
         </View>
         <View style={overlayStyles.middle}>
-          {result && <TitleOverlay result={result} style={{ alignSelf: 'center' }} />}
-          {result && <SidebarScores result={result} maxRowCount={4} />}
+          {showsGameText && <TitleOverlay result={result} style={{ alignSelf: 'center' }} />}
+          {showsGameText && <SidebarScores result={result} maxRowCount={4} />}
         </View>
-        {result && <ChatOverlay result={result} maxMessageCount={3} />}
+        {showsGameText && <ChatOverlay result={result} maxMessageCount={3} />}
         <CappedNotice content={scene.content} />
+        {isCameraOpen && <CameraButtons scene={scene} />}
         <LayerSlider scene={scene} />
       </View>
     </SceneViewport>

@@ -4,7 +4,7 @@ import { Text } from '../../ui';
 import type { OpenProject } from './OpenProject';
 import { useProjectValue } from './useProjectValue';
 
-/** For a header's subtitle, whose limit on the font scale it inherits. */
+/** For a header's subtitle. */
 export function SaveStatusText({ project }: { readonly project: OpenProject }): ReactNode {
   const { t } = useLingui();
   const saveStatus = useProjectValue(project, 'saveStatus');
@@ -15,11 +15,7 @@ export function SaveStatusText({ project }: { readonly project: OpenProject }): 
     failed: t`Couldn’t save`,
   };
   return (
-    <Text
-      variant="caption"
-      color={saveStatus === 'failed' ? 'error' : 'textMuted'}
-      maxFontSizeMultiplier={undefined}
-    >
+    <Text variant="caption" color={saveStatus === 'failed' ? 'error' : 'textMuted'}>
       {labels[saveStatus]}
     </Text>
   );

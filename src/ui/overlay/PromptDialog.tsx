@@ -1,7 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
-import { useForm, type ResolverResult } from 'react-hook-form';
+import type { ResolverResult } from 'react-hook-form';
 import { FormTextField } from '../FormTextField';
 import type { TextFieldProps } from '../TextField';
+import { useTranslatedForm } from '../useTranslatedForm';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 export interface PromptDialogProps
@@ -24,7 +25,7 @@ export function PromptDialog({
   children,
   ...dialogProps
 }: PromptDialogProps): ReactNode {
-  const { control, handleSubmit, reset } = useForm<{ text: string }>({
+  const { control, handleSubmit, reset } = useTranslatedForm<{ text: string }>({
     defaultValues: { text: initialValue },
     resolver: (values): ResolverResult<{ text: string }> => {
       const message = getError(values.text.trim());

@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../IconButton';
-import { MAX_HEADER_FONT_SCALE, Text } from '../Text';
+import { Text } from '../Text';
 import { createStyles } from '../theme/createStyles';
 import { radius, shadow, size, spacing } from '../theme/tokens';
 import { useIsWide } from '../useIsWide';
@@ -102,13 +102,7 @@ function SheetPanel({
         <View collapsable={false}>
           {!isWide && <View style={styles.handle} />}
           <View style={styles.header}>
-            <Text
-              role="heading"
-              variant="title"
-              numberOfLines={3}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              style={styles.title}
-            >
+            <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t`Close`} onPress={onClose} />

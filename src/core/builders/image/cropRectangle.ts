@@ -17,6 +17,9 @@ export interface CropOffset {
 
 export const FULL_CROP: Crop = { left: 0, top: 0, right: 1, bottom: 1 };
 
+/** The offset of one button press or screen reader adjustment. */
+export const CROP_STEP = 0.05;
+
 const MIN_CROP_SIZE = 0.125;
 
 /** Moves the whole crop, as far as the photo allows. */

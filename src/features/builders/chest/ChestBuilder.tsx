@@ -9,7 +9,12 @@ const PREVIEW_HEIGHT_RATIO = 0.22;
 
 export function ChestBuilder(props: BuilderProps): ReactNode {
   return (
-    <BuilderForm {...props} builder={chestBuilder} previewHeightRatio={PREVIEW_HEIGHT_RATIO}>
+    <BuilderForm
+      {...props}
+      builder={chestBuilder}
+      previewHeightRatio={PREVIEW_HEIGHT_RATIO}
+      hasLayerSlider={false}
+    >
       <ChestFields />
     </BuilderForm>
   );

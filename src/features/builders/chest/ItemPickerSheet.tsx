@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ItemCategory } from '../../../core/builders/chest/itemCategories';
 import { searchItems } from '../../../core/builders/chest/itemChoices';
 import type { ItemVariant } from '../../../core/catalog';
-import { EmptyState, playHaptic, SearchInput, Sheet, spacing } from '../../../ui';
+import { ARTWORK, EmptyState, playHaptic, SearchInput, Sheet, spacing } from '../../../ui';
 import { CategoryChips } from './CategoryChips';
 import { ItemTile } from './ItemTile';
 
@@ -68,7 +68,11 @@ function ItemList({ onSelect, onClose }: ItemPickerSheetProps): ReactNode {
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <ItemTile item={item} onPress={() => selectItem(item)} />}
         ListEmptyComponent={
-          <EmptyState title={t`No matches`} description={t`Try the item’s English name, as in commands.`} />
+          <EmptyState
+            artwork={ARTWORK.emptyScene}
+            title={t`No matches`}
+            description={t`Try the item’s English name, as in commands.`}
+          />
         }
         keyboardShouldPersistTaps="handled"
         recycleItems

@@ -27,6 +27,7 @@ interface BuilderFormProps<Parameters extends FieldValues> extends BuilderProps 
   readonly getPreviewAdditions?: (parameters: Parameters) => PreviewAdditions;
   readonly viewAngles?: SceneViewProps['viewAngles'];
   readonly previewHeightRatio?: number;
+  readonly hasLayerSlider?: boolean;
   /** The fields. They reach the form through `useFormContext`. */
   readonly children: ReactNode;
 }
@@ -41,6 +42,7 @@ export function BuilderForm<Parameters extends FieldValues>({
   getPreviewAdditions,
   viewAngles,
   previewHeightRatio,
+  hasLayerSlider = true,
   children,
 }: BuilderFormProps<Parameters>): ReactNode {
   const { t, i18n } = useLingui();
@@ -82,7 +84,7 @@ export function BuilderForm<Parameters extends FieldValues>({
               progress={progress}
               highlightedBoxes={content?.highlightedBoxes}
               viewAngles={viewAngles}
-              hasLayerSlider
+              hasLayerSlider={hasLayerSlider}
             />
           }
           action={

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import type { Crop, CropCorner, CropOffset } from '../../../core/builders/image/cropRectangle';
+import {
+  CROP_STEP,
+  type Crop,
+  type CropCorner,
+  type CropOffset,
+} from '../../../core/builders/image/cropRectangle';
 import type { PixelSize } from '../../../core/geometry/pixelGeometry';
 import { createStyles, radius, size, spacing } from '../../../ui';
 import { useCropGesture } from './useCropGesture';
@@ -17,9 +22,6 @@ interface CropHandleProps {
 }
 
 export const HANDLE_SIZE = size.touchTarget;
-
-/** The fraction of the photo that one screen reader adjustment covers. */
-const ADJUSTMENT_STEP = 0.05;
 
 export function CropHandle({ label, corner, crop, photoSize, onMove }: CropHandleProps): ReactNode {
   const styles = useStyles();
@@ -43,7 +45,7 @@ export function CropHandle({ label, corner, crop, photoSize, onMove }: CropHandl
         aria-valuenow={Math.round(100 * (isLeft ? x : 1 - x))}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
-          moveInwards(nativeEvent.actionName === 'increment' ? ADJUSTMENT_STEP : -ADJUSTMENT_STEP)
+          moveInwards(nativeEvent.actionName === 'increment' ? CROP_STEP : -CROP_STEP)
         }
         style={[styles.target, { left: x * photoSize.width, top: y * photoSize.height }]}
       >

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FULL_CROP } from '../../../core/builders/image/cropRectangle';
 import { Button, Sheet, spacing } from '../../../ui';
+import { CropButtons } from './CropButtons';
 import type { CropSource } from './CroppedPhoto';
 import { CropView } from './CropView';
 
@@ -35,6 +36,7 @@ function CropEditor({ source, isBusy, onConfirm }: CropEditorProps): ReactNode {
     <>
       <CropView photo={source.photo} crop={crop} onChange={setCrop} />
       <View style={styles.actions}>
+        <CropButtons onChange={setCrop} />
         <Button isDisabled={crop === FULL_CROP} onPress={() => setCrop(FULL_CROP)}>
           <Trans>Reset</Trans>
         </Button>

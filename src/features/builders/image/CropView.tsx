@@ -8,10 +8,10 @@ import {
   moveCrop,
   moveCropCorner,
   type Crop,
-  type CropCorner,
 } from '../../../core/builders/image/cropRectangle';
 import { scaleToFit, type PixelSize } from '../../../core/geometry/pixelGeometry';
 import { COLORS, createStyles, radius, spacing } from '../../../ui';
+import { CROP_CORNERS } from './cropCorners';
 import { CropHandle, HANDLE_SIZE } from './CropHandle';
 import type { CropSource } from './CroppedPhoto';
 import { useCropGesture } from './useCropGesture';
@@ -52,12 +52,6 @@ function CropFrame({
     borderRightWidth: photoSize.width - frame.left - frame.width,
     borderBottomWidth: photoSize.height - frame.top - frame.height,
   };
-  const handles: readonly (CropCorner & { label: string })[] = [
-    { verticalEdge: 'top', horizontalEdge: 'left', label: t`Top left corner` },
-    { verticalEdge: 'top', horizontalEdge: 'right', label: t`Top right corner` },
-    { verticalEdge: 'bottom', horizontalEdge: 'left', label: t`Bottom left corner` },
-    { verticalEdge: 'bottom', horizontalEdge: 'right', label: t`Bottom right corner` },
-  ];
 
   return (
     <View>
@@ -71,10 +65,10 @@ function CropFrame({
           </View>
         </GestureDetector>
       </View>
-      {handles.map(({ label, ...corner }) => (
+      {CROP_CORNERS.map((corner) => (
         <CropHandle
-          key={label}
-          label={label}
+          key={corner.label.id}
+          label={t(corner.label)}
           corner={corner}
           crop={crop}
           photoSize={photoSize}

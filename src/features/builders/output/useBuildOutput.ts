@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { suggestBuildName, type BuilderKind, type BuildTarget } from '../../../core/builders';
+import { useTranslatedForm } from '../../../ui';
 import { suggestNamespace, useProject, type OpenProject } from '../../storage';
 import type { BuilderRun } from '../runs/BuilderRun';
 import { findRunFunction } from '../runs/findRunFunction';
@@ -33,7 +34,7 @@ export function useBuildOutput(
   const namespace = useProject(project.id)?.namespace || suggestNamespace('');
   const [suggestedName] = useState(() => suggestBuildName(project, namespace, kind));
   const [runFunction] = useState(() => run && findRunFunction(project.source, run));
-  const { control, handleSubmit } = useForm<OutputValues>({
+  const { control, handleSubmit } = useTranslatedForm<OutputValues>({
     defaultValues: {
       mode: run ? 'update' : 'new',
       newFunction: suggestedName,

@@ -1,9 +1,16 @@
+import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createStyles, radius, size, spacing } from '../../../ui';
+import { createStyles, Icon, radius, size, spacing } from '../../../ui';
 
 interface SplitViewProps {
   /** The accessibility label of the divider. */
@@ -20,7 +27,10 @@ interface SplitViewProps {
 const MIN_RATIO = 0.25;
 const MAX_RATIO = 0.75;
 const RATIO_STEP = 0.05;
+/** A tap on the divider cycles through these. */
+const PRESET_RATIOS = [MIN_RATIO, 0.5, MAX_RATIO];
 const DIVIDER_THICKNESS = spacing.md;
+const GRIP_THICKNESS = DIVIDER_THICKNESS + spacing.sm;
 
 export function SplitView({
   label,
@@ -48,6 +58,11 @@ export function SplitView({
       scheduleOnRN(onRatioChange, draggedRatio.get());
     },
   });
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    onActivate: () => onRatioChange(PRESET_RATIOS.find((presetRatio) => presetRatio > ratio) ?? MIN_RATIO),
+  });
+  const gesture = useCompetingGestures(dragGesture, tapGesture);
   const firstStyle = useAnimatedStyle(() => ({ flexGrow: isSplit ? draggedRatio.get() : 1 }));
   const secondStyle = useAnimatedStyle(() => ({ flexGrow: 1 - draggedRatio.get() }));
 
@@ -61,7 +76,7 @@ export function SplitView({
       <Animated.View style={[styles.pane, firstStyle]}>{first}</Animated.View>
       {isSplit && (
         <>
-          <GestureDetector gesture={dragGesture}>
+          <GestureDetector gesture={gesture}>
             <View
               accessible
               role="slider"
@@ -81,7 +96,13 @@ export function SplitView({
               }
               style={[styles.handle, isStacked ? styles.horizontalHandle : styles.verticalHandle]}
             >
-              <View style={[styles.grip, isStacked && styles.horizontalGrip]} />
+              <View style={[styles.grip, isStacked && styles.horizontalGrip]}>
+                <Icon
+                  icon={isStacked ? ChevronsUpDown : ChevronsLeftRight}
+                  color="textMuted"
+                  size={size.iconSmall}
+                />
+              </View>
             </View>
           </GestureDetector>
           <Animated.View style={[styles.pane, secondStyle]}>{second}</Animated.View>
@@ -109,10 +130,14 @@ const useStyles = createStyles(({ colors }) => ({
   verticalHandle: { height: 2 * size.touchTarget, marginHorizontal: HANDLE_MARGIN },
   horizontalHandle: { width: 2 * size.touchTarget, marginVertical: HANDLE_MARGIN },
   grip: {
-    width: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: GRIP_THICKNESS,
     height: size.touchTarget,
     borderRadius: radius.full,
-    backgroundColor: colors.textMuted,
+    borderWidth: 1,
+    borderColor: colors.textMuted,
+    backgroundColor: colors.surface,
   },
-  horizontalGrip: { width: size.touchTarget, height: spacing.xs },
+  horizontalGrip: { width: size.touchTarget, height: GRIP_THICKNESS },
 }));

@@ -1,14 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, spacing } from '../../../ui';
+import { ArrowButtons, IconButton, size, spacing } from '../../../ui';
 import { clampSpan, panCamera, rotateCamera, type ScreenPoint } from '../camera/orbitCamera';
 import type { SceneCamera } from '../camera/useSceneCamera';
 import { OverlayPanel } from './OverlayPanel';
@@ -47,18 +43,7 @@ export function CameraButtons({
         isChecked={isOrbiting}
         onPress={() => setIsOrbiting(!isOrbiting)}
       />
-      <IconButton icon={ArrowLeft} label={t`Move left`} onPress={() => dragScene({ x: STEP_POINTS, y: 0 })} />
-      <IconButton
-        icon={ArrowRight}
-        label={t`Move right`}
-        onPress={() => dragScene({ x: -STEP_POINTS, y: 0 })}
-      />
-      <IconButton icon={ArrowUp} label={t`Move up`} onPress={() => dragScene({ x: 0, y: STEP_POINTS })} />
-      <IconButton
-        icon={ArrowDown}
-        label={t`Move down`}
-        onPress={() => dragScene({ x: 0, y: -STEP_POINTS })}
-      />
+      <ArrowButtons step={STEP_POINTS} onMove={({ x, y }) => dragScene({ x: -x, y: -y })} />
       <IconButton icon={ZoomOut} label={t`Zoom out`} onPress={() => zoomScene(1 / ZOOM_FACTOR)} />
       <IconButton icon={ZoomIn} label={t`Zoom in`} onPress={() => zoomScene(ZOOM_FACTOR)} />
     </OverlayPanel>
@@ -66,5 +51,13 @@ export function CameraButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', padding: spacing.xs },
+  row: {
+    width: '100%',
+    maxWidth: size.formWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.xs,
+  },
 });

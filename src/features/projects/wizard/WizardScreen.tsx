@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Trans, useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { createPackFiles } from '../../../core/pack/createPackFiles';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -16,6 +15,7 @@ import {
   spacing,
   useIsWide,
   useToast,
+  useTranslatedForm,
 } from '../../../ui';
 import { DEFAULT_ICON_CHOICE, renderPackIcon } from '../../icons';
 import { useProjectGate } from '../../purchases';
@@ -39,7 +39,7 @@ export function WizardScreen({ navigation, route }: ScreenProps<'Wizard'>): Reac
   const showToast = useToast();
   const recordEvent = useRecordEvent();
   const icon = route.params?.icon ?? DEFAULT_ICON_CHOICE;
-  const { control, formState, handleSubmit } = useForm<WizardValues>({
+  const { control, formState, handleSubmit } = useTranslatedForm<WizardValues>({
     defaultValues: { name: '', description: '', namespace: '', storage: 'device', icon },
     resolver: zodResolver(createWizardSchema(i18n)),
     mode: 'onChange',

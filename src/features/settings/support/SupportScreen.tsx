@@ -3,7 +3,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useMutation } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { supportFormSchema, type SupportForm } from '../../../core/api/supportEndpoint';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -18,6 +17,7 @@ import {
   ScreenHeader,
   ScrollPage,
   Text,
+  useTranslatedForm,
 } from '../../../ui';
 import { MessageSent } from './MessageSent';
 import { describeFormIssue, SUPPORT_FAILURE_MESSAGES } from './supportMessages';
@@ -25,7 +25,7 @@ import { describeFormIssue, SUPPORT_FAILURE_MESSAGES } from './supportMessages';
 export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
   const { t } = useLingui();
   const { supportClient } = useServices();
-  const { control, formState, handleSubmit, setFocus } = useForm<SupportForm>({
+  const { control, formState, handleSubmit, setFocus } = useTranslatedForm<SupportForm>({
     defaultValues: { email: '', message: '' },
     resolver: zodResolver(supportFormSchema, { error: (issue) => t(describeFormIssue(issue)) }),
   });
