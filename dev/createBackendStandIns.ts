@@ -28,6 +28,10 @@ export function createBackendStandIns(standInStorage: FileStorage): BackendStand
       createEntitlementControl(billing),
       createPurchaseControl(billing),
       {
+        title: 'Prices',
+        actions: { Load: () => (billing.isStalled = false), Stall: () => (billing.isStalled = true) },
+      },
+      {
         title: 'Network',
         actions: { Online: () => (network.isOffline = false), Offline: () => (network.isOffline = true) },
       },

@@ -1,3 +1,4 @@
+export { ArrowButtons } from './ArrowButtons';
 export { ARTWORK } from './artwork';
 export { Badge } from './Badge';
 export { BlockThumbnail } from './BlockThumbnail';
@@ -52,7 +53,7 @@ export { loadFonts } from './theme/loadFonts';
 export { fontFamily, opacity, radius, shadow, size, spacing, typography } from './theme/tokens';
 export { TONE_COLORS, type Tone } from './theme/tones';
 export { ColorSchemeContext, useTheme, type Theme } from './theme/useTheme';
-export { ToastProvider, useToast } from './ToastProvider';
+export { ToastProvider, useDismissToast, useToast } from './ToastProvider';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
 export { useCopyText } from './useCopyText';
@@ -67,3 +68,4 @@ export { throttleProgress } from './throttleProgress';
 export { useTaskControl } from './useTaskControl';
 export { useTaskResult } from './useTaskResult';
 export { useTaskWithProgress, type TaskState } from './useTaskWithProgress';
+export { useTranslatedForm } from './useTranslatedForm';
