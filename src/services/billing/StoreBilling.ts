@@ -7,7 +7,6 @@ import {
   type PurchaseStatus,
   type StoreName,
 } from '../../core/api/entitlementEndpoint';
-import { findProduct } from '../../core/entitlement/products';
 import { verifySignedEntitlement } from '../../core/entitlement/verifySignedEntitlement';
 import type { Backend } from '../backend/Backend';
 import type { FileStorage } from '../files/FileStorage';
@@ -21,6 +20,7 @@ import type {
 import { classifyBillingError, hasErrorCode } from './billingErrors';
 import type { IapModule } from './IapModule';
 import { listStorePurchases } from './listStorePurchases';
+import { listSubscriptions } from './listSubscriptions';
 import { PurchaseProofCache } from './PurchaseProofCache';
 import { requestStorePurchase } from './requestStorePurchase';
 import { createProductOffer, fetchStoreProducts } from './storeOffers';
@@ -108,8 +108,7 @@ export class StoreBilling implements Billing {
 
   async openSubscriptionManagement(): Promise<void> {
     const iap = await this.connectToStore();
-    const purchases = await iap.getAvailablePurchases();
-    const subscription = purchases.find(({ productId }) => findProduct(productId)?.kind === 'subscription');
+    const [subscription] = await listSubscriptions(iap);
     await iap.deepLinkToSubscriptions({
       packageNameAndroid: this.options.applicationId,
       skuAndroid: subscription?.productId,

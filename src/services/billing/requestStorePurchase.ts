@@ -1,7 +1,7 @@
 import type { MutationRequestPurchaseArgs, Purchase, RequestSubscriptionAndroidProps } from 'expo-iap';
 import type { StoreName } from '../../core/api/entitlementEndpoint';
-import { findProduct } from '../../core/entitlement/products';
 import type { IapModule } from './IapModule';
+import { isSubscription, listSubscriptions } from './listSubscriptions';
 import { fetchStoreProducts, selectPlayOffer } from './storeOffers';
 
 /** Shows the payment sheet. Resolves to the unfinished purchase, or rejects with expo-iap's error. */
@@ -55,8 +55,7 @@ async function createPlaySubscriptionRequest(
   const request = { skus: [sku], subscriptionOffers: [{ sku, offerToken }] };
 
   // Play bills both plans unless the request names the one that it replaces.
-  const ownedPurchases = await iap.getAvailablePurchases();
-  const otherPlan = ownedPurchases.find(({ productId }) => productId !== sku && isSubscription(productId));
+  const otherPlan = (await listSubscriptions(iap)).find(({ productId }) => productId !== sku);
   if (!otherPlan) return request;
   return {
     ...request,
@@ -66,8 +65,4 @@ async function createPlaySubscriptionRequest(
       replacementMode: 'with-time-proration',
     },
   };
-}
-
-function isSubscription(productId: string): boolean {
-  return findProduct(productId)?.kind === 'subscription';
 }

@@ -4,6 +4,7 @@ import { StoreBilling } from '../../../src/services/billing/StoreBilling';
 const FREE_PHASE = { billingPeriod: 'P1W', formattedPrice: 'Free', priceAmountMicros: '0' };
 const PAID_PHASE = { billingPeriod: 'P1Y', formattedPrice: '24,99 €', priceAmountMicros: '24990000' };
 const YEARLY_PRODUCT = { id: 'pro.yearly', type: 'subs', currency: 'EUR' };
+const SUSPENDED_PLAN = { productId: 'pro.monthly', purchaseToken: 'paused', isSuspendedAndroid: true };
 const PRODUCTS_BY_STORE = {
   apple: {
     ...YEARLY_PRODUCT,
@@ -40,11 +41,16 @@ function createBilling(store, iapOverrides = {}) {
   return new StoreBilling({ iap, store, fileStorage: new MemoryFileStorage() });
 }
 
+function createPlayListing(purchases) {
+  return async (options) =>
+    purchases.filter(({ isSuspendedAndroid }) => options?.includeSuspendedAndroid || !isSuspendedAndroid);
+}
+
 async function capturePlayRequest(ownedPurchases) {
   const requestPurchase = jest.fn().mockRejectedValue({ code: 'user-cancelled' });
   await createBilling('google', {
     requestPurchase,
-    getAvailablePurchases: async () => ownedPurchases,
+    getAvailablePurchases: createPlayListing(ownedPurchases),
   }).purchaseProduct('pro.yearly');
   return requestPurchase.mock.calls[0][0].request.google;
 }
@@ -73,6 +79,20 @@ it('replaces the current Play plan instead of adding a second one', async () => 
     purchaseToken: 'current',
     subscriptionProductReplacementParams: { oldProductId: 'pro.monthly' },
   });
+});
+
+it('replaces a suspended Play plan, which would bill again when it resumes', async () => {
+  expect(await capturePlayRequest([SUSPENDED_PLAN])).toMatchObject({ purchaseToken: 'paused' });
+});
+
+it('opens the management page of a suspended Play plan', async () => {
+  const deepLinkToSubscriptions = jest.fn();
+  const getAvailablePurchases = createPlayListing([SUSPENDED_PLAN]);
+  await createBilling('google', {
+    deepLinkToSubscriptions,
+    getAvailablePurchases,
+  }).openSubscriptionManagement();
+  expect(deepLinkToSubscriptions).toHaveBeenCalledWith({ skuAndroid: 'pro.monthly' });
 });
 
 it('connects again after a failed connection', async () => {
