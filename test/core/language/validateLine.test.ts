@@ -17,6 +17,8 @@ const PROBLEMS_BY_TOPIC = {
     ['setblock ~ ~ ~ apple', 'error itemAsBlock: apple'],
     ['kill @e[type=pigg]', 'error unknownIdentifier: pigg'],
     ['summon player', 'error unsummonableEntity: player'],
+    ['summon falling_block', 'error unsummonableEntity: falling_block'],
+    ['summon painting', 'error unsummonableEntity: painting'],
     ['function house/door', 'warning unknownFunction: house/door'],
     ['kill @a[scores={coin=1}]', 'warning unknownObjective: coin'],
     ['scriptevent start', 'warning missingNamespace: start'],

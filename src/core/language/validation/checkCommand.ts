@@ -1,4 +1,5 @@
 import {
+  canSummonEntity,
   EQUIPMENT_SLOTS,
   GAME_RULES,
   getMaxEnchantmentLevel,
@@ -40,7 +41,6 @@ const RULES_BY_COMMAND = new Map<string, CommandRule>([
   ['xp', checkExperience],
 ]);
 
-const UNSUMMONABLE_ENTITIES = ['player', 'item'];
 const UNUSED_GAME_MODE_IDS = [3, 4];
 
 /** Applies the rules that concern a whole command, or several of its arguments. */
@@ -92,7 +92,7 @@ function checkGameModeId(check: LineCheck, command: CommandNode): void {
 
 function checkSummonedEntity(check: LineCheck, command: CommandNode): void {
   const entity = getArgument(command, 'entity', 'string');
-  if (entity && UNSUMMONABLE_ENTITIES.includes(normalizeIdentifier(entity.value))) {
+  if (entity && !canSummonEntity(normalizeIdentifier(entity.value))) {
     check.diagnostics.push(createError(entity, { code: 'unsummonableEntity', name: entity.value }));
   }
 }
