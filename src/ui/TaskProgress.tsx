@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { spacing } from './theme/tokens';
+import { useIsSlow } from './useIsSlow';
 
 export interface TaskProgressProps {
   readonly label: string;
@@ -15,18 +16,11 @@ export interface TaskProgressProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-const APPEARANCE_DELAY_MS = 300;
-
 /** One row of progress. Mount it while a task runs: it stays hidden for a task that ends quickly. */
 export function TaskProgress({ label, progress, onCancel, style }: TaskProgressProps): ReactNode {
   const { t } = useLingui();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  if (!isVisible) return null;
+  const isSlow = useIsSlow(true);
+  if (!isSlow) return null;
   return (
     <View style={[styles.row, style]}>
       <View style={styles.status}>

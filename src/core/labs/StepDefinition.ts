@@ -1,3 +1,4 @@
+import type { Vector3 } from '../geometry/box';
 import type { StartingScene } from '../simulator';
 
 /** The code of one step and how it is checked. The goal is whatever `solution` does in each run. */
@@ -26,6 +27,8 @@ export interface StepDefinition {
 export interface CheckRun {
   /** Defaults to the step's `functionName`. */
   readonly entryFunction?: string;
+  /** Runs the entry function this far from the player, which tells `@p` from `@s`. */
+  readonly entryOffset?: Vector3;
   readonly scene?: StartingScene;
   readonly tickCount?: number;
 }

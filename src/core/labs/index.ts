@@ -8,5 +8,12 @@ export { listStateChanges, type StateChange } from './listStateChanges';
 export { planStepFix, type StepFix } from './planStepFix';
 export { repairCode } from './repairCode';
 export type { Section } from './sections';
-export { findStepSection, planStepSetup, readFunctionText, readStepCode, type StepContext } from './stepCode';
+export {
+  findStepSection,
+  planStepSetup,
+  planSupportFiles,
+  readFunctionText,
+  readStepCode,
+  type StepContext,
+} from './stepCode';
 export * from './StepDefinition';

@@ -39,13 +39,17 @@ export function planStepSetup(context: StepContext, title: string): FileChange[]
   return [...supportChanges, createFunctionChange(functionName, text)];
 }
 
-/** Adds the provided functions and the tick.json entry that the pack lacks. */
+/** Adds the provided functions and tick.json entries that the pack lacks, for this step and the earlier ones. */
 export function planSupportFiles({ source, steps, stepIndex }: StepContext): FileChange[] {
-  const { functionName, providedFunctions = {}, runsEveryTick } = getStep(steps, stepIndex);
-  const changes = Object.entries(providedFunctions)
+  const reachedSteps = steps.slice(0, stepIndex + 1);
+  const changes = reachedSteps
+    .flatMap(({ providedFunctions = {} }) => Object.entries(providedFunctions))
     .filter(([name]) => !source.functions.has(name))
     .map(([name, text]) => createFunctionChange(name, text));
-  const tickText = runsEveryTick ? addTickFunction(source.tickJson?.text, functionName) : undefined;
+  let tickText = source.tickJson?.text;
+  for (const { functionName, runsEveryTick } of reachedSteps) {
+    if (runsEveryTick) tickText = addTickFunction(tickText, functionName) ?? tickText;
+  }
   if (tickText === undefined || tickText === source.tickJson?.text) return changes;
   return [...changes, { kind: 'writeText', path: TICK_JSON_PATH, text: tickText }];
 }

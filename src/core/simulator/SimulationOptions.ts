@@ -7,6 +7,8 @@ import type { Weather } from './SimulationResult';
 export interface SimulationOptions {
   /** A function name such as `cottage/roof`. The player runs it at tick 0. */
   readonly entryFunction: string;
+  /** Where the entry function runs, relative to the player, as after `execute as` without `at`. */
+  readonly entryOffset?: Vector3;
   /** How many ticks follow the entry function. Defaults to 0. */
   readonly tickCount?: number;
   /** Seeds `@r` and `scoreboard players random`. */

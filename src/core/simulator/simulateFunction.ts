@@ -1,3 +1,4 @@
+import { addVectors, ZERO_VECTOR } from '../geometry/vector';
 import { getFunctionPath } from '../pack/packPaths';
 import type { PackSource } from '../pack/packSource';
 import type { Task } from '../scheduler';
@@ -12,7 +13,7 @@ import { Simulation } from './state/Simulation';
 
 /** Runs the entry function as the player, then `tickCount` ticks. Equal inputs give equal results. */
 export function* simulateFunction(source: PackSource, options: SimulationOptions): Task<SimulationResult> {
-  const { entryFunction, tickCount = 0, scene = {} } = options;
+  const { entryFunction, entryOffset = ZERO_VECTOR, tickCount = 0, scene = {} } = options;
   const simulation = new Simulation(source, options);
   const player = applyStartingScene(simulation, scene);
 
@@ -20,7 +21,8 @@ export function* simulateFunction(source: PackSource, options: SimulationOptions
     functionName: entryFunction,
     location: { path: getFunctionPath(entryFunction), line: 1 },
   };
-  yield* runTopLevelCall(entryCall, createEntityContext(simulation, player));
+  const position = addVectors(player.position, entryOffset);
+  yield* runTopLevelCall(entryCall, { ...createEntityContext(simulation, player), position });
 
   const tickCalls = readTickCalls(simulation);
   const serverContext = createServerContext(simulation);

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { ExportReport } from '../../core/pack/export/exportReport';
 import { canExport } from '../../core/pack/export/runExportChecks';
 import { useServices } from '../../services/Services';
-import { Button, Notice, ScreenFooter } from '../../ui';
+import { Button, Notice, ScreenFooter, useIsSlow } from '../../ui';
 import type { ExportTarget } from './useSendFile';
 
 export interface ExportActionsProps {
@@ -26,9 +26,11 @@ export function ExportActions({
 }: ExportActionsProps): ReactNode {
   const { t } = useLingui();
   const { sharing } = useServices();
+  const isBusy = useIsSlow(isChecking);
   const isBlocked = !canExport(report.checks);
   const hasCommandErrors = report.commandErrors.length > 0;
   const offersGame = sharing.canOpenGame && !isBlocked && !hasCommandErrors;
+  const exportLabel = hasCommandErrors && !isBlocked ? t`Export anyway` : t`Export`;
 
   return (
     <ScreenFooter>
@@ -48,9 +50,10 @@ export function ExportActions({
         variant={offersGame ? 'secondary' : 'primary'}
         icon={Share}
         isDisabled={isBlocked || isChecking}
+        isBusy={isBusy}
         onPress={() => onExport('shareSheet')}
       >
-        {hasCommandErrors && !isBlocked ? t`Export anyway` : t`Export`}
+        {isBusy ? t`Checking your pack…` : exportLabel}
       </Button>
     </ScreenFooter>
   );

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkStep } from '../../../src/core/labs';
+import { checkStep, planSupportFiles } from '../../../src/core/labs';
 import { createPackFiles } from '../../../src/core/pack/createPackFiles';
 import { runExportChecks } from '../../../src/core/pack/export/runExportChecks';
 import { encodeText } from '../../../src/core/pack/packText';
@@ -27,6 +27,24 @@ it.each([
   const source = readPackSource(writeAnswers(lab, stepIndex, code));
   expect(runTaskSync(checkStep({ source, steps: lab.steps, stepIndex }))).toHaveProperty('runIndex');
 });
+
+it('fails a prize for the nearest player, who need not be the winner', () => {
+  const lab = getLab('minigame');
+  const source = readPackSource(writeAnswers(lab, 4, 'give @p golden_helmet\ntitle @a title Winner'));
+  expect(runTaskSync(checkStep({ source, steps: lab.steps, stepIndex: 4 }))).toMatchObject({ runIndex: 1 });
+});
+
+it.each(['functions/tick.json', 'functions/hill/build.mcfunction'])(
+  'restores %s of an earlier step after its deletion',
+  (path) => {
+    const lab = getLab('minigame');
+    const files = new Map(writeAnswers(lab, 6, ''));
+    files.delete(path);
+    expect(planSupportFiles({ source: readPackSource(files), steps: lab.steps, stepIndex: 6 })).toMatchObject(
+      [{ path }],
+    );
+  },
+);
 
 describe.each([...LABS, ...DRILLS])('the finished pack of $id', (lab) => {
   it('passes every export check', () => {

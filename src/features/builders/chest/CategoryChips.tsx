@@ -2,9 +2,8 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { ITEM_CATEGORIES, type ItemCategory } from '../../../core/builders/chest/itemCategories';
-import { Chip, spacing } from '../../../ui';
+import { FilterChips } from '../../../ui';
 
 interface CategoryChipsProps {
   /** Undefined stands for all categories. */
@@ -28,25 +27,12 @@ const CATEGORY_TITLES: Readonly<Record<ItemCategory, MessageDescriptor>> = {
 export function CategoryChips({ value, onChange }: CategoryChipsProps): ReactNode {
   const { t } = useLingui();
   return (
-    <View role="radiogroup" aria-label={t`Category`}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip label={t`All`} isSelected={value === undefined} onPress={() => onChange(undefined)} />
-        {ITEM_CATEGORIES.map((category) => (
-          <Chip
-            key={category}
-            label={t(CATEGORY_TITLES[category])}
-            isSelected={category === value}
-            onPress={() => onChange(category)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <FilterChips
+      label={t`Category`}
+      options={ITEM_CATEGORIES}
+      titles={CATEGORY_TITLES}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: spacing.sm, paddingHorizontal: spacing.lg } });

@@ -13,12 +13,14 @@ import { FUNCTIONS_DIRECTORY } from '../../../core/pack/packPaths';
 import { getBaseName, isInsideDirectory, listAncestorPaths } from '../../../core/paths/relativePaths';
 import {
   ListRow,
+  ProgressBar,
   PromptDialog,
   SearchSheet,
   Sheet,
   TaskProgress,
   Text,
   useDialog,
+  useIsSlow,
   useToast,
 } from '../../../ui';
 import { useProjectValue, useUndoableChanges } from '../../storage';
@@ -38,6 +40,8 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
   const { project, entryDialog, showLocation } = useWorkspace();
   const { getPathError } = useFileOperations();
   const { isPlanning, progress, runPlan, cancelPlan } = usePackPlanner(project);
+  // The rename dialog stays open and shows its own progress.
+  const isMoveSlow = useIsSlow(isPlanning && openKind !== 'rename');
   const applyUndoableChanges = useUndoableChanges(project);
   const showToast = useToast();
   const mentionDialog = useDialog<readonly string[]>();
@@ -99,6 +103,10 @@ export function MoveDialogs({ entry, openKind }: MoveDialogsProps): ReactNode {
         onSelect={moveToDirectory}
         onClose={entryDialog.closeDialog}
       />
+      <Sheet isOpen={isMoveSlow} title={t`Move to folder`} onClose={cancelPlan}>
+        <Text color="textMuted">{t`Checking your pack…`}</Text>
+        <ProgressBar label={t`Checking your pack…`} progress={progress} />
+      </Sheet>
       <Sheet isOpen={mentionDialog.isOpen} title={t`Check these files`} onClose={mentionDialog.closeDialog}>
         <Text color="textMuted">
           <Trans>They mention the old name and were not changed.</Trans>

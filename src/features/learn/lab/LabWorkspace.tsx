@@ -46,7 +46,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
   const paneRef = useRef<CodePaneHandle>(null);
   const openStep = { lab, project, stepIndex };
   const editor = useStepEditor(openStep, paneRef);
-  const { feedback, runAction, undoFix } = useStepFeedback(openStep, editor.showStepLines);
+  const { feedback, busyAction, runAction, undoFix } = useStepFeedback(openStep, editor.showStepLines);
 
   const step = getStep(lab.steps, stepIndex);
   const { hasResults, hasInstruction, hasCode } = getVisibleParts(layout, feedback?.kind, isResultsToggleOn);
@@ -58,6 +58,7 @@ export function LabWorkspace({ lab, project, onFinish }: LabWorkspaceProps): Rea
   const actionProps = {
     isPassed: feedback?.kind === 'passed',
     isLastStep,
+    busyAction,
     onNext: isLastStep ? onFinish : () => showStep(stepIndex + 1),
     onAction: (action: StepAction) => {
       paneRef.current?.blur();

@@ -9,6 +9,7 @@ import type { StepAction } from './useStepFeedback';
 interface StepActionsProps {
   readonly isPassed: boolean;
   readonly isLastStep: boolean;
+  readonly busyAction: StepAction | undefined;
   readonly onAction: (action: StepAction) => void;
   readonly onNext: () => void;
 }
@@ -18,15 +19,23 @@ interface PrimaryStepButtonProps extends StepActionsProps {
 }
 
 export function StepActions(props: StepActionsProps): ReactNode {
-  const { isPassed, onAction } = props;
+  const { isPassed, busyAction, onAction } = props;
   return (
     <View style={styles.row}>
       {!isPassed && (
         <>
-          <Button onPress={() => onAction('hint')} style={styles.secondaryButton}>
+          <Button
+            isBusy={busyAction === 'hint'}
+            onPress={() => onAction('hint')}
+            style={styles.secondaryButton}
+          >
             <Trans>Hint</Trans>
           </Button>
-          <Button onPress={() => onAction('fix')} style={styles.secondaryButton}>
+          <Button
+            isBusy={busyAction === 'fix'}
+            onPress={() => onAction('fix')}
+            style={styles.secondaryButton}
+          >
             <Trans>Fix for me</Trans>
           </Button>
         </>
@@ -39,6 +48,7 @@ export function StepActions(props: StepActionsProps): ReactNode {
 export function PrimaryStepButton({
   isPassed,
   isLastStep,
+  busyAction,
   onAction,
   onNext,
   style,
@@ -49,7 +59,13 @@ export function PrimaryStepButton({
       {isLastStep ? t`Finish` : t`Next`}
     </Button>
   ) : (
-    <Button variant="primary" icon={Check} onPress={() => onAction('check')} style={style}>
+    <Button
+      variant="primary"
+      icon={Check}
+      isBusy={busyAction === 'check'}
+      onPress={() => onAction('check')}
+      style={style}
+    >
       <Trans>Check</Trans>
     </Button>
   );

@@ -6,6 +6,7 @@ import {
   getStep,
   isFixable,
   planStepFix,
+  planSupportFiles,
   readFunctionText,
   readStepCode,
   repairCode,
@@ -15,7 +16,7 @@ import {
 import { getFunctionPath } from '../../../core/pack/packPaths';
 import type { PackSource } from '../../../core/pack/packSource';
 import { runTask, type Task } from '../../../core/scheduler';
-import { playHaptic, useTaskControl } from '../../../ui';
+import { playHaptic, useIsSlow, useTaskControl } from '../../../ui';
 import { useRecordEvent } from '../../telemetry';
 import { createHintFeedback, type Feedback } from '../hints/feedback';
 import { useProgress, useRecordProgress } from '../progress/useProgress';
@@ -25,6 +26,8 @@ export type StepAction = 'check' | 'hint' | 'fix';
 
 export interface StepFeedback {
   readonly feedback: Feedback | undefined;
+  /** The running action, once it has taken long enough to need an indicator. */
+  readonly busyAction: StepAction | undefined;
   /** Every action checks first, so that a correct answer is never hinted at or overwritten. */
   readonly runAction: (action: StepAction) => void;
   readonly undoFix: () => void;
@@ -44,6 +47,8 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
   const recordProgress = useRecordProgress(lab);
   const recordEvent = useRecordEvent();
   const [state, setState] = useState<FeedbackState>();
+  const [runningAction, setRunningAction] = useState<StepAction>();
+  const isSlow = useIsSlow(runningAction !== undefined);
 
   // A hint stays while the learner acts on it. A pass or a fix describes one version of the code.
   const isEdited = useSyncExternalStore(project.subscribe, () => project.source !== state?.source);
@@ -55,16 +60,28 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
   const showFeedback = (value: Feedback): void =>
     setState({ feedback: value, stepIndex, source: project.source });
 
-  function startTask<Result>(task: Task<Result>, onCompleted: (result: Result) => void): void {
+  /** Starts again when the code changes meanwhile, so that a result always describes the current code. */
+  function startTask<Result>(
+    createTask: (context: StepContext) => Task<Result>,
+    action: StepAction | undefined,
+    onCompleted: (result: Result) => void,
+  ): void {
+    const context = getContext();
     cancelTask();
-    runTask(task, { signal: createTaskOptions().signal })
-      .then((outcome) => outcome.kind === 'completed' && onCompleted(outcome.result))
+    setRunningAction(action);
+    runTask(createTask(context), { signal: createTaskOptions().signal })
+      .then((outcome) => {
+        if (outcome.kind === 'cancelled') return;
+        if (project.source !== context.source) return startTask(createTask, action, onCompleted);
+        setRunningAction(undefined);
+        onCompleted(outcome.result);
+      })
       .catch(showBoundary);
   }
 
   const restorePass = useEffectEvent(() => {
     if (stepIndex < passedStepCount)
-      startTask(checkStep(getContext()), (difference) => difference ?? showFeedback({ kind: 'passed' }));
+      startTask(checkStep, undefined, (difference) => difference ?? showFeedback({ kind: 'passed' }));
   });
   useEffect(() => restorePass(), [stepIndex]);
 
@@ -98,11 +115,14 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
   }
 
   function runAction(action: StepAction): void {
-    startTask(checkStep(getContext()), (difference) => {
+    // Correct lines would also pass in a pack whose tick.json no longer runs them.
+    const supportChanges = planSupportFiles(getContext());
+    if (supportChanges.length > 0) project.applyChanges(supportChanges);
+    startTask(checkStep, action, (difference) => {
       if (action === 'check') recordEvent({ name: 'lab_step_checked', labId: lab.id, passed: !difference });
       if (difference === undefined) return passStep();
       if (action === 'fix' && isFixable(getContext(), difference))
-        return startTask(repairCode(getContext()), applyFix);
+        return startTask(repairCode, action, applyFix);
       showHint(difference);
     });
   }
@@ -114,5 +134,5 @@ export function useStepFeedback({ lab, project, stepIndex }: OpenStep, onFixed: 
     ]);
   }
 
-  return { feedback, runAction, undoFix };
+  return { feedback, busyAction: isSlow ? runningAction : undefined, runAction, undoFix };
 }

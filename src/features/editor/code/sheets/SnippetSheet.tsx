@@ -2,8 +2,8 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useLingui } from '@lingui/react/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chip, Icon, NoMatches, SearchInput, Sheet, spacing, Text, Touchable } from '../../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { FilterChips, Icon, NoMatches, SearchInput, Sheet, spacing, Text, Touchable } from '../../../../ui';
 import {
   getSnippetText,
   searchSnippets,
@@ -49,28 +49,14 @@ function SnippetPicker({
   return (
     <>
       <SearchInput label={t`Search`} value={query} onChangeText={setQuery} style={styles.search} />
-      <View role="radiogroup" aria-label={t`Topic`}>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.tags}
-        >
-          <Chip
-            label={t`All`}
-            isSelected={selectedTag === undefined}
-            onPress={() => setSelectedTag(undefined)}
-          />
-          {SNIPPET_TAGS.map((tag) => (
-            <Chip
-              key={tag}
-              label={t(SNIPPET_TAG_TITLES[tag])}
-              isSelected={tag === selectedTag}
-              onPress={() => setSelectedTag(tag)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <FilterChips
+        label={t`Topic`}
+        options={SNIPPET_TAGS}
+        titles={SNIPPET_TAG_TITLES}
+        value={selectedTag}
+        onChange={setSelectedTag}
+        style={styles.tags}
+      />
       <LegendList
         key={`${selectedTag}/${query}`}
         data={matches}
@@ -101,7 +87,7 @@ function SnippetPicker({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
-  tags: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  tags: { paddingVertical: spacing.xs },
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   rowHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -26,6 +26,9 @@ const WIN_RUN: CheckRun = {
   scene: { player: { tags: ['playing'] }, entities: [createPlayer('Mia', [3, 0, 1], { tags: ['playing'] })] },
 };
 
+/** The loop calls the win function with `as` and no `at`, so another player can be nearer than the winner. */
+const DISTANT_WINNER_RUN: CheckRun = { ...WIN_RUN, entryOffset: { x: 3, y: 0, z: 1 } };
+
 const HIGH_SCORE_RUN: CheckRun = { scene: { ...WIN_RUN.scene, scores: { points: { Mia: 250 } } } };
 
 export const MINIGAME_LAB: Lab = {
@@ -78,7 +81,7 @@ export const MINIGAME_LAB: Lab = {
       functionName: WIN_FUNCTION,
       solution: 'give @s golden_helmet\ntitle @a title We have a winner!',
       explanation: msg`Here <code>@s</code> is the winner, and <code>@a</code> is everyone.`,
-      runs: [WIN_RUN],
+      runs: [WIN_RUN, DISTANT_WINNER_RUN],
     },
     {
       title: msg`End the round`,
