@@ -67,6 +67,19 @@ test('a deleted pack can be restored after a relaunch', async ({ page }) => {
   await expect(getProjectCard(page)).toBeVisible();
 });
 
+test('the full-disk toast keeps its pack after the menu of another was opened', async ({ page }) => {
+  await addProjectCard(page);
+  await runProjectAction(page, 'Castle', 'Duplicate');
+  await expect(getProjectCard(page, 'Castle 2')).toBeVisible();
+  await runPanelAction(page, 'Disk', 'Full');
+  await runProjectAction(page, 'Castle', 'Delete');
+  const dialog = page.getByRole('dialog', { name: 'Delete “Castle”?' });
+  await tapButton(dialog, 'Delete');
+  await runProjectAction(page, 'Castle 2', 'Close');
+  await tapButton(page, 'Delete forever');
+  await expect(dialog.getByText('You can’t undo this.')).toBeVisible();
+});
+
 test('a pack can be deleted forever when the disk is full', async ({ page }) => {
   await addProjectCard(page);
   await runPanelAction(page, 'Disk', 'Full');
