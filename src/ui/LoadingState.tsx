@@ -12,21 +12,23 @@ export interface LoadingStateProps {
   /** An image from `artwork.ts`, for a state that fills the screen. */
   readonly artwork?: number;
   readonly label: string;
-  /** In [0, 1]. Without it, a spinner shows. */
+  /** In [0, 1]. Until it exceeds 0, a spinner shows. */
   readonly progress?: number;
   readonly onCancel?: () => void;
 }
 
-export function LoadingState({ artwork, label, progress, onCancel }: LoadingStateProps): ReactNode {
+export function LoadingState({ artwork, label, progress = 0, onCancel }: LoadingStateProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
       {artwork !== undefined && <StateArtwork source={artwork} />}
-      {progress === undefined ? (
-        <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
-      ) : (
-        <ProgressBar label={label} progress={progress} />
-      )}
+      <View style={styles.indicator}>
+        {progress === 0 ? (
+          <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+        ) : (
+          <ProgressBar label={label} progress={progress} />
+        )}
+      </View>
       <Text color="textMuted" align="center">
         {label}
       </Text>
@@ -49,5 +51,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  indicator: { height: size.touchTarget, justifyContent: 'center' },
   cancelButton: { alignSelf: 'center' },
 });

@@ -70,7 +70,7 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.control - SEGMENT_INSET,
   },
   selectedSegment: {

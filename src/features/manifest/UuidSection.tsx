@@ -25,7 +25,7 @@ export function UuidSection({ project, manifest }: UuidSectionProps): ReactNode 
   const { t } = useLingui();
   const { createUuid } = useProjectRepository();
   const isReadOnly = useProjectValue(project, 'isReadOnly');
-  const { value: selectedRow, isOpen, openDialog, closeDialog } = useDialog<UuidRow>();
+  const { value: selectedIndex, isOpen, openDialog, closeDialog } = useDialog<number>();
 
   const rows: UuidRow[] = [
     {
@@ -43,6 +43,7 @@ export function UuidSection({ project, manifest }: UuidSectionProps): ReactNode 
       }),
     })),
   ];
+  const selectedRow = selectedIndex === undefined ? undefined : rows[selectedIndex];
 
   function isUsable({ uuid }: UuidRow): boolean {
     return isUuid(uuid) && rows.filter((row) => row.uuid.toLowerCase() === uuid.toLowerCase()).length === 1;
@@ -77,7 +78,7 @@ export function UuidSection({ project, manifest }: UuidSectionProps): ReactNode 
               label={t`Regenerate ${label}`}
               variant="secondary"
               isDisabled={isReadOnly}
-              onPress={() => openDialog(row)}
+              onPress={() => openDialog(rowIndex)}
             />
           </View>
         );

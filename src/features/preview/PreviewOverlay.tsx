@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PackSource } from '../../core/pack/packSource';
 import type { SourceLocation } from '../../core/simulator';
-import { IconButton, size, spacing, Touchable, useHasLargeText } from '../../ui';
+import { IconButton, size, spacing, useHasLargeText } from '../../ui';
 import { BuildProgress } from './controls/BuildProgress';
 import { BuildSummary } from './controls/BuildSummary';
 import { CameraButtons } from './controls/CameraButtons';
-import { CompassDial } from './controls/CompassDial';
+import { Compass } from './controls/Compass';
 import { LayerSlider } from './controls/LayerSlider';
 import { CORNER_STACK_WIDTH, getOverlayLayout } from './controls/overlayLayout';
 import { overlayStyles } from './controls/overlayStyles';
@@ -84,14 +84,7 @@ export function PreviewOverlay({
             <IconButton icon={ClipboardList} label={t`Inspector`} onPress={() => onOpenSheet('inspector')} />
           </SceneToolbar>
           {hasCompass && (
-            <Touchable
-              role="switch"
-              aria-label={t`Camera`}
-              aria-checked={isCameraOpen}
-              onPress={() => setIsCameraOpen(!isCameraOpen)}
-            >
-              <CompassDial controller={scene.controller} isHighlighted={isCameraOpen} />
-            </Touchable>
+            <Compass scene={scene} isChecked={isCameraOpen} onPress={() => setIsCameraOpen(!isCameraOpen)} />
           )}
         </View>
       </View>

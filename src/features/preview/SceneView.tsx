@@ -53,6 +53,7 @@ export function SceneView({
 }: SceneViewProps): ReactNode {
   const { t } = useLingui();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const cameraSwitchProps = { isChecked: isCameraOpen, onPress: () => setIsCameraOpen(!isCameraOpen) };
   const showsGameText = result !== undefined && !isCameraOpen;
   const scene = useScene(result, { viewAngles, framesEveryChange: true, getInsets: () => LABEL_INSETS });
   return (
@@ -70,14 +71,9 @@ export function SceneView({
             <BuildProgress simulationProgress={progress} meshingProgress={scene.meshingProgress} />
           </View>
           <SceneToolbar scene={scene} direction="row" hasLayerButton={hasLayerSlider}>
-            <IconButton
-              icon={Video}
-              label={t`Camera`}
-              isChecked={isCameraOpen}
-              onPress={() => setIsCameraOpen(!isCameraOpen)}
-            />
+            {!hasCompass && <IconButton icon={Video} label={t`Camera`} {...cameraSwitchProps} />}
           </SceneToolbar>
-          {hasCompass && <Compass scene={scene} />}
+          {hasCompass && <Compass scene={scene} {...cameraSwitchProps} />}
         </View>
         <View style={overlayStyles.middle}>
           {showsGameText && <TitleOverlay result={result} style={{ alignSelf: 'center' }} />}

@@ -4,25 +4,18 @@ import { Touchable } from '../../../ui';
 import type { SceneCamera } from '../camera/useSceneCamera';
 import { CompassDial } from './CompassDial';
 
-const EIGHTH_TURN = Math.PI / 4;
-
-/** Points north. A tap turns the view by an eighth. */
-export function Compass({
-  scene: { controller, animateCamera },
-}: {
+interface CompassProps {
   readonly scene: SceneCamera;
-}): ReactNode {
+  readonly isChecked: boolean;
+  readonly onPress: () => void;
+}
+
+/** Points north, and is the switch of the camera buttons. */
+export function Compass({ scene, isChecked, onPress }: CompassProps): ReactNode {
   const { t } = useLingui();
-
-  function turnView(): void {
-    const camera = controller.getCamera();
-    controller.markUserMoved();
-    animateCamera({ ...camera, yaw: (Math.round(camera.yaw / EIGHTH_TURN) - 1) * EIGHTH_TURN });
-  }
-
   return (
-    <Touchable aria-label={t`Turn the view`} onPress={turnView}>
-      <CompassDial controller={controller} />
+    <Touchable role="switch" aria-label={t`Camera`} aria-checked={isChecked} onPress={onPress}>
+      <CompassDial controller={scene.controller} isHighlighted={isChecked} />
     </Touchable>
   );
 }
