@@ -80,6 +80,8 @@ test.describe('with Pro', () => {
     await tapButton(page, 'Choose a photo');
     await (await chooser).setFiles(PHOTO_PATH);
     await expect(page.getByRole('dialog', { name: 'Crop' })).toBeVisible();
+    await tapButton(page, 'Move right');
+    await expect(page.getByRole('slider', { name: 'Top left corner' })).toHaveAttribute('aria-valuenow', '5');
     await captureState('image-crop');
     await tapButton(page, 'Use photo');
     await expect(page.getByRole('button', { name: 'Add to pack' })).toBeVisible();

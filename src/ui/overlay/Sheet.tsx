@@ -102,7 +102,7 @@ function SheetPanel({
         <View collapsable={false}>
           {!isWide && <View style={styles.handle} />}
           <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+            <Text role="heading" variant="title" numberOfLines={5} style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} label={t`Close`} onPress={onClose} />
