@@ -14,11 +14,23 @@ const KEYWORDS_BY_TYPE: Partial<Record<ParameterType, string>> = {
 
 /** Parses the catalog's notation, such as `<target: target> add [amount: integer 1..64]`. */
 export function parseOverloadSyntax(syntax: string): Parameter[] {
-  return [...syntax.matchAll(PARAMETER_PATTERN)].map(([, bracket, name = '', typeText = '', word]) =>
-    word === undefined
-      ? { name, isOptional: bracket === '[', ...parseType(typeText) }
-      : { name: parseKeyword(word).text, isOptional: false, type: 'keyword', keywords: parseKeywords(word) },
-  );
+  return [...syntax.matchAll(PARAMETER_PATTERN)]
+    .map(([, bracket, name = '', typeText = '', word]) =>
+      word === undefined
+        ? { name, isOptional: bracket === '[', ...parseType(typeText) }
+        : {
+            name: parseKeyword(word).text,
+            isOptional: false,
+            type: 'keyword',
+            keywords: parseKeywords(word),
+          },
+    )
+    .map(fillAbsentFields);
+}
+
+/** Parameters with one object shape keep the engine's inline caches in the parser effective. */
+function fillAbsentFields({ name, type, isOptional, keywords, registry, min, max }: Parameter): Parameter {
+  return { name, type, isOptional, keywords, registry, min, max };
 }
 
 /** Parses `word` or `word@1.21.50`, where the version is the first release with that word. */

@@ -30,8 +30,11 @@ export class OverloadMatcher {
     if (node.continuation && node.edges.length === 0) return node;
 
     // A keyword is never read as a name: `clear` in `effect @s clear` is not an effect.
-    const word = node.hasKeywords ? reader.readWord().toLowerCase() : '';
-    const keywordEdges = word === '' ? undefined : node.edgesByKeyword.get(word);
+    const word = node.hasKeywords ? reader.readWord() : '';
+    const keywordEdges =
+      word === ''
+        ? undefined
+        : (node.edgesByKeyword.get(word) ?? node.edgesByKeyword.get(word.toLowerCase()));
     const edges = keywordEdges ?? node.valueEdges;
     const matchedArguments = this.arguments;
     // Without a JIT, for…of allocates an iterator, and this loop runs once per argument.

@@ -26,7 +26,11 @@ function readFilter(reader: LineReader, schema: FilterSchema): Filter | undefine
   const isProperty = schema.userKeyParameter === PROPERTY_PARAMETER;
   const isKeyNegated = isProperty && reader.consumeSymbol('!');
   const key = readString(reader);
-  const parameter = key && (schema.userKeyParameter ?? schema.parameters.get(key.value.toLowerCase()));
+  const parameter =
+    key &&
+    (schema.userKeyParameter ??
+      schema.parameters.get(key.value) ??
+      schema.parameters.get(key.value.toLowerCase()));
   if (!key || !parameter) {
     reportKeyError(reader, schema, key);
     return undefined;

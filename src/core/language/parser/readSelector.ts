@@ -12,8 +12,7 @@ const NO_FILTERS: readonly Filter[] = [];
 export function readSelector(reader: LineReader): SelectorNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '@') return undefined;
-  reader.offset++;
-  const variable = reader.readPattern(VARIABLE_PATTERN).trimEnd();
+  const variable = readVariable(reader);
   const variableEnd = from + 1 + variable.length;
   if (!SELECTOR_VARIABLES.has(variable)) {
     reader.reportError(
@@ -39,4 +38,15 @@ export function readSelector(reader: LineReader): SelectorNode | undefined {
     );
   }
   return { kind: 'selector', from, to, variable, filters };
+}
+
+function readVariable(reader: LineReader): string {
+  const { text } = reader;
+  const from = ++reader.offset;
+  const letter = text[from] ?? '';
+  // Most selectors are one letter before a bracket or a lower-case word, and need no pattern.
+  const isOneLetter = text[from + 1] === '[' || (text[from + 1] === ' ' && text.charAt(from + 2) >= 'a');
+  if (!isOneLetter || !SELECTOR_VARIABLES.has(letter)) return reader.readPattern(VARIABLE_PATTERN).trimEnd();
+  reader.offset++;
+  return letter;
 }

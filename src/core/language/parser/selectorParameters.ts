@@ -87,8 +87,26 @@ export const SELECTOR_SCHEMA = createSchema([
   }),
 ]);
 
-function createParameter(name: string, type: ValueType, options?: Partial<FilterParameter>): FilterParameter {
-  return { name, type, isOptional: true, ...options };
+/** Lists every field, so that all filter parameters have one object shape. */
+function createParameter(
+  name: string,
+  type: ValueType,
+  options: Partial<FilterParameter> = {},
+): FilterParameter {
+  const { keywords, registry, min, max, canNegate, canBeEmpty, repetition, schema } = options;
+  return {
+    name,
+    type,
+    isOptional: true,
+    keywords,
+    registry,
+    min,
+    max,
+    canNegate,
+    canBeEmpty,
+    repetition,
+    schema,
+  };
 }
 
 function createSchema(parameters: FilterParameter[], userKeyParameter?: FilterParameter): FilterSchema {

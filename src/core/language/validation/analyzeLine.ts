@@ -34,11 +34,14 @@ export function analyzeLine(
   line: ParsedLine = parseLine(text, engineVersion),
 ): LineAnalysis {
   const isCommand = line.command !== undefined || line.clauses.length > 0;
-  const diagnostics = line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line));
+  const hasSyntaxProblem = line.diagnostics.length > 0;
+  const diagnostics = hasSyntaxProblem
+    ? line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line))
+    : [];
   const references: NameReference[] = [];
   const check: LineCheck = { text, engineVersion, diagnostics, references };
 
-  if (!diagnostics.some(invalidatesArguments)) {
+  if (!hasSyntaxProblem || !diagnostics.some(invalidatesArguments)) {
     forEachArgument(line, (argument) => checkArgument(check, argument));
     if (line.command) checkCommand(check, line.command);
   }
