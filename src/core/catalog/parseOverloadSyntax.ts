@@ -15,7 +15,7 @@ const KEYWORDS_BY_TYPE: Partial<Record<ParameterType, string>> = {
 /** Parses the catalog's notation, such as `<target: target> add [amount: integer 1..64]`. */
 export function parseOverloadSyntax(syntax: string): Parameter[] {
   return [...syntax.matchAll(PARAMETER_PATTERN)]
-    .map(([, bracket, name = '', typeText = '', word]) =>
+    .map(([, bracket, name = '', typeText = '', word]): Parameter =>
       word === undefined
         ? { name, isOptional: bracket === '[', ...parseType(typeText) }
         : {
