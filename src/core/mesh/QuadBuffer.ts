@@ -7,17 +7,22 @@ const { corner: CORNER, edgeU: EDGE_U, edgeV: EDGE_V, brightness: BRIGHTNESS } =
 /** A growing list of quads, reused from one chunk to the next. */
 export class QuadBuffer {
   private values = new Int16Array(INITIAL_QUAD_CAPACITY * QUAD_STRIDE);
+  /** Equals `values.length`, which costs a getter call without a JIT. */
+  private capacity = this.values.length;
   private length = 0;
 
   /** Appends a copy of `quad`, moved by a number of blocks. */
   addQuad(quad: Int16Array, x = 0, y = 0, z = 0): void {
-    if (this.length === this.values.length) this.doubleCapacity();
+    if (this.length === this.capacity) this.doubleCapacity();
     const { values, length: offset } = this;
     values.set(quad, offset);
-    values[offset + CORNER]! += x * UNITS_PER_BLOCK;
-    values[offset + CORNER + 1]! += y * UNITS_PER_BLOCK;
-    values[offset + CORNER + 2]! += z * UNITS_PER_BLOCK;
-    this.length += QUAD_STRIDE;
+    const cornerIndex = offset + CORNER;
+    // Under Metro, each use of an imported constant is a call.
+    const unitsPerBlock = UNITS_PER_BLOCK;
+    values[cornerIndex]! += x * unitsPerBlock;
+    values[cornerIndex + 1]! += y * unitsPerBlock;
+    values[cornerIndex + 2]! += z * unitsPerBlock;
+    this.length = offset + QUAD_STRIDE;
   }
 
   /** Multiplies each edge of the last quad together with its texture extent, so that the texture repeats. */
@@ -42,7 +47,8 @@ export class QuadBuffer {
   }
 
   private doubleCapacity(): void {
-    const values = new Int16Array(this.values.length * 2);
+    this.capacity *= 2;
+    const values = new Int16Array(this.capacity);
     values.set(this.values);
     this.values = values;
   }

@@ -10,6 +10,8 @@ export interface MeshPalette {
   readonly cubeFlags: Uint8Array;
   /** 1 for an opaque cube, which hides the faces that touch it and darkens those beside it. */
   readonly occluderFlags: Uint8Array;
+  /** 1 for a block whose faces occluders darken. */
+  readonly occlusionReceiverFlags: Uint8Array;
 }
 
 export function* createMeshPalette(blocks: readonly Block[], cache: MeshCache): Task<MeshPalette> {
@@ -27,5 +29,6 @@ export function* createMeshPalette(blocks: readonly Block[], cache: MeshCache): 
     occluderFlags: Uint8Array.from(models, ({ art }) =>
       art.shape.isCube && art.opacity === 'opaque' ? 1 : 0,
     ),
+    occlusionReceiverFlags: Uint8Array.from(models, (model) => (model.receivesOcclusion ? 1 : 0)),
   };
 }

@@ -1,5 +1,5 @@
 import type { BlockArt } from '../art/blockArt';
-import { DIRECTIONS, NORMALS } from '../geometry/direction';
+import { type Direction, DIRECTIONS, NORMALS } from '../geometry/direction';
 import { scaleVector } from '../geometry/vector';
 import type { Task } from '../scheduler';
 import { AIR_PALETTE_INDEX, type Chunk, CHUNK_SIZE } from '../simulator/world/Chunk';
@@ -10,7 +10,8 @@ import { getCellOffset, getRowStartCell } from './paddedChunk';
 import type { ChunkMesh } from './sceneMesh';
 
 interface ExposedCells {
-  readonly cubeCells: number[];
+  /** For each direction, the cubes that no opaque cube covers on that side. */
+  readonly cubeCells: Readonly<Record<Direction, number[]>>;
   readonly shapedCells: number[];
   readonly translucentArts: Set<BlockArt>;
 }
@@ -21,7 +22,7 @@ export function* meshChunk(context: ChunkContext, chunk: Chunk): Task<ChunkMesh>
   const needsSorting = translucentArts.size > 1;
   for (const direction of DIRECTIONS) {
     // Only faces of single blocks can be sorted exactly.
-    yield* meshCubeFaces(context, cubeCells, direction, { mergesTranslucentFaces: !needsSorting });
+    yield* meshCubeFaces(context, cubeCells[direction], direction, { mergesTranslucentFaces: !needsSorting });
   }
   yield* meshShapedBlocks(context, shapedCells);
   return {
@@ -35,7 +36,10 @@ export function* meshChunk(context: ChunkContext, chunk: Chunk): Task<ChunkMesh>
 /** Lists, in ascending order, the blocks that opaque cubes do not enclose. */
 function findExposedCells({ cells, palette }: ChunkContext, { rowMasks }: Chunk): ExposedCells {
   const { models, cubeFlags, occluderFlags } = palette;
-  const exposed: ExposedCells = { cubeCells: [], shapedCells: [], translucentArts: new Set() };
+  const cubeCells: ExposedCells['cubeCells'] = { up: [], down: [], south: [], north: [], east: [], west: [] };
+  const { up, down, south, north, east, west } = cubeCells;
+  const shapedCells: number[] = [];
+  const translucentArts = new Set<BlockArt>();
   // Metro turns each use of an imported constant into a call, so the inner loop reads a local.
   const airIndex = AIR_PALETTE_INDEX;
   const stepY = getCellOffset(NORMALS.up);
@@ -47,18 +51,27 @@ function findExposedCells({ cells, palette }: ChunkContext, { rowMasks }: Chunk)
     for (let cell = startCell; cell < endCell; cell++) {
       const paletteIndex = cells[cell]!;
       if (paletteIndex === airIndex) continue;
-      const isEnclosed =
-        occluderFlags[cells[cell + stepY]!] &&
-        occluderFlags[cells[cell - stepY]!] &&
-        occluderFlags[cells[cell + stepZ]!] &&
-        occluderFlags[cells[cell - stepZ]!] &&
-        occluderFlags[cells[cell + 1]!] &&
-        occluderFlags[cells[cell - 1]!];
-      if (isEnclosed) continue;
-      (cubeFlags[paletteIndex] ? exposed.cubeCells : exposed.shapedCells).push(cell);
+      const isUpCovered = occluderFlags[cells[cell + stepY]!];
+      const isDownCovered = occluderFlags[cells[cell - stepY]!];
+      const isSouthCovered = occluderFlags[cells[cell + stepZ]!];
+      const isNorthCovered = occluderFlags[cells[cell - stepZ]!];
+      const isEastCovered = occluderFlags[cells[cell + 1]!];
+      const isWestCovered = occluderFlags[cells[cell - 1]!];
+      if (isUpCovered && isDownCovered && isSouthCovered && isNorthCovered && isEastCovered && isWestCovered)
+        continue;
       const model = models[paletteIndex]!;
-      if (model.isTranslucent) exposed.translucentArts.add(model.art);
+      if (model.isTranslucent) translucentArts.add(model.art);
+      if (!cubeFlags[paletteIndex]) {
+        shapedCells.push(cell);
+        continue;
+      }
+      if (!isUpCovered) up.push(cell);
+      if (!isDownCovered) down.push(cell);
+      if (!isSouthCovered) south.push(cell);
+      if (!isNorthCovered) north.push(cell);
+      if (!isEastCovered) east.push(cell);
+      if (!isWestCovered) west.push(cell);
     }
   }
-  return exposed;
+  return { cubeCells, shapedCells, translucentArts };
 }

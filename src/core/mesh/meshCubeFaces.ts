@@ -1,6 +1,5 @@
 import { type Direction, DIRECTIONS, FACE_AXES, NORMALS } from '../geometry/direction';
 import type { Task } from '../scheduler';
-import { CHUNK_SIZE } from '../simulator/world/Chunk';
 import type { ChunkContext } from './chunkContext';
 import { OCCLUSION_FACTORS } from './lighting';
 import { getCellOffset, getCellPosition } from './paddedChunk';
@@ -13,7 +12,10 @@ const NO_FACE = 0;
 
 const QUADS_PER_STEP = 512;
 
-/** Emits the visible cube faces that point in `direction`, merged greedily into rectangles. */
+/**
+ * Emits the visible cube faces that point in `direction`, merged greedily into rectangles.
+ * `cubeCells` lists, in ascending order, the cubes that no opaque cube covers on that side.
+ */
 export function* meshCubeFaces(
   context: ChunkContext,
   cubeCells: readonly number[],
@@ -26,26 +28,26 @@ export function* meshCubeFaces(
   const offsetV = getCellOffset(FACE_AXES[direction].v);
   const strideU = Math.abs(offsetU);
   const strideV = Math.abs(offsetV);
-  const faceCells = markVisibleFaces(context, cubeCells, direction);
+  markVisibleFaces(context, cubeCells, direction);
+  const cellCount = cubeCells.length;
   let quadCount = 0;
 
-  for (let index = 0; index < faceCells.length; index++) {
-    const cell = faceCells[index]!;
+  for (let index = 0; index < cellCount; index++) {
+    const cell = cubeCells[index]!;
     const key = faceKeys[cell]!;
     if (key === NO_FACE) continue;
     if (quadCount++ % QUADS_PER_STEP === 0) yield;
 
     const model = palette.models[key >> OCCLUSION_BIT_COUNT]!;
-    const maxCount = model.isTranslucent && !mergesTranslucentFaces ? 1 : CHUNK_SIZE;
-    const countU = getRunLength(faceKeys, key, cell, strideU, maxCount);
-    let countV = 0;
-    do {
-      clearRun(faceKeys, cell + countV * strideV, strideU, countU);
-      countV++;
-    } while (
-      countV < maxCount &&
-      getRunLength(faceKeys, key, cell + countV * strideV, strideU, countU) === countU
-    );
+    const canMerge = mergesTranslucentFaces || !model.isTranslucent;
+    faceKeys[cell] = NO_FACE;
+    let countU = 1;
+    let countV = 1;
+    if (canMerge) {
+      // The padding holds no faces, so a rectangle always ends inside the chunk.
+      while (faceKeys[cell + countU * strideU] === key) faceKeys[cell + countU++ * strideU] = NO_FACE;
+      while (takeRun(faceKeys, key, cell + countV * strideV, strideU, countU)) countV++;
+    }
 
     // The rectangle grew towards higher cells; a quad starts at the far end of an axis that points the other way.
     const cornerCell =
@@ -55,70 +57,81 @@ export function* meshCubeFaces(
     quads.addQuad(model.getTemplates(0)[directionIndex]!.quad, x, y, z);
     if (countU > 1 || countV > 1) quads.repeatLastQuad(countU, countV);
     for (let corner = 0, occlusion = key & OCCLUSION_MASK; occlusion !== 0; corner++, occlusion >>= 2) {
-      quads.darkenLastQuad(corner, OCCLUSION_FACTORS[occlusion & 3]!);
+      if (occlusion & 3) quads.darkenLastQuad(corner, OCCLUSION_FACTORS[occlusion & 3]!);
     }
   }
 }
 
-/** Writes the key of each visible face to `context.faceKeys`, and returns the cells of those faces. */
-function markVisibleFaces(
-  context: ChunkContext,
-  cubeCells: readonly number[],
-  direction: Direction,
-): number[] {
+/** Writes the key of each visible face to `context.faceKeys`. */
+function markVisibleFaces(context: ChunkContext, cubeCells: readonly number[], direction: Direction): void {
   const { cells, faceKeys } = context;
-  const { models, occluderFlags } = context.palette;
+  const { models, occluderFlags, occlusionReceiverFlags } = context.palette;
   const normalOffset = getCellOffset(NORMALS[direction]);
   const offsetU = getCellOffset(FACE_AXES[direction].u);
   const offsetV = getCellOffset(FACE_AXES[direction].v);
+  const strideU = Math.abs(offsetU);
+  const cellCount = cubeCells.length;
 
-  /** A corner between two occluders is fully dark, whatever the diagonal cell holds. */
-  const getOcclusion = (frontCell: number): number => {
-    const left = occluderFlags[cells[frontCell - offsetU]!]!;
-    const right = occluderFlags[cells[frontCell + offsetU]!]!;
-    const below = occluderFlags[cells[frontCell - offsetV]!]!;
-    const above = occluderFlags[cells[frontCell + offsetV]!]!;
-    const belowLeft = occluderFlags[cells[frontCell - offsetV - offsetU]!]! | (below & left);
-    const belowRight = occluderFlags[cells[frontCell - offsetV + offsetU]!]! | (below & right);
-    const aboveLeft = occluderFlags[cells[frontCell + offsetV - offsetU]!]! | (above & left);
-    const aboveRight = occluderFlags[cells[frontCell + offsetV + offsetU]!]! | (above & right);
-    return (
-      (below + left + belowLeft) |
-      ((below + right + belowRight) << 2) |
-      ((above + left + aboveLeft) << 4) |
-      ((above + right + aboveRight) << 6)
-    );
-  };
-
-  const faceCells: number[] = [];
-  for (let index = 0; index < cubeCells.length; index++) {
+  for (let index = 0; index < cellCount; index++) {
     const cell = cubeCells[index]!;
-    const neighborIndex = cells[cell + normalOffset]!;
-    if (occluderFlags[neighborIndex]) continue;
+    const frontCell = cell + normalOffset;
     const paletteIndex = cells[cell]!;
-    const model = models[paletteIndex]!;
     // Faces between blocks of the same glass would blend twice and show seams.
-    if (models[neighborIndex]!.art === model.art) continue;
-    const occlusion = model.receivesOcclusion ? getOcclusion(cell + normalOffset) : 0;
-    faceKeys[cell] = (paletteIndex << OCCLUSION_BIT_COUNT) | occlusion;
-    faceCells.push(cell);
+    if (!occluderFlags[paletteIndex] && models[cells[frontCell]!]!.art === models[paletteIndex]!.art)
+      continue;
+    const unoccludedKey = paletteIndex << OCCLUSION_BIT_COUNT;
+    // After an unoccluded face, only the three cells on the far side can hold an occluder.
+    const farCell = frontCell + strideU;
+    const mayBeOccluded =
+      occlusionReceiverFlags[paletteIndex] &&
+      (faceKeys[cell - strideU] !== unoccludedKey ||
+        occluderFlags[cells[farCell]!] ||
+        occluderFlags[cells[farCell - offsetV]!] ||
+        occluderFlags[cells[farCell + offsetV]!]);
+    faceKeys[cell] = mayBeOccluded
+      ? unoccludedKey | getOcclusion(cells, occluderFlags, frontCell, offsetU, offsetV)
+      : unoccludedKey;
   }
-  return faceCells;
 }
 
-/** The padding holds no faces, so a run always ends inside the chunk. */
-function getRunLength(
+/** A corner between two occluders is fully dark, whatever the diagonal cell holds. */
+function getOcclusion(
+  cells: Uint16Array,
+  occluderFlags: Uint8Array,
+  frontCell: number,
+  offsetU: number,
+  offsetV: number,
+): number {
+  const belowCell = frontCell - offsetV;
+  const aboveCell = frontCell + offsetV;
+  const left = occluderFlags[cells[frontCell - offsetU]!]!;
+  const right = occluderFlags[cells[frontCell + offsetU]!]!;
+  const below = occluderFlags[cells[belowCell]!]!;
+  const above = occluderFlags[cells[aboveCell]!]!;
+  const belowLeft = (below && left) || occluderFlags[cells[belowCell - offsetU]!]!;
+  const belowRight = (below && right) || occluderFlags[cells[belowCell + offsetU]!]!;
+  const aboveLeft = (above && left) || occluderFlags[cells[aboveCell - offsetU]!]!;
+  const aboveRight = (above && right) || occluderFlags[cells[aboveCell + offsetU]!]!;
+  return (
+    (below + left + belowLeft) |
+    ((below + right + belowRight) << 2) |
+    ((above + left + aboveLeft) << 4) |
+    ((above + right + aboveRight) << 6)
+  );
+}
+
+/** Clears a run of `length` faces and returns true, provided that all of them have `key`. */
+function takeRun(
   faceKeys: Int32Array,
   key: number,
   startCell: number,
   stride: number,
-  maxLength: number,
-): number {
-  let length = 0;
-  while (length < maxLength && faceKeys[startCell + length * stride] === key) length++;
-  return length;
-}
-
-function clearRun(faceKeys: Int32Array, startCell: number, stride: number, length: number): void {
-  for (let step = 0; step < length; step++) faceKeys[startCell + step * stride] = NO_FACE;
+  length: number,
+): boolean {
+  const endCell = startCell + length * stride;
+  for (let cell = startCell; cell < endCell; cell += stride) {
+    if (faceKeys[cell] !== key) return false;
+  }
+  for (let cell = startCell; cell < endCell; cell += stride) faceKeys[cell] = NO_FACE;
+  return true;
 }

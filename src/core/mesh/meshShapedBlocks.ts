@@ -22,11 +22,16 @@ export function* meshShapedBlocks(context: ChunkContext, shapedCells: readonly n
     const model = models[paletteIndex]!;
     const quads = model.isTranslucent ? context.translucentQuads : context.opaqueQuads;
     const { x, y, z } = getCellPosition(cell);
-    for (const template of model.getTemplates(variant === NO_VARIANT ? 0 : variant)) {
-      const neighborCell = cell + template.neighborOffset;
-      const neighborIndex = cells[neighborCell]!;
-      const isSameBlock = neighborIndex === paletteIndex && variants[neighborCell] === variant;
-      if (occluderFlags[neighborIndex] || (isSameBlock && template.isHiddenBySameBlock)) continue;
+    const templates = model.getTemplates(variant === NO_VARIANT ? 0 : variant);
+    for (let templateIndex = 0; templateIndex < templates.length; templateIndex++) {
+      const template = templates[templateIndex]!;
+      if (template.neighborOffset !== 0) {
+        const neighborCell = cell + template.neighborOffset;
+        const neighborIndex = cells[neighborCell]!;
+        if (occluderFlags[neighborIndex]) continue;
+        const isSameBlock = neighborIndex === paletteIndex && variants[neighborCell] === variant;
+        if (isSameBlock && template.isHiddenBySameBlock) continue;
+      }
       quads.addQuad(template.quad, x, y, z);
     }
   }

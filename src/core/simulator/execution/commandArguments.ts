@@ -1,9 +1,8 @@
 import { createBox, type Box, type Vector3 } from '../../geometry/box';
-import { floorVector } from '../../geometry/vector';
 import { findArgument, getArgument, type ValueOfKind } from '../../language/getArgument';
 import type { CommandNode, ValueNode } from '../../language/syntaxTree';
 import type { CommandContext } from './CommandContext';
-import { resolvePosition } from './coordinates';
+import { resolveBlockPosition, resolvePosition } from './coordinates';
 
 /** For arguments that the overload requires. Only lines without syntax errors run, so they are present. */
 export function requireArgument<Kind extends ValueNode['kind']>(
@@ -55,7 +54,7 @@ export function requireNumber(command: CommandNode, name: string): number {
 }
 
 export function requireBlockPosition(command: CommandNode, name: string, context: CommandContext): Vector3 {
-  return floorVector(resolvePosition(requireArgument(command, name, 'position'), context));
+  return resolveBlockPosition(requireArgument(command, name, 'position'), context);
 }
 
 /** Returns the box between the arguments `from` and `to`. */

@@ -1,4 +1,5 @@
 import type { Vector3 } from '../../geometry/box';
+import { floorVector } from '../../geometry/vector';
 import type { CoordinateNode, PositionNode } from '../../language/syntaxTree';
 import { clampValue } from '../../math/clampValue';
 import type { Rotation } from '../entities/Entity';
@@ -16,6 +17,16 @@ export function resolvePosition(node: PositionNode, { position, rotation }: Comm
     x: resolveHorizontalCoordinate(node.x, position.x),
     y: resolveCoordinate(node.y, position.y),
     z: resolveHorizontalCoordinate(node.z, position.z),
+  };
+}
+
+/** Resolves the block that contains the position. */
+export function resolveBlockPosition(node: PositionNode, { position, rotation }: CommandContext): Vector3 {
+  if (node.x.mode === 'local') return floorVector(resolveLocalPosition(node, position, rotation));
+  return {
+    x: Math.floor(resolveHorizontalCoordinate(node.x, position.x)),
+    y: Math.floor(resolveCoordinate(node.y, position.y)),
+    z: Math.floor(resolveHorizontalCoordinate(node.z, position.z)),
   };
 }
 

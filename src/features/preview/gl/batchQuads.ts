@@ -50,9 +50,15 @@ function* concatenateChunks(chunks: readonly QuadBatch[], origin: Vector3): Task
 }
 
 function translateQuads(quads: Int16Array, { x, y, z }: Vector3): void {
-  for (let index = QUAD_OFFSETS.corner; index < quads.length; index += QUAD_STRIDE) {
-    quads[index]! += x * UNITS_PER_BLOCK;
-    quads[index + 1]! += y * UNITS_PER_BLOCK;
-    quads[index + 2]! += z * UNITS_PER_BLOCK;
-  }
+  addToQuadField(quads, QUAD_OFFSETS.corner, x * UNITS_PER_BLOCK);
+  addToQuadField(quads, QUAD_OFFSETS.corner + 1, y * UNITS_PER_BLOCK);
+  addToQuadField(quads, QUAD_OFFSETS.corner + 2, z * UNITS_PER_BLOCK);
+}
+
+function addToQuadField(quads: Int16Array, fieldOffset: number, addend: number): void {
+  if (addend === 0) return;
+  // Without a JIT, a typed array's length is a getter call; under Metro, so is an imported constant.
+  const { length } = quads;
+  const stride = QUAD_STRIDE;
+  for (let index = fieldOffset; index < length; index += stride) quads[index]! += addend;
 }
