@@ -17,7 +17,8 @@ const getCommandGetters = createLazyValue(() => {
 
 /** Finds a command by its name or an alias, in any letter case. Each command is always the same object. */
 export function findCommand(name: string): CommandSpec | undefined {
-  return getCommandGetters().get(name.toLowerCase())?.();
+  const getters = getCommandGetters();
+  return (getters.get(name) ?? getters.get(name.toLowerCase()))?.();
 }
 
 export const listCommands = createLazyValue<readonly CommandSpec[]>(() =>

@@ -30,6 +30,8 @@ export interface Parameter {
   readonly isOptional: boolean;
   /** The words of a `keyword`, `boolean`, `operator` or `compareOperator`, keyed in lower case. */
   readonly keywords?: ReadonlyMap<string, Keyword>;
+  /** True when one of `keywords` has a `since`. */
+  readonly hasVersionedKeyword?: boolean;
   /** The source of names for an `identifier`. */
   readonly registry?: RegistryName;
   /** Inclusive bounds of an `integer`, `float` or `duration`. The game's metadata does not confirm them. */

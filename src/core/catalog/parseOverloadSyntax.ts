@@ -30,7 +30,8 @@ export function parseOverloadSyntax(syntax: string): Parameter[] {
 
 /** Parameters with one object shape keep the engine's inline caches in the parser effective. */
 function fillAbsentFields({ name, type, isOptional, keywords, registry, min, max }: Parameter): Parameter {
-  return { name, type, isOptional, keywords, registry, min, max };
+  const hasVersionedKeyword = keywords && [...keywords.values()].some(({ since }) => since !== undefined);
+  return { name, type, isOptional, keywords, hasVersionedKeyword, registry, min, max };
 }
 
 /** Parses `word` or `word@1.21.50`, where the version is the first release with that word. */

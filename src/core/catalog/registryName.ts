@@ -29,8 +29,10 @@ export const REGISTRY_NAMES = [...CLOSED_REGISTRY_NAMES, ...OPEN_REGISTRY_NAMES]
 
 export type RegistryName = (typeof REGISTRY_NAMES)[number];
 
+const CLOSED_REGISTRIES: ReadonlySet<RegistryName> = new Set(CLOSED_REGISTRY_NAMES);
+
 export function isClosedRegistry(registryName: RegistryName): boolean {
-  return (CLOSED_REGISTRY_NAMES as readonly RegistryName[]).includes(registryName);
+  return CLOSED_REGISTRIES.has(registryName);
 }
 
 /** Commands write effects and enchantments without `minecraft:`. */

@@ -41,8 +41,10 @@ function* collectDiagnostics(
   let line = 0;
   for (const analysis of lines) {
     if (line++ % LINES_PER_STEP === 0) yield;
-    for (const diagnostic of referenceChecker.getDiagnostics(analysis))
-      diagnostics.push({ ...diagnostic, path, line });
+    const lineDiagnostics = referenceChecker.getDiagnostics(analysis);
+    if (lineDiagnostics.length > 0) {
+      for (const diagnostic of lineDiagnostics) diagnostics.push({ ...diagnostic, path, line });
+    }
     if (limitDiagnostic?.line === line) diagnostics.push(limitDiagnostic);
   }
   return diagnostics;

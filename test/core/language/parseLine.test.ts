@@ -31,6 +31,22 @@ it('prefers a keyword to a name', () => {
   expect(parseArgument('effect @s clear', 'action')).toMatchObject({ kind: 'keyword', value: 'clear' });
 });
 
+it('converts a keyword to lower case', () => {
+  expect(parseArgument('gamerule doFireTick true', 'rule')).toMatchObject({ value: 'dofiretick' });
+});
+
+it('reads a boolean in any letter case', () => {
+  expect(parseArgument('gamerule dofiretick TRUE', 'value')).toMatchObject({ value: true });
+});
+
+it('does not read a keyword at the start of a longer name', () => {
+  expect(parseArgument('effect @s clearance 5', 'effect')).toMatchObject({ value: 'clearance' });
+});
+
+it('reads no comment inside the unclosed selector of an incomplete command', () => {
+  expect(parseLine('tag @a[tag=blue #add red', DEFAULT_ENGINE_VERSION).comment).toBeUndefined();
+});
+
 it('removes the quotes and escapes of a string', () => {
   expect(parseArgument(String.raw`tag @s add "a \"b\" \\"`, 'tag')).toMatchObject({ value: 'a "b" \\' });
 });

@@ -12,10 +12,10 @@ import { findClosingBracket } from './brackets';
 
 /** The game needs no space before `@`, `~`, `^` or a bracket, so these end a word. */
 const WORD_CHARACTER = String.raw`[^\x00- \[\]{},="@~^<>!]`;
-const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+`, 'y');
+export const WORD_PATTERN = new RegExp(`${WORD_CHARACTER}+`, 'y');
 const PARTIAL_TOKEN_PATTERN = new RegExp(`(?:"[^"]*|[@~^]?${WORD_CHARACTER}*|[-+*/%<>=]+)$`, 'y');
 const UNEXPECTED_TOKEN_PATTERN = /"[^"]*"?|[^\s,\]}]+/y;
-const SPACE_CODE = 32;
+export const SPACE_CODE = 32;
 
 /** Recovery from an error scans the rest of the line, so this limit keeps parsing linear. */
 export const MAX_DIAGNOSTIC_COUNT = 20;
@@ -40,8 +40,10 @@ export class LineReader {
   /** Moves past spaces, tabs and control characters, and returns the new offset. */
   skipSpaces(): number {
     const { text } = this;
+    const { length } = text;
     let { offset } = this;
-    while (text.charCodeAt(offset) <= SPACE_CODE) offset++;
+    // A `charCodeAt` past the end would keep a JIT from inlining it.
+    while (offset < length && text.charCodeAt(offset) <= SPACE_CODE) offset++;
     this.offset = offset;
     return offset;
   }
@@ -51,8 +53,10 @@ export class LineReader {
     const { text } = this;
     let { offset } = this;
     let character = text[offset];
-    while (character === ' ' || character === '\t') character = text[++offset];
-    if (character !== symbol) return false;
+    while (character !== symbol) {
+      if (character !== ' ' && character !== '\t') return false;
+      character = text[++offset];
+    }
     this.offset = offset + 1;
     return true;
   }
@@ -106,10 +110,6 @@ export class LineReader {
 
   reportMissingSymbol(symbol: string): void {
     this.reportError({ from: this.offset, to: this.offset }, { code: 'missingSymbol', symbol });
-  }
-
-  hasReachedDiagnosticLimit(): boolean {
-    return this.diagnostics.length >= MAX_DIAGNOSTIC_COUNT;
   }
 }
 

@@ -4,8 +4,7 @@ import type { LineReader } from './LineReader';
 
 /** Reports a complete command whose overloads were all removed before the pack's engine version. */
 export function checkSyntaxVersion(reader: LineReader, command: CommandNode): void {
-  if (command.overloads[0]?.removedIn === undefined || !isRemovedSyntax(command, reader.engineVersion))
-    return;
+  if (!isRemovedSyntax(command, reader.engineVersion)) return;
 
   const diagnosticCount = reader.diagnostics.length;
   for (const { value } of command.arguments) {

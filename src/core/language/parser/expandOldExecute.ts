@@ -56,8 +56,8 @@ function createClause(
 }
 
 function findEdge(node: GrammarNode, value: ValueNode): GrammarEdge | undefined {
-  if (value.kind === 'keyword') return node.edgesByKeyword.get(value.value)?.[0];
-  return node.valueEdges.find(
-    ({ parameter }) => (parameter.type === 'integer') === (value.kind === 'number'),
-  );
+  if (value.kind === 'keyword') return node.edgesByKeyword.get(value.value);
+  let edge = node.valueEdge;
+  while (edge && (edge.parameter.type === 'integer') !== (value.kind === 'number')) edge = edge.alternative;
+  return edge;
 }

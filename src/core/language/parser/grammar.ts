@@ -1,17 +1,23 @@
 import type { CommandSpec, Overload, Parameter } from '../../catalog';
+import { getValueReader, type ValueReader } from './getValueReader';
+import { createKeywordReader } from './readScalars';
+import { WordTable } from './WordTable';
 
 /** A node of the prefix tree of a command's overloads: the state after some arguments. */
 export interface GrammarNode {
   /** The overloads that pass through this node. */
   readonly overloads: Overload[];
   readonly edges: GrammarEdge[];
-  /** The edges of keyword and boolean parameters, by each of their words. */
-  readonly edgesByKeyword: Map<string, GrammarEdge[]>;
-  /** The remaining edges. */
-  readonly valueEdges: GrammarEdge[];
-  hasKeywords: boolean;
+  /** The first edge to try for each word of the keyword and boolean parameters. */
+  readonly edgesByKeyword: Map<string, LinkedEdge>;
+  /** An index of `edgesByKeyword`. Undefined when that is empty. */
+  keywordTable: WordTable<LinkedEdge> | undefined;
+  /** The first of the remaining edges. */
+  valueEdge: LinkedEdge | undefined;
   /** True when a block is among the arguments so far. */
   readonly isAfterBlock: boolean;
+  /** True when each of `overloads` was removed in some engine version. */
+  isOldSyntax: boolean;
   /** True when the line may end here. */
   canEnd: boolean;
   /** What follows an `execute` clause that is complete here. */
@@ -21,6 +27,13 @@ export interface GrammarNode {
 export interface GrammarEdge {
   readonly parameter: Parameter;
   readonly next: GrammarNode;
+}
+
+/** An edge as the matcher follows it. */
+export interface LinkedEdge extends GrammarEdge {
+  readonly readValue: ValueReader;
+  /** The edge to try when this one leads to no match. */
+  readonly alternative: LinkedEdge | undefined;
 }
 
 export interface Grammar {
@@ -51,11 +64,30 @@ function isOldExecute({ parameters }: Overload): boolean {
 function createPrefixTree(overloads: readonly Overload[]): GrammarNode {
   const root = createNode(false);
   for (const overload of overloads) addOverload(root, overload, 0);
+  linkEdges(root);
   return root;
+}
+
+/** Links the edges from last to first, so that they are tried in the order of their overloads. */
+function linkEdges(node: GrammarNode): void {
+  const { edgesByKeyword } = node;
+  for (const { parameter, next } of [...node.edges].reverse()) {
+    if (parameter.type === 'keyword' || parameter.type === 'boolean') {
+      for (const word of listKeywords(parameter)) {
+        const readValue = createKeywordReader(parameter, word);
+        edgesByKeyword.set(word, { parameter, next, readValue, alternative: edgesByKeyword.get(word) });
+      }
+    } else {
+      node.valueEdge = { parameter, next, readValue: getValueReader(parameter), alternative: node.valueEdge };
+    }
+    linkEdges(next);
+  }
+  if (edgesByKeyword.size > 0) node.keywordTable = new WordTable(edgesByKeyword, ' ');
 }
 
 function addOverload(node: GrammarNode, overload: Overload, parameterIndex: number): void {
   node.overloads.push(overload);
+  node.isOldSyntax &&= overload.removedIn !== undefined;
   const parameter = overload.parameters[parameterIndex];
   node.canEnd ||= parameter?.isOptional ?? true;
   if (!parameter) return;
@@ -70,14 +102,6 @@ function addOverload(node: GrammarNode, overload: Overload, parameterIndex: numb
 function addEdge(node: GrammarNode, parameter: Parameter): GrammarEdge {
   const edge = { parameter, next: createNode(node.isAfterBlock || parameter.registry === 'block') };
   node.edges.push(edge);
-  if (parameter.type === 'keyword' || parameter.type === 'boolean') {
-    node.hasKeywords = true;
-    for (const word of listKeywords(parameter)) {
-      node.edgesByKeyword.set(word, [...(node.edgesByKeyword.get(word) ?? []), edge]);
-    }
-  } else {
-    node.valueEdges.push(edge);
-  }
   return edge;
 }
 
@@ -86,9 +110,10 @@ function createNode(isAfterBlock: boolean): GrammarNode {
     overloads: [],
     edges: [],
     edgesByKeyword: new Map(),
-    valueEdges: [],
-    hasKeywords: false,
+    valueEdge: undefined,
+    keywordTable: undefined,
     isAfterBlock,
+    isOldSyntax: true,
     canEnd: false,
     continuation: undefined,
   };

@@ -2,25 +2,27 @@ import { compareVersions, STATE_EQUALS_VERSION } from '../../catalog';
 import type { BlockStateEntry, BlockStatesNode, StringNode } from '../syntaxTree';
 import type { LineReader } from './LineReader';
 import { readList } from './readList';
-import { FLOAT_PATTERN, readNumber, readString } from './readScalars';
+import { readFloat, readString } from './readScalars';
 
 /** Reads `["name"=value, …]` when a bracket is next. */
 export function readBlockStates(reader: LineReader, blockName: string): BlockStatesNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '[') return undefined;
-  const entries = readList<BlockStateEntry>(reader, (previousEntries) => {
-    reader.getCaretInToken()?.expectations.push({
-      kind: 'stateName',
-      from: reader.offset,
-      blockName,
-      usedNames: previousEntries.map(({ name }) => name.value),
-    });
-    return readEntry(reader, blockName);
-  });
+  const entries = readList(reader, readEntry, blockName);
   return { kind: 'blockStates', from, to: reader.offset, entries };
 }
 
-function readEntry(reader: LineReader, blockName: string): BlockStateEntry | undefined {
+function readEntry(
+  reader: LineReader,
+  blockName: string,
+  previousEntries: readonly BlockStateEntry[],
+): BlockStateEntry | undefined {
+  reader.getCaretInToken()?.expectations.push({
+    kind: 'stateName',
+    from: reader.offset,
+    blockName,
+    usedNames: previousEntries.map(({ name }) => name.value),
+  });
   const name = readString(reader);
   if (!name) {
     reader.reportExpectedValue({ type: 'key' });
@@ -31,7 +33,7 @@ function readEntry(reader: LineReader, blockName: string): BlockStateEntry | und
 
   const from = reader.skipSpaces();
   reader.getCaretInToken()?.expectations.push({ kind: 'stateValue', from, blockName, stateName: name.value });
-  const value = readNumber(reader, FLOAT_PATTERN) ?? readTextValue(reader);
+  const value = readFloat(reader) ?? readTextValue(reader);
   if (!value) reader.reportExpectedValue({ type: 'stateValue' });
   return value && { name, value };
 }

@@ -3,7 +3,7 @@ import type { Argument, CommandNode } from '../syntaxTree';
 import type { TextRange } from '../textRange';
 import type { GrammarNode } from './grammar';
 import type { LineReader } from './LineReader';
-import { OverloadMatcher } from './OverloadMatcher';
+import { matchOverloads, type OverloadSearch } from './matchOverloads';
 import { reportMatchFailure } from './reportMatchFailure';
 
 export interface CommandMatch {
@@ -19,12 +19,18 @@ export function readCommand(
   root: GrammarNode,
   nameRange: TextRange,
 ): CommandMatch {
-  const matcher = new OverloadMatcher(reader, spec);
-  const endNode = matcher.matchNode(root);
-  const failure = endNode ? undefined : matcher.failure;
-  if (failure) reportMatchFailure(reader, failure);
+  const matchedArguments: Argument[] = [];
+  const search: OverloadSearch = { reader, spec, arguments: matchedArguments, failure: undefined };
+  const endNode = matchOverloads(search, root);
+  const failure = endNode ? undefined : search.failure;
+  if (failure) {
+    // A failed search may stop inside an unclosed bracket, where `#` starts no comment.
+    reader.offset = nameRange.to;
+    reader.skipSpaces();
+    reportMatchFailure(reader, failure);
+  }
 
-  const commandArguments = (failure ?? matcher).arguments;
+  const commandArguments = failure?.arguments ?? matchedArguments;
   const lastNode = endNode ?? failure?.node ?? root;
   const command = {
     spec,

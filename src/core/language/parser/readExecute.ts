@@ -4,9 +4,9 @@ import { getRangeText, type TextRange } from '../textRange';
 import { checkSyntaxVersion } from './checkSyntaxVersion';
 import { expandOldExecute } from './expandOldExecute';
 import { getExpectedValue } from './getExpectedValue';
-import { getGrammar } from './grammar';
-import type { LineReader } from './LineReader';
-import { OverloadMatcher } from './OverloadMatcher';
+import { getGrammar, type GrammarNode } from './grammar';
+import { type LineReader, MAX_DIAGNOSTIC_COUNT } from './LineReader';
+import { recordExpectations } from './matchOverloads';
 import { readCommand } from './readCommand';
 
 /** A player name and a position, and then the captured word. */
@@ -23,11 +23,11 @@ export function readExecute(
   const isOldPack = compareVersions(reader.engineVersion, NEW_EXECUTE_VERSION) < 0;
   const startsWithSelector = reader.text[reader.skipSpaces()] === '@';
   const isOldForm =
-    !root.edgesByKeyword.has(reader.peekWord().toLowerCase()) &&
+    !startsWithSubcommand(reader, root) &&
     (isOldPack || startsWithSelector || isOldFormWithPlayerName(reader));
   if (!isOldForm) {
     if (isOldPack) reader.reportError(nameRange, { code: 'newSyntax', version: NEW_EXECUTE_VERSION });
-    return readChain(reader, spec, nameRange, clauses);
+    return readChain(reader, spec, root, nameRange, clauses);
   }
 
   const { command, endNode } = readCommand(reader, spec, oldExecuteRoot, nameRange);
@@ -40,6 +40,14 @@ export function readExecute(
   return endNode !== undefined;
 }
 
+function startsWithSubcommand(reader: LineReader, root: GrammarNode): boolean {
+  const from = reader.offset;
+  const edge =
+    root.keywordTable?.readValue(reader) ?? root.edgesByKeyword.get(reader.readWord().toLowerCase());
+  reader.offset = from;
+  return edge !== undefined;
+}
+
 /** Tells `execute Alex ~ ~ ~ say hi` from a misspelled subcommand, which no command follows directly. */
 function isOldFormWithPlayerName({ text, offset }: LineReader): boolean {
   PLAYER_AND_POSITION_PATTERN.lastIndex = offset;
@@ -50,22 +58,22 @@ function isOldFormWithPlayerName({ text, offset }: LineReader): boolean {
 function readChain(
   reader: LineReader,
   spec: CommandSpec,
+  root: GrammarNode,
   nameRange: TextRange,
   clauses: CommandNode[],
 ): boolean {
-  const { root } = getGrammar(spec);
   let clauseNameRange = nameRange;
-  while (!reader.hasReachedDiagnosticLimit()) {
+  while (reader.diagnostics.length < MAX_DIAGNOSTIC_COUNT) {
     const from = reader.offset;
     const { command, endNode } = readCommand(reader, spec, root, clauseNameRange);
     if (command.to > command.from) clauses.push(command);
     if (!endNode) return command.arguments.length === 0 && recoverFromMissingRun(reader, from, clauses);
-    checkSyntaxVersion(reader, command);
+    if (endNode.isOldSyntax) checkSyntaxVersion(reader, command);
     if (endNode.continuation === 'command') return true;
 
     const { text, offset } = reader;
     if (endNode.canEnd && (offset === text.length || text[offset] === '#')) {
-      new OverloadMatcher(reader, spec).recordExpectations(root);
+      recordExpectations({ reader, spec, arguments: [], failure: undefined }, root);
       return false;
     }
     clauseNameRange = { from: offset, to: offset };

@@ -1,9 +1,8 @@
 import type { Filter, FilterGroupNode, FilterListNode, StringNode, ValueNode } from '../syntaxTree';
 import { getExpectedValue } from './getExpectedValue';
 import type { LineReader } from './LineReader';
-import { readList } from './readList';
+import { type EntryReader, readList } from './readList';
 import { readString } from './readScalars';
-import { readSimpleValue } from './readSimpleValue';
 import {
   type FilterParameter,
   type FilterSchema,
@@ -16,27 +15,33 @@ import {
 
 /** Reads the `key=value` pairs in the brackets or braces at the reader's offset. */
 export function readFilters(reader: LineReader, schema: FilterSchema, selectorVariable = ''): Filter[] {
-  return readList<Filter>(reader, (previousFilters) => {
-    if (reader.caret) recordExpectedKeys(reader, schema, previousFilters, selectorVariable);
+  return readList(reader, reader.caret ? createCaretFilterReader(selectorVariable) : readFilter, schema);
+}
+
+/** Returns a `readFilter` that first records the keys that may be typed at the caret. */
+function createCaretFilterReader(selectorVariable: string): EntryReader<Filter, FilterSchema> {
+  return (reader, schema, previousFilters) => {
+    recordExpectedKeys(reader, schema, previousFilters, selectorVariable);
     return readFilter(reader, schema);
-  });
+  };
 }
 
 function readFilter(reader: LineReader, schema: FilterSchema): Filter | undefined {
   const isProperty = schema.userKeyParameter === PROPERTY_PARAMETER;
   const isKeyNegated = isProperty && reader.consumeSymbol('!');
-  const key = readString(reader);
+  const keyOffset = reader.offset;
+  const exactParameter = schema.keyTable.readValue(reader);
+  const key: StringNode | undefined = exactParameter
+    ? { kind: 'string', from: keyOffset, to: reader.offset - 1, value: exactParameter.name, isQuoted: false }
+    : readString(reader);
   const parameter =
-    key &&
-    (schema.userKeyParameter ??
-      schema.parameters.get(key.value) ??
-      schema.parameters.get(key.value.toLowerCase()));
+    exactParameter ?? schema.userKeyParameter ?? (key && schema.parameters.get(key.value.toLowerCase()));
   if (!key || !parameter) {
     reportKeyError(reader, schema, key);
     return undefined;
   }
 
-  if (!reader.consumeSymbol('=')) {
+  if (!exactParameter && !reader.consumeSymbol('=')) {
     // A property name alone tests whether the entity has that property.
     if (isProperty) return { parameter, value: createEmptyString(key.to), key, isNegated: isKeyNegated };
     reader.reportMissingSymbol('=');
@@ -51,17 +56,16 @@ function readFilter(reader: LineReader, schema: FilterSchema): Filter | undefine
 
   const from = reader.skipSpaces();
   if (reader.caret) reader.getCaretInToken()?.expectations.push({ kind: 'value', from, parameter });
-  const value = readFilterValue(reader, parameter);
+  const value = parameter.readValue?.(reader, parameter) ?? readNestedOrEmptyValue(reader, parameter);
   if (!value) reader.reportExpectedValue(getExpectedValue([parameter]));
   return value && { parameter, value, key, isNegated };
 }
 
-function readFilterValue(reader: LineReader, parameter: FilterParameter): ValueNode | undefined {
+function readNestedOrEmptyValue(reader: LineReader, parameter: FilterParameter): ValueNode | undefined {
   const { schema } = parameter;
   if (schema)
     return parameter.type === 'filterList' ? readGroupList(reader, schema) : readGroup(reader, schema);
-  if (parameter.canBeEmpty) return readString(reader) ?? createEmptyString(reader.offset);
-  return readSimpleValue(reader, parameter);
+  return parameter.canBeEmpty ? createEmptyString(reader.offset) : undefined;
 }
 
 function readGroup(reader: LineReader, schema: FilterSchema): FilterGroupNode | undefined {
@@ -79,12 +83,14 @@ function readGroupList(reader: LineReader, schema: FilterSchema): FilterListNode
     const group = readGroup(reader, schema);
     return group && { kind: 'filterList', from, to: group.to, groups: [group] };
   }
-  const groups = readList(reader, () => {
-    const group = readGroup(reader, schema);
-    if (!group) reader.reportExpectedValue({ type: 'filterList' });
-    return group;
-  });
+  const groups = readList(reader, readRequiredGroup, schema);
   return { kind: 'filterList', from, to: reader.offset, groups };
+}
+
+function readRequiredGroup(reader: LineReader, schema: FilterSchema): FilterGroupNode | undefined {
+  const group = readGroup(reader, schema);
+  if (!group) reader.reportExpectedValue({ type: 'filterList' });
+  return group;
 }
 
 function createEmptyString(offset: number): StringNode {

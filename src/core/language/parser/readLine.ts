@@ -4,7 +4,7 @@ import type { CommandNode, ParsedLine } from '../syntaxTree';
 import type { TextRange } from '../textRange';
 import { checkSyntaxVersion } from './checkSyntaxVersion';
 import { getGrammar } from './grammar';
-import type { LineReader } from './LineReader';
+import { type LineReader, MAX_DIAGNOSTIC_COUNT } from './LineReader';
 import { readCommand } from './readCommand';
 import { readExecute } from './readExecute';
 
@@ -15,45 +15,49 @@ const NON_SPACE_PATTERN = /[^ \t]+/y;
 export function readLine(reader: LineReader): ParsedLine {
   const { text, diagnostics } = reader;
   const clauses: CommandNode[] = [];
-  const range = { from: reader.skipSpaces(), to: text.length };
-  if (text[range.from] === '#') return { clauses, command: undefined, comment: range, diagnostics };
+  const from = reader.skipSpaces();
+  const to = text.length;
+  if (text[from] === '#') return { clauses, command: undefined, comment: { from, to }, diagnostics };
 
-  if (range.from === range.to) {
-    reader.caret?.expectations.push({ kind: 'command', from: range.from });
+  if (from === to) {
+    reader.caret?.expectations.push({ kind: 'command', from });
     return { clauses, command: undefined, comment: undefined, diagnostics };
   }
-  if (text.length > MAX_LINE_LENGTH) {
-    diagnostics.push(createWarning(range, { code: 'lineTooLong', limit: MAX_LINE_LENGTH }));
+  if (to > MAX_LINE_LENGTH) {
+    diagnostics.push(createWarning({ from, to }, { code: 'lineTooLong', limit: MAX_LINE_LENGTH }));
     return { clauses, command: undefined, comment: undefined, diagnostics };
   }
 
-  if (hasSlashPrefix(reader))
-    reader.reportError({ from: range.from, to: range.from + 1 }, { code: 'leadingSlash' });
+  if (consumeSlash(reader)) reader.reportError({ from, to: from + 1 }, { code: 'leadingSlash' });
   const command = readCommandChain(reader, clauses);
-  return { clauses, command, comment: readTrailingComment(reader), diagnostics };
+  const comment = text[reader.offset] === '#' ? readTrailingComment(reader) : undefined;
+  return { clauses, command, comment, diagnostics };
 }
 
 /** Appends the clauses of each `execute` to `clauses`, and returns the command after them. */
 function readCommandChain(reader: LineReader, clauses: CommandNode[]): CommandNode | undefined {
-  while (!reader.hasReachedDiagnosticLimit()) {
-    // The game accepts a slash before the command that `execute` runs.
-    if (hasSlashPrefix(reader)) reader.offset++;
+  while (reader.diagnostics.length < MAX_DIAGNOSTIC_COUNT) {
     const from = reader.skipSpaces();
     const spec = readCommandName(reader);
     if (!spec) return undefined;
     const nameRange = { from, to: reader.offset };
     if (spec.name !== 'execute') {
       const { command, endNode } = readCommand(reader, spec, getGrammar(spec).root, nameRange);
-      if (endNode) checkSyntaxVersion(reader, command);
+      if (endNode?.isOldSyntax) checkSyntaxVersion(reader, command);
       return command;
     }
     if (!readExecute(reader, spec, nameRange, clauses)) return undefined;
+    // The game accepts a slash before the command that `execute` runs.
+    consumeSlash(reader);
   }
   return undefined;
 }
 
-function hasSlashPrefix({ text, offset }: LineReader): boolean {
-  return text[offset] === '/' && text[offset + 1] !== '/';
+function consumeSlash(reader: LineReader): boolean {
+  const { text, offset } = reader;
+  if (text[offset] !== '/' || text[offset + 1] === '/') return false;
+  reader.offset++;
+  return true;
 }
 
 function readCommandName(reader: LineReader): CommandSpec | undefined {
@@ -69,8 +73,7 @@ function readCommandName(reader: LineReader): CommandSpec | undefined {
   return spec;
 }
 
-function readTrailingComment({ text, offset, diagnostics }: LineReader): TextRange | undefined {
-  if (text[offset] !== '#') return undefined;
+function readTrailingComment({ text, offset, diagnostics }: LineReader): TextRange {
   const comment = { from: offset, to: text.length };
   diagnostics.push(createWarning(comment, { code: 'trailingComment' }));
   return comment;

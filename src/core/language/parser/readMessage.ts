@@ -1,5 +1,5 @@
 import type { MessageNode, SelectorNode } from '../syntaxTree';
-import type { LineReader } from './LineReader';
+import { type LineReader, MAX_DIAGNOSTIC_COUNT } from './LineReader';
 import { readSelector } from './readSelector';
 
 const SELECTOR_START_PATTERN = /\B@(?:[aeprsn]|initiator)\b/g;
@@ -24,7 +24,7 @@ export function readMessage(reader: LineReader): MessageNode {
 function readNextSelector(reader: LineReader): SelectorNode | undefined {
   SELECTOR_START_PATTERN.lastIndex = reader.offset;
   const match = SELECTOR_START_PATTERN.exec(reader.text);
-  if (!match || reader.hasReachedDiagnosticLimit()) return undefined;
+  if (!match || reader.diagnostics.length >= MAX_DIAGNOSTIC_COUNT) return undefined;
   reader.offset = match.index;
   return readSelector(reader);
 }

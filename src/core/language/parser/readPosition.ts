@@ -28,12 +28,20 @@ function readNextAxis(
 }
 
 function readCoordinate(reader: LineReader): CoordinateNode | undefined {
-  const from = reader.offset;
-  const prefix = reader.text[from];
+  const { text, offset: from } = reader;
+  const prefix = text[from];
   const mode = prefix === '~' ? 'relative' : prefix === '^' ? 'local' : 'absolute';
   if (mode !== 'absolute') reader.offset++;
-  const digits = reader.readPattern(FLOAT_PATTERN);
+  // A bare `~` or `^` is frequent, and needs no pattern.
+  const digits = text[reader.offset] === ' ' ? '' : reader.readPattern(FLOAT_PATTERN);
   if (reader.offset === from) return undefined;
-  const hasDecimalPoint = digits.includes('.');
-  return { kind: 'coordinate', from, to: reader.offset, mode, value: Number(digits), hasDecimalPoint };
+  const hasDecimalPoint = digits !== '' && digits.includes('.');
+  return {
+    kind: 'coordinate',
+    from,
+    to: reader.offset,
+    mode,
+    value: digits === '' ? 0 : Number(digits),
+    hasDecimalPoint,
+  };
 }

@@ -1,6 +1,6 @@
 import { createWarning } from '../diagnostic';
 import type { Filter, SelectorNode } from '../syntaxTree';
-import type { LineReader } from './LineReader';
+import { type LineReader, SPACE_CODE } from './LineReader';
 import { readFilters } from './readFilters';
 import { SELECTOR_SCHEMA, SELECTOR_VARIABLES } from './selectorParameters';
 
@@ -13,17 +13,9 @@ export function readSelector(reader: LineReader): SelectorNode | undefined {
   const from = reader.offset;
   if (reader.text[from] !== '@') return undefined;
   const variable = readVariable(reader);
-  const variableEnd = from + 1 + variable.length;
-  if (!SELECTOR_VARIABLES.has(variable)) {
-    reader.reportError(
-      { from, to: variableEnd },
-      { code: 'badSelector', reason: 'unknownVariable', name: `@${variable}` },
-    );
-  }
-
   const bracketOffset = reader.offset;
   if (reader.text[bracketOffset] !== '[') {
-    return { kind: 'selector', from, to: variableEnd, variable, filters: NO_FILTERS };
+    return { kind: 'selector', from, to: from + 1 + variable.length, variable, filters: NO_FILTERS };
   }
 
   const diagnosticCount = reader.diagnostics.length;
@@ -41,12 +33,26 @@ export function readSelector(reader: LineReader): SelectorNode | undefined {
 }
 
 function readVariable(reader: LineReader): string {
-  const { text } = reader;
-  const from = ++reader.offset;
-  const letter = text[from] ?? '';
-  // Most selectors are one letter before a bracket or a lower-case word, and need no pattern.
-  const isOneLetter = text[from + 1] === '[' || (text[from + 1] === ' ' && text.charAt(from + 2) >= 'a');
-  if (!isOneLetter || !SELECTOR_VARIABLES.has(letter)) return reader.readPattern(VARIABLE_PATTERN).trimEnd();
+  const { text, offset: from } = reader;
+  const letter = text[from + 1] ?? '';
+  const nextCharacter = text[from + 2];
+  // Most selectors are one letter before a bracket or another argument, and need no pattern.
+  const isOneLetter =
+    nextCharacter === '[' ||
+    nextCharacter === undefined ||
+    (nextCharacter === ' ' && text.charCodeAt(from + 3) > SPACE_CODE && text[from + 3] !== '[');
+  if (isOneLetter && SELECTOR_VARIABLES.has(letter)) {
+    reader.offset = from + 2;
+    return letter;
+  }
+
   reader.offset++;
-  return letter;
+  const variable = reader.readPattern(VARIABLE_PATTERN).trimEnd();
+  if (!SELECTOR_VARIABLES.has(variable)) {
+    reader.reportError(
+      { from, to: from + 1 + variable.length },
+      { code: 'badSelector', reason: 'unknownVariable', name: `@${variable}` },
+    );
+  }
+  return variable;
 }

@@ -1,5 +1,7 @@
 import { EQUIPMENT_SLOTS, type GameVersion, INPUT_PERMISSIONS, type Keyword } from '../../catalog';
 import type { ValueParameter, ValueType } from '../syntaxTree';
+import { getSimpleValueReader, type SimpleValueReader } from './getSimpleValueReader';
+import { WordTable } from './WordTable';
 
 export interface SelectorVariable {
   readonly since?: GameVersion;
@@ -30,10 +32,14 @@ export interface FilterParameter extends ValueParameter {
   readonly repetition?: 'any' | 'negated';
   /** The keys inside a `filterGroup` or `filterList`. */
   readonly schema?: FilterSchema;
+  /** Reads the value of a parameter without a `schema`. */
+  readonly readValue?: SimpleValueReader;
 }
 
 export interface FilterSchema {
   readonly parameters: ReadonlyMap<string, FilterParameter>;
+  /** An index of `parameters`. */
+  readonly keyTable: WordTable<FilterParameter>;
   /** The parameter of every key, where keys are the user's own names. */
   readonly userKeyParameter?: FilterParameter;
 }
@@ -106,14 +112,13 @@ function createParameter(
     canBeEmpty,
     repetition,
     schema,
+    readValue: schema ? undefined : getSimpleValueReader({ name, type, keywords }),
   };
 }
 
 function createSchema(parameters: FilterParameter[], userKeyParameter?: FilterParameter): FilterSchema {
-  return {
-    parameters: new Map(parameters.map((parameter) => [parameter.name, parameter])),
-    userKeyParameter,
-  };
+  const parametersByName = new Map(parameters.map((parameter) => [parameter.name, parameter]));
+  return { parameters: parametersByName, keyTable: new WordTable(parametersByName, '='), userKeyParameter };
 }
 
 function createKeywords(words: readonly string[]): Map<string, Keyword> {

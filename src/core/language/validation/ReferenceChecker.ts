@@ -21,9 +21,13 @@ export class ReferenceChecker {
 
   /** Returns the diagnostics of `analysis`, with those of its references, in text order. */
   getDiagnostics({ diagnostics, references }: LineAnalysis): readonly Diagnostic[] {
-    if (!references.some((reference) => this.checkReference(reference))) return diagnostics;
-    const unresolved = references.flatMap((reference) => this.checkReference(reference) ?? []);
-    return sortDiagnostics([...diagnostics, ...unresolved]);
+    if (references.length === 0) return diagnostics;
+    const unresolved: Diagnostic[] = [];
+    for (let index = 0, reference = references[0]; reference; reference = references[++index]) {
+      const diagnostic = this.checkReference(reference);
+      if (diagnostic) unresolved.push(diagnostic);
+    }
+    return unresolved.length === 0 ? diagnostics : sortDiagnostics([...diagnostics, ...unresolved]);
   }
 
   checkReference(reference: NameReference): Diagnostic | undefined {

@@ -1,11 +1,10 @@
 import type { GameVersion } from '../../catalog';
 import { type Diagnostic, isUnclosedString, sortDiagnostics } from '../diagnostic';
-import { forEachArgument } from '../forEachArgument';
 import { getArgument } from '../getArgument';
 import { parseLine } from '../parseLine';
 import { MAX_DIAGNOSTIC_COUNT } from '../parser/LineReader';
 import type { CommandNode, ParsedLine } from '../syntaxTree';
-import { checkArgument } from './checkArgument';
+import { checkArguments } from './checkArguments';
 import { checkCommand } from './checkCommand';
 import { explainJavaSyntax } from './explainJavaSyntax';
 import type { LineCheck, NameReference } from './LineCheck';
@@ -33,17 +32,20 @@ export function analyzeLine(
   engineVersion: GameVersion,
   line: ParsedLine = parseLine(text, engineVersion),
 ): LineAnalysis {
-  const isCommand = line.command !== undefined || line.clauses.length > 0;
+  const { clauses, command } = line;
+  const isCommand = command !== undefined || clauses.length > 0;
   const hasSyntaxProblem = line.diagnostics.length > 0;
-  const diagnostics = hasSyntaxProblem
-    ? line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line))
-    : [];
+  const diagnostics = hasSyntaxProblem ? explainSyntaxProblems(text, line) : [];
   const references: NameReference[] = [];
   const check: LineCheck = { text, engineVersion, diagnostics, references };
 
   if (!hasSyntaxProblem || !diagnostics.some(invalidatesArguments)) {
-    forEachArgument(line, (argument) => checkArgument(check, argument));
-    if (line.command) checkCommand(check, line.command);
+    for (let index = 0, clause = clauses[0]; clause; clause = clauses[++index])
+      checkArguments(check, clause.arguments);
+    if (command) {
+      checkArguments(check, command.arguments);
+      checkCommand(check, command);
+    }
   }
 
   // Smart punctuation is the cause of the line's other problems, so it is reported alone.
@@ -59,6 +61,10 @@ export function analyzeLine(
     isCommand,
     calledFunction: findCalledFunction(line),
   };
+}
+
+function explainSyntaxProblems(text: string, line: ParsedLine): Diagnostic[] {
+  return line.diagnostics.map((diagnostic) => explainJavaSyntax(diagnostic, text, line));
 }
 
 /** After these problems the parsed arguments are not the ones that the user meant. */

@@ -9,6 +9,7 @@ import {
 import { createError, createWarning } from '../diagnostic';
 import { getArgument } from '../getArgument';
 import type { CommandNode } from '../syntaxTree';
+import type { TextRange } from '../textRange';
 import {
   checkClone,
   checkHeights,
@@ -46,18 +47,23 @@ const UNUSED_GAME_MODE_IDS = [3, 4];
 /** Applies the rules that concern a whole command, or several of its arguments. */
 export function checkCommand(check: LineCheck, command: CommandNode): void {
   const { name, permissionLevel, since } = command.spec;
-  const nameRange = { from: command.from, to: command.nameEnd };
   if (permissionLevel > MAX_FUNCTION_PERMISSION_LEVEL) {
-    check.diagnostics.push(createError(nameRange, { code: 'forbiddenCommand', name }));
+    check.diagnostics.push(createError(getNameRange(command), { code: 'forbiddenCommand', name }));
     return;
   }
-  checkAvailability(check, nameRange, since);
+  if (since) checkAvailability(check, getNameRange(command), since);
   RULES_BY_COMMAND.get(name)?.(check, command);
 }
 
+function getNameRange({ from, nameEnd }: CommandNode): TextRange {
+  return { from, to: nameEnd };
+}
+
 /** For a command whose permission level is too high in some releases only. */
-function warnAboutPermission(check: LineCheck, { spec, from, nameEnd }: CommandNode): void {
-  check.diagnostics.push(createWarning({ from, to: nameEnd }, { code: 'forbiddenCommand', name: spec.name }));
+function warnAboutPermission(check: LineCheck, command: CommandNode): void {
+  check.diagnostics.push(
+    createWarning(getNameRange(command), { code: 'forbiddenCommand', name: command.spec.name }),
+  );
 }
 
 function checkEnchantmentLevel(check: LineCheck, command: CommandNode): void {

@@ -27,10 +27,12 @@ export function checkIdentifier(
     return;
   }
   if (!isClosedRegistry(registry)) return;
-  const id = normalizeIdentifier(name);
+  // The catalog's ids are normalized, so a name among them needs no conversion.
+  const isExactId = hasIdentifier(registry, name);
+  const id = isExactId ? name : normalizeIdentifier(name);
   const hasVanillaPrefix = id.length < name.length;
 
-  if (!hasIdentifier(registry, id)) {
+  if (!isExactId && !hasIdentifier(registry, id)) {
     const bedrockId = findBedrockIdentifier(registry, id);
     if (bedrockId !== undefined) {
       const bedrockName =

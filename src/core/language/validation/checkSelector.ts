@@ -26,16 +26,23 @@ export function checkSelector(check: LineCheck, selector: SelectorNode, paramete
   if (parameter.type === 'playerTarget' && !definition?.isAlwaysPlayer && selectsNonPlayers(selector)) {
     check.diagnostics.push(createWarning(selector, { code: 'playersOnly' }));
   }
-  const selectsEveryone = filters.length === 0 && (variable === 'a' || variable === 'e');
-  if (selectsEveryone && SINGLE_TARGET_PARAMETERS.includes(parameter.name) && !hasError(check.diagnostics)) {
-    check.diagnostics.push(createWarning(selector, { code: 'tooManyTargets' }));
+  if (filters.length === 0) {
+    const selectsEveryone = variable === 'a' || variable === 'e';
+    if (
+      selectsEveryone &&
+      SINGLE_TARGET_PARAMETERS.includes(parameter.name) &&
+      !hasError(check.diagnostics)
+    ) {
+      check.diagnostics.push(createWarning(selector, { code: 'tooManyTargets' }));
+    }
+    return;
   }
 
   checkRepeatedKeys(check, filters);
   for (let index = 0, filter = filters[0]; filter; filter = filters[++index]) {
-    const { name } = filter.parameter;
+    const { name, type } = filter.parameter;
     if (name === 'c') checkCount(check, filter);
-    else if (filter.value.kind === 'number') checkBoundOrder(check, filter, filters);
+    else if (type === 'float' || type === 'integer') checkBoundOrder(check, filter, filters);
     else if (name === 'type' && definition?.isAlwaysPlayer) reportTypeOnPlayers(check, filter, variable);
   }
 }
@@ -62,16 +69,17 @@ export function checkFilterGroup(check: LineCheck, group: FilterGroupNode): void
 function checkRepeatedKeys(check: LineCheck, filters: readonly Filter[]): void {
   if (filters.length < 2) return;
   const seenNames: string[] = [];
-  filters.forEach(({ parameter, key, value, isNegated }) => {
-    const { name, repetition }: FilterParameter = parameter;
-    if (repetition === 'any' || (repetition === 'negated' && isNegated)) return;
+  for (let index = 0, filter = filters[0]; filter; filter = filters[++index]) {
+    const { name, repetition }: FilterParameter = filter.parameter;
+    if (repetition === 'any' || (repetition === 'negated' && filter.isNegated)) continue;
     if (!seenNames.includes(name)) {
       seenNames.push(name);
-      return;
+      continue;
     }
     const createDiagnostic = UNCERTAIN_REPEAT_KEYS.includes(name) ? createWarning : createError;
-    check.diagnostics.push(createDiagnostic({ from: key.from, to: value.to }, { code: 'repeatedKey', name }));
-  });
+    const range = { from: filter.key.from, to: filter.value.to };
+    check.diagnostics.push(createDiagnostic(range, { code: 'repeatedKey', name }));
+  }
 }
 
 /** Checks one pair of braces of `hasitem`. */

@@ -1,8 +1,11 @@
 import { createError, createWarning } from '../diagnostic';
 import { findUnclosedSymbol } from '../parser/brackets';
 import { createUnclosedError } from '../parser/createUnclosedError';
+import { SCORE_OBJECTIVE_PARAMETER, SCORE_RANGE_PARAMETER } from '../parser/selectorParameters';
 import type {
   Argument,
+  Filter,
+  FilterGroupNode,
   MessageNode,
   PositionNode,
   RangeNode,
@@ -18,35 +21,68 @@ import { checkAvailability, checkBounds, type LineCheck } from './LineCheck';
 const MIN_INT32 = -(2 ** 31);
 const MAX_INT32 = 2 ** 31 - 1;
 
-/** Applies the rules that depend on one argument only. */
-export function checkArgument(check: LineCheck, { parameter, value }: Argument): void {
-  switch (value.kind) {
-    case 'keyword':
-      return checkAvailability(check, value, parameter.keywords?.get(value.value)?.since);
-    case 'string':
-      return checkString(check, value, parameter);
-    case 'selector':
-      return checkSelector(check, value, parameter);
-    case 'position':
-      return checkPosition(check, value);
-    case 'block':
-      checkIdentifier(check, value, value.name, 'block');
-      return checkBlockStates(check, value);
-    case 'number':
-      return parameter.type === 'float'
-        ? checkBounds(check, value, parameter.min ?? -Infinity, parameter.max ?? Infinity)
-        : checkBounds(check, value, parameter.min ?? MIN_INT32, parameter.max ?? MAX_INT32);
-    case 'range':
-      return checkRange(check, value);
-    case 'filterGroup':
-      return checkFilterGroup(check, value);
-    case 'filterList':
-      return value.groups.forEach((group) => checkItemFilters(check, group));
-    case 'json':
-      return checkJson(check, value, parameter);
-    case 'message':
-      return checkMessage(check, value);
+/**
+ * Applies the rules that depend on one argument only, in text order, also to the filters inside each argument.
+ * One `switch` selects the rule and descends, which saves the two calls per argument of `forEachArgument`.
+ */
+export function checkArguments(check: LineCheck, list: readonly (Argument | Filter)[]): void {
+  for (let index = 0, argument = list[0]; argument; argument = list[++index]) {
+    const { parameter, value } = argument;
+    switch (value.kind) {
+      case 'keyword':
+        if (parameter.hasVersionedKeyword)
+          checkAvailability(check, value, parameter.keywords?.get(value.value)?.since);
+        break;
+      case 'string':
+        checkString(check, value, parameter);
+        break;
+      case 'selector':
+        checkSelector(check, value, parameter);
+        if (value.filters.length > 0) checkArguments(check, value.filters);
+        break;
+      case 'number':
+        if (parameter.type === 'float')
+          checkBounds(check, value, parameter.min ?? -Infinity, parameter.max ?? Infinity);
+        else checkBounds(check, value, parameter.min ?? MIN_INT32, parameter.max ?? MAX_INT32);
+        break;
+      case 'position':
+        checkPosition(check, value);
+        break;
+      case 'block':
+        checkIdentifier(check, value, value.name, 'block');
+        checkBlockStates(check, value);
+        break;
+      case 'range':
+        if (parameter === SCORE_RANGE_PARAMETER && 'key' in argument)
+          checkString(check, argument.key, SCORE_OBJECTIVE_PARAMETER);
+        checkRange(check, value);
+        break;
+      case 'filterGroup':
+        checkFilterGroup(check, value);
+        checkArguments(check, value.filters);
+        break;
+      case 'filterList':
+        checkItemGroups(check, value.groups);
+        break;
+      case 'json':
+        checkJson(check, value, parameter);
+        break;
+      case 'message':
+        checkMessage(check, value);
+    }
   }
+}
+
+function checkItemGroups(check: LineCheck, groups: readonly FilterGroupNode[]): void {
+  for (const group of groups) {
+    checkItemFilters(check, group);
+    checkArguments(check, group.filters);
+  }
+}
+
+function checkMessage(check: LineCheck, message: MessageNode): void {
+  checkMessageBrackets(check, message);
+  for (const selector of message.selectors) checkArguments(check, selector.filters);
 }
 
 function checkString(check: LineCheck, node: StringNode, { type, registry }: ValueParameter): void {
@@ -82,7 +118,8 @@ function checkRange(check: LineCheck, { from, to, min, max }: RangeNode): void {
 
 /** The game probably reads a bare number as a number, and so not as a tag. */
 function checkTag(check: LineCheck, tag: StringNode): void {
-  if (!tag.isQuoted && /^-?\d+$/.test(tag.value))
+  // Digits and `-` sort before the letters, so most tags skip the pattern.
+  if (!tag.isQuoted && tag.value < 'A' && /^-?\d+$/.test(tag.value))
     check.diagnostics.push(createWarning(tag, { code: 'missingQuotes' }));
 }
 
@@ -92,7 +129,7 @@ function checkAxes(check: LineCheck, axes: StringNode): void {
 }
 
 /** The game runs such a line, so this is no syntax error of the parser, and the preview runs it too. */
-function checkMessage({ text, diagnostics }: LineCheck, message: MessageNode): void {
+function checkMessageBrackets({ text, diagnostics }: LineCheck, message: MessageNode): void {
   if (!/[[{]/.test(message.value) || diagnostics.some(({ code }) => code === 'unbalancedBrace')) return;
   const unclosedSymbol = findUnclosedSymbol(text, message.from);
   // A lone quote is ordinary text, as in `say 5" of snow`.

@@ -1,5 +1,6 @@
 import type { Parameter } from '../../catalog';
 import type { Argument, BlockNode, ValueNode } from '../syntaxTree';
+import { getSimpleValueReader } from './getSimpleValueReader';
 import type { LineReader } from './LineReader';
 import { readBlockStates } from './readBlockStates';
 import { readJson } from './readJson';
@@ -7,42 +8,43 @@ import { readMessage } from './readMessage';
 import { readPosition } from './readPosition';
 import { readName, readWildcard } from './readScalars';
 import { readSelector } from './readSelector';
-import { readSimpleValue } from './readSimpleValue';
 
 /**
  * Reads a command's argument, or returns undefined when the text is not of the parameter's type. A value that
  * starts with `@`, a bracket or a quote is always returned, and its errors are reported to the reader.
  */
-export function readValue(
+export type ValueReader = (
   reader: LineReader,
   parameter: Parameter,
   previousArguments: readonly Argument[],
-): ValueNode | undefined {
+) => ValueNode | undefined;
+
+/** Selects the function that reads `parameter`. The grammar calls this once per edge. */
+export function getValueReader(parameter: Parameter): ValueReader {
   switch (parameter.type) {
     case 'target':
     case 'playerTarget':
-      return readSelector(reader) ?? readName(reader);
+      return (reader) => readSelector(reader) ?? readName(reader);
     case 'scoreHolder':
     case 'wildcardTarget':
-      return readSelector(reader) ?? readWildcard(reader) ?? readName(reader);
-    case 'objective':
-      return readName(reader);
+      return (reader) => readSelector(reader) ?? readWildcard(reader) ?? readName(reader);
     case 'blockPosition':
     case 'position':
-      return readPosition(reader, parameter);
+      return readPosition;
     case 'identifier':
-      return parameter.registry === 'block' ? readBlock(reader) : readName(reader);
-    case 'blockStates': {
-      const block = previousArguments.at(-1)?.value;
-      return readBlockStates(reader, block?.kind === 'block' ? block.name : '');
-    }
+      return parameter.registry === 'block' ? readBlock : readName;
+    case 'blockStates':
+      return (reader, _parameter, previousArguments) => {
+        const block = previousArguments.at(-1)?.value;
+        return readBlockStates(reader, block?.kind === 'block' ? block.name : '');
+      };
     case 'rawtext':
     case 'itemComponents':
-      return readJson(reader, parameter);
+      return readJson;
     case 'message':
-      return readMessage(reader);
+      return readMessage;
     default:
-      return readSimpleValue(reader, parameter);
+      return getSimpleValueReader(parameter);
   }
 }
 
