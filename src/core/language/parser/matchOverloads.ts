@@ -1,6 +1,6 @@
 import { type CommandSpec, getOverloads, type Parameter } from '../../catalog';
 import type { Argument } from '../syntaxTree';
-import type { GrammarEdge, GrammarNode } from './grammar';
+import type { GrammarEdge, GrammarNode, LinkedEdge } from './grammar';
 import type { LineReader } from './LineReader';
 import type { MatchFailure } from './reportMatchFailure';
 
@@ -35,9 +35,7 @@ export function matchOverloads(search: OverloadSearch, startNode: GrammarNode): 
     if (continuation && node.edges.length === 0) return node;
 
     // A keyword is never read as a name: `clear` in `effect @s clear` is not an effect.
-    const keywordEdge =
-      keywordTable &&
-      (keywordTable.readValue(reader) ?? node.edgesByKeyword.get(reader.readWord().toLowerCase()));
+    const keywordEdge = keywordTable && readKeywordEdge(reader, node);
     const isComplete = continuation ? !keywordEdge : node.canEnd && text[from] === '#';
     for (let edge = keywordEdge ?? node.valueEdge; edge !== undefined; edge = edge.alternative) {
       const { parameter } = edge;
@@ -63,6 +61,11 @@ export function matchOverloads(search: OverloadSearch, startNode: GrammarNode): 
     reader.offset = from;
     return isComplete ? node : recordFailure(search, node, from, node.edges);
   }
+}
+
+/** Moves past the next word, and returns its edge when it is a keyword of `node` in any letter case. */
+export function readKeywordEdge(reader: LineReader, node: GrammarNode): LinkedEdge | undefined {
+  return node.keywordTable?.readValue(reader) ?? node.edgesByKeyword.get(reader.readWord().toLowerCase());
 }
 
 /** Records the parameters of `node` when the caret is in the next token, and returns whether it is. */

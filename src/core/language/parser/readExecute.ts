@@ -6,7 +6,7 @@ import { expandOldExecute } from './expandOldExecute';
 import { getExpectedValue } from './getExpectedValue';
 import { getGrammar, type GrammarNode } from './grammar';
 import { type LineReader, MAX_DIAGNOSTIC_COUNT } from './LineReader';
-import { recordExpectations } from './matchOverloads';
+import { readKeywordEdge, recordExpectations } from './matchOverloads';
 import { readCommand } from './readCommand';
 
 /** A player name and a position, and then the captured word. */
@@ -42,8 +42,7 @@ export function readExecute(
 
 function startsWithSubcommand(reader: LineReader, root: GrammarNode): boolean {
   const from = reader.offset;
-  const edge =
-    root.keywordTable?.readValue(reader) ?? root.edgesByKeyword.get(reader.readWord().toLowerCase());
+  const edge = readKeywordEdge(reader, root);
   reader.offset = from;
   return edge !== undefined;
 }
