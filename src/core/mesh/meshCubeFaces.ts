@@ -46,7 +46,7 @@ export function* meshCubeFaces(
     if (canMerge) {
       // The padding holds no faces, so a rectangle always ends inside the chunk.
       while (faceKeys[cell + countU * strideU] === key) faceKeys[cell + countU++ * strideU] = NO_FACE;
-      while (takeRun(faceKeys, key, cell + countV * strideV, strideU, countU)) countV++;
+      while (clearMatchingRun(faceKeys, key, cell + countV * strideV, strideU, countU)) countV++;
     }
 
     // The rectangle grew towards higher cells; a quad starts at the far end of an axis that points the other way.
@@ -121,7 +121,7 @@ function getOcclusion(
 }
 
 /** Clears a run of `length` faces and returns true, provided that all of them have `key`. */
-function takeRun(
+function clearMatchingRun(
   faceKeys: Int32Array,
   key: number,
   startCell: number,
